@@ -1,0 +1,3 @@
+export * from './changes.js';
+export * from './collections.js';
+export * from './limits.js';

@@ -1,0 +1,8 @@
+import { formatNumber } from './money.js';
+
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** Converts `{ value: label }` to the `options` of a choice control. */
+export const toOptions = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
