@@ -1,0 +1,26 @@
+import { createAccountRouter } from './account.js';
+import { createBrokersRouter } from './brokers.js';
+import { createCarriersRouter } from './carriers.js';
+import { createConversationsRouter } from './conversations.js';
+import { createEntitlementsRouter } from './entitlements.js';
+import { createFilesRouter } from './files.js';
+import { createLeasesRouter } from './leases.js';
+import { createPoisRouter } from './pois.js';
+import { createPushTokensRouter } from './pushTokens.js';
+import { createStopReportsRouter } from './stopReports.js';
+import { createSyncRouter } from './sync.js';
+
+/** The routers for signed-in users. */
+export const USER_ROUTER_FACTORIES = [
+  createSyncRouter,
+  createFilesRouter,
+  createAccountRouter,
+  createBrokersRouter,
+  createCarriersRouter,
+  createConversationsRouter,
+  createEntitlementsRouter,
+  createLeasesRouter,
+  createPoisRouter,
+  createPushTokensRouter,
+  createStopReportsRouter,
+];

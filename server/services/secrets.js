@@ -1,0 +1,23 @@
+import { hash, randomBytes, randomInt } from 'node:crypto';
+import { EMAIL_CODE_LENGTH } from '@haulworthy/domain';
+import argon2 from 'argon2';
+
+// OWASP's parameters for Argon2id: 19 MiB, two passes, one lane.
+const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+export const createToken = () => randomBytes(32).toString('base64url');
+
+export const hashToken = (token) => hash('sha256', token, 'buffer');
+
+export const createEmailCode = () =>
+  String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+
+/** Hashes a secret that is short enough to guess: a password or an email code. */
+export const hashSecret = (secret) => argon2.hash(secret, ARGON2_OPTIONS);
+
+/** Takes as long without `secretHash` as with it, so that timing does not reveal an account. */
+export async function verifySecret(secretHash, secret) {
+  if (secretHash) return argon2.verify(secretHash, secret);
+  await hashSecret(secret);
+  return false;
+}
