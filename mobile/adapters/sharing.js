@@ -1,0 +1,25 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+
+const getShareDirectory = () => new Directory(Paths.cache, 'shared');
+
+async function clearSharedFiles() {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
+}
+
+export const sharing = {
+  /** Shares a copy, named `fileName`, of the file at `uri` or of `content` (text or bytes). */
+  async shareFile({ fileName, mimeType, uri, content }) {
+    const file = new File(getShareDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
+    if (uri) await new File(uri).copy(file, { overwrite: true });
+    else file.write(content);
+    await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
+  shareText: (message) => Share.share({ message }),
+
+  clearSharedFiles,
+};

@@ -1,0 +1,14 @@
+export const postRegistration = async (api, body) => (await api.post('/auth/register', body)).data;
+
+export const postLogin = async (api, body) => (await api.post('/auth/login', body)).data;
+
+export const postResetRequest = (api, body) => api.post('/auth/reset', body);
+
+export const postResetConfirmation = async (api, body) =>
+  (await api.post('/auth/reset/confirm', body)).data;
+
+export const getAccount = async (api) => (await api.get('/account')).data.user;
+
+export const deleteToken = (api) => api.delete('/account/token');
+
+export const deleteAccount = (api, body) => api.delete('/account', { data: body });

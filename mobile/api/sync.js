@@ -1,0 +1,1 @@
+export const postSync = async (api, body) => (await api.post('/sync', body)).data;

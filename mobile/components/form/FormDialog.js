@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { Dialog } from '../modal/Dialog.js';
+import { Banner, Button } from '../ui/index.js';
+import { FormError } from './FormError.js';
+import { DISCARD_CONFIRMATION } from './useDiscardConfirmation.js';
+import { submitForm } from './useSchemaForm.js';
+
+/** A short form in a dialog, which closes after `onSubmit` succeeds. */
+export function FormDialog({ form, title, submitLabel = 'Save', onSubmit, onClose, children }) {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  async function submitAndClose() {
+    if (await submitForm(form, onSubmit)) onClose();
+  }
+
+  return (
+    <Dialog title={title} onClose={isDirty ? () => setIsDiscarding(true) : onClose}>
+      <FormProvider {...form}>
+        {isDiscarding && (
+          <>
+            <Banner tone="warning" message={DISCARD_CONFIRMATION.message} />
+            <Button label={DISCARD_CONFIRMATION.confirmLabel} variant="danger" onPress={onClose} />
+          </>
+        )}
+        {children}
+        <FormError />
+        <Button label={submitLabel} onPress={submitAndClose} />
+      </FormProvider>
+    </Dialog>
+  );
+}

@@ -1,0 +1,114 @@
+import { createDefaultSettings, SINGLETON_ID } from '@haulworthy/domain';
+import { isEqual, noop } from 'es-toolkit';
+import * as accountsApi from '../api/accounts.js';
+import { createApiClient } from '../api/client.js';
+import { openDatabase } from '../database/index.js';
+
+const SESSION_KEY = 'haulworthy.session';
+const SIGNED_OUT_NOTICE = 'Please sign in again. The records on this phone are safe.';
+
+/** Holds who is signed in. `status` is loading, failed, signedOut or signedIn. */
+export function createSessionManager(adapters) {
+  const { secureStore, apiUrl, clock } = adapters;
+  const publicApi = createApiClient({ apiUrl });
+  const listeners = new Set();
+  const cleanupTasks = new Set();
+  let state = { status: 'loading' };
+
+  function setState(nextState) {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  const addToSet = (set) => (item) => {
+    set.add(item);
+    return () => set.delete(item);
+  };
+
+  const storeSession = ({ token, user }) =>
+    secureStore.setItem(SESSION_KEY, JSON.stringify({ token, user }));
+
+  function openUserDatabase({ token, user }) {
+    const onUnauthorized = () => endSession({ notice: SIGNED_OUT_NOTICE, email: user.email });
+    return openDatabase({ adapters, userId: user.id, token, onUnauthorized });
+  }
+
+  async function startSession(session, initialSettings) {
+    const database = await openUserDatabase(session);
+    if (initialSettings) await database.records.save('settings', initialSettings);
+    await storeSession(session);
+    setState({ status: 'signedIn', ...session, database });
+  }
+
+  async function endSession(signedOutState) {
+    const { database } = state;
+    if (!database) return;
+    await secureStore.removeItem(SESSION_KEY);
+    await Promise.allSettled([...cleanupTasks].map((runCleanup) => runCleanup()));
+    await database.close();
+    setState({ status: 'signedOut', ...signedOutState });
+  }
+
+  /** Resumes the stored session, without the network. */
+  async function restoreSession() {
+    try {
+      const session = JSON.parse(await secureStore.getItem(SESSION_KEY));
+      if (!session) return setState({ status: 'signedOut' });
+      return setState({
+        status: 'signedIn',
+        ...session,
+        database: await openUserDatabase(session),
+      });
+    } catch {
+      return setState({ status: 'failed' });
+    }
+  }
+
+  async function register({ name, ...registration }) {
+    const session = await accountsApi.postRegistration(publicApi, registration);
+    const settings = createDefaultSettings(registration.region, clock.getTimeZone());
+    await startSession(session, { id: SINGLETON_ID, ...settings, name });
+  }
+
+  /** Fetches the account, with its entitlements, and keeps it for use without signal. */
+  async function refreshUser() {
+    const { database, token } = state;
+    const user = await accountsApi.getAccount(database.api);
+    if (state.token !== token || isEqual(user, state.user)) return;
+    setState({ ...state, user });
+    await storeSession({ token, user });
+  }
+
+  async function signOut() {
+    const api = createApiClient({ apiUrl, token: state.token });
+    await endSession();
+    // Signing out works without signal. The token is then only forgotten, not revoked.
+    accountsApi.deleteToken(api).catch(noop);
+  }
+
+  async function deleteAccount(confirmation) {
+    const { database } = state;
+    await accountsApi.deleteAccount(createApiClient({ apiUrl, token: state.token }), confirmation);
+    await endSession();
+    await database.erase();
+    await adapters.sharing.clearSharedFiles();
+  }
+
+  return {
+    getState: () => state,
+    subscribe: addToSet(listeners),
+    /** Registers an async function to run before the session ends, and returns its remover. */
+    addSignOutCleanup: addToSet(cleanupTasks),
+    restoreSession,
+    register,
+    signIn: async (credentials) =>
+      startSession(await accountsApi.postLogin(publicApi, credentials)),
+    requestReset: (request) => accountsApi.postResetRequest(publicApi, request),
+    confirmReset: async (confirmation) =>
+      startSession(await accountsApi.postResetConfirmation(publicApi, confirmation)),
+    refreshUser,
+    signOut,
+    deleteAccount,
+    closeDatabase: async () => state.database?.close(),
+  };
+}

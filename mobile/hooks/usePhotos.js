@@ -1,0 +1,27 @@
+import { useAdapters } from '../context/adapters.js';
+import { useDatabase } from '../context/database.js';
+
+/** Each function resolves to `{ photo }`, an item of a `definePhotos` field, or to no photo. */
+export function usePhotos() {
+  const { camera, location, clock } = useAdapters();
+  const { files } = useDatabase();
+
+  async function storePhoto({ uri, isDenied }, stamp) {
+    if (!uri) return { isDenied };
+    return { photo: { fileId: await files.addFromUri(uri), at: clock.getNow(), ...stamp } };
+  }
+
+  // The position is read while the camera is open. A photo never waits for it.
+  async function takePhoto({ stampsPosition }) {
+    const reading = stampsPosition ? location.getPosition({ asksPermission: false }) : {};
+    const result = await camera.takePhoto();
+    const { position } = await Promise.race([reading, {}]);
+    return storePhoto(result, { source: 'camera', ...position });
+  }
+
+  return {
+    takePhoto,
+    pickPhoto: async () => storePhoto(await camera.pickPhoto(), { source: 'library' }),
+    recoverPhoto: async () => storePhoto(await camera.recoverPhoto(), { source: 'camera' }),
+  };
+}

@@ -1,0 +1,43 @@
+import { uniq } from 'es-toolkit';
+import { useAdapters } from '../context/adapters.js';
+import { useDatabase } from '../context/database.js';
+
+const MAX_BASE_NAME_LENGTH = 80;
+
+/** Builds a file name from `name`, which can hold users' text. */
+export function toFileName(name, extension) {
+  const baseName = name
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()
+    .slice(0, MAX_BASE_NAME_LENGTH);
+  return `${baseName.replaceAll(' ', '-') || 'Haulworthy'}.${extension}`;
+}
+
+/** Opens the system share sheet. `name` is a file name without its extension. */
+export function useSharing() {
+  const { printer, sharing } = useAdapters();
+  const { files } = useDatabase();
+
+  /** Returns `{ [fileId]: base64 }` for a PDF template. */
+  async function readImages(fileIds, getApiPath) {
+    const images = {};
+    for (const fileId of uniq(fileIds))
+      images[fileId] = await files.readBase64(fileId, getApiPath?.(fileId));
+    return images;
+  }
+
+  /** `document` is the result of `renderDocument`. */
+  async function sharePdf(name, document) {
+    const uri = await printer.printToFile(document);
+    await sharing.shareFile({
+      fileName: toFileName(name, 'pdf'),
+      mimeType: 'application/pdf',
+      uri,
+    });
+  }
+
+  const shareCsv = (name, content) =>
+    sharing.shareFile({ fileName: toFileName(name, 'csv'), mimeType: 'text/csv', content });
+
+  return { readImages, sharePdf, shareCsv, shareText: sharing.shareText };
+}

@@ -1,0 +1,3 @@
+export function DeadlineCard() {
+  return null;
+}

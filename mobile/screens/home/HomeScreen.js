@@ -1,0 +1,18 @@
+import { Screen } from '../../components/ui/index.js';
+import { DeadlineCard } from '../calendar/DeadlineCard.js';
+import { HoursCard } from '../hours/HoursCard.js';
+import { JobCard } from '../jobs/JobCard.js';
+import { VehicleCard } from '../vehicles/VehicleCard.js';
+import { TileGrid } from './TileGrid.js';
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <HoursCard />
+      <VehicleCard />
+      <JobCard />
+      <DeadlineCard />
+      <TileGrid />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function HoursCard() {
+  return null;
+}

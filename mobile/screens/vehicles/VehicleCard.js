@@ -1,0 +1,3 @@
+export function VehicleCard() {
+  return null;
+}
