@@ -1,0 +1,15 @@
+import { nativeAdapters } from '@haulworthy/mobile/adapters/index.js';
+import Constants from 'expo-constants';
+import { createFakeBilling } from '../fakes/billing.js';
+import { createFakeBluetooth } from '../fakes/bluetooth.js';
+import { DEV_API_PORT } from './ports.js';
+
+// The server runs on the computer from which the phone loaded this bundle.
+const [host] = Constants.expoConfig.hostUri.split(':');
+
+export const adapters = {
+  ...nativeAdapters,
+  apiUrl: `http://${host}:${DEV_API_PORT}`,
+  billing: createFakeBilling(nativeAdapters.clock),
+  bluetooth: createFakeBluetooth(),
+};

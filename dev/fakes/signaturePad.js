@@ -1,0 +1,3 @@
+export function createFakeSignaturePad() {
+  return () => null;
+}
