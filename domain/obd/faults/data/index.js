@@ -1,0 +1,3 @@
+export const SUSPECT_PARAMETERS = {};
+
+export const GENERIC_CODES = {};
