@@ -23,17 +23,28 @@ function checkBody(request, _response, next) {
 
 export const parseJsonBody = [express.json({ limit: MAX_BODY_BYTES }), checkBody];
 
+/** Some of yup's casts, such as `lowercase`, throw TypeError for a value of the wrong type. */
+function checkCastable(schema, input) {
+  for (const [name, value] of Object.entries(input)) {
+    const field = schema.fields[name];
+    try {
+      field.cast(value, { assert: false, parent: input });
+    } catch {
+      throw createFieldError(name, `${field.spec.label ?? name} must be of type ${field.type}.`);
+    }
+  }
+}
+
 /** Returns `input` (a body or a query) cast by the object `schema`, or throws a 422. */
 export function parseInput(schema, input) {
+  const knownInput = pick(input, Object.keys(schema.fields));
   try {
-    const knownInput = pick(input, Object.keys(schema.fields));
     return schema.validateSync(knownInput, { abortEarly: false, stripUnknown: true });
   } catch (error) {
-    // yup's casts throw TypeError for some values of the wrong type.
-    if (error instanceof TypeError) {
+    if (!ValidationError.isError(error)) {
+      checkCastable(schema, knownInput);
       throw new HttpError(422, 'A field has the wrong type.', { fieldErrors: {} });
     }
-    if (!ValidationError.isError(error)) throw error;
     const fieldErrors = Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
     throw new HttpError(422, error.errors[0], { fieldErrors });
   }
