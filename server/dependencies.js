@@ -1,3 +1,4 @@
+import { createPushClient } from './clients/expoPush.js';
 import { createMailer } from './clients/mailer.js';
 import { migrateDatabase } from './database/migrate.js';
 import { connectDatabase } from './database/pool.js';
@@ -18,5 +19,6 @@ export async function createDependencies(config) {
     pool,
     rateLimiter: createRateLimiter(pool, config.rateLimitMultiplier),
     mailer: config.smtpUrl && createMailer(config),
+    pushClient: config.push.url && createPushClient(config.push),
   };
 }
