@@ -22,6 +22,7 @@ export const vehicleSchema = object({
   heightM: defineHeight('Height'),
   odometer: defineOdometer(),
   odometerUnit: defineChoice('Odometer unit', DISTANCE_UNITS).required(),
+  odometerAt: defineInstant('Odometer time'),
   retiredAt: defineInstant('Retirement time'),
 });
 
@@ -32,6 +33,14 @@ export const vehiclesCollection = {
   schema: vehicleSchema,
   isPermanent: true,
 };
+
+export const isTruck = (vehicle) => vehicle.type !== 'trailer';
+
+/** Returns the field of the settings that holds the id of `vehicle` while it is current. */
+export const getCurrentVehicleField = (vehicle) =>
+  isTruck(vehicle) ? 'currentTruckId' : 'currentTrailerId';
+
+export const formatRegistrations = (vehicles) => vehicles.map(({ reg }) => reg).join(' + ');
 
 /** Returns the form in which registrations are compared: "ab12-cde" equals "AB12 CDE". */
 export const normalizeRegistration = (reg) => reg.toUpperCase().replace(/[\s.#-]/g, '');
