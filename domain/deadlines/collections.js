@@ -1,1 +1,5 @@
-export const deadlineCollections = [];
+import { deadlineSchema } from './schema.js';
+
+export const deadlineCollections = [
+  { name: 'deadlines', label: 'Deadlines', schema: deadlineSchema },
+];

@@ -1,1 +1,5 @@
-export const guideCollections = [];
+import { guideProgressSchema } from './progress.js';
+
+export const guideCollections = [
+  { name: 'guideProgress', label: 'Guide progress', schema: guideProgressSchema },
+];
