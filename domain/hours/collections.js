@@ -1,23 +1,19 @@
-import { object } from 'yup';
-import { defineChoice, defineInstant } from '../values/fields.js';
+import { isEqual } from 'es-toolkit';
+import {
+  dailySheetSchema,
+  dutyEntrySchema,
+  dutyRevisionSchema,
+  openingBalanceSchema,
+  ruleChangeSchema,
+} from './schemas.js';
 
-export const DUTY_STATUSES = ['drive', 'rest', 'other', 'available'];
+// The current month and seven whole months cover the 30 weeks that the hours rules need.
+export const STARTUP_MONTH_COUNT = 8;
 
-const dutyEntrySchema = object({
-  status: defineChoice('Status', DUTY_STATUSES).required(),
-  start: defineInstant('Start').required(),
-  end: defineInstant('End').test({
-    name: 'order',
-    message: 'The end cannot be before the start.',
-    skipAbsent: true,
-    test: (end, { parent }) => !(Date.parse(end) < Date.parse(parent.start)),
-  }),
-});
+const getFixedFields = ({ start, end, ...fields }) => ({ ...fields, start: Date.parse(start) });
 
 function findEditError(stored, edited) {
-  const isSameEntry =
-    stored.status === edited.status && Date.parse(stored.start) === Date.parse(edited.start);
-  if (isSameEntry && !stored.end) return undefined;
+  if (!stored.end && isEqual(getFixedFields(stored), getFixedFields(edited))) return undefined;
   return 'A logged entry can only be changed by a correction with a reason.';
 }
 
@@ -33,11 +29,36 @@ export const hoursCollections = [
     label: 'Duty entries',
     schema: dutyEntrySchema,
     partitionField: 'start',
-    // The current month and seven whole months cover the 30 weeks that the hours rules need.
-    startupMonthCount: 8,
+    startupMonthCount: STARTUP_MONTH_COUNT,
     isOpen: (entry) => !entry.end,
     isPermanent: true,
     findEditError,
     resolveConflict,
+  },
+  {
+    name: 'dutyRevisions',
+    label: 'Corrections to hours',
+    schema: dutyRevisionSchema,
+    partitionField: 'at',
+    startupMonthCount: STARTUP_MONTH_COUNT,
+    isPermanent: true,
+    findEditError: () => 'A correction cannot be changed. Make another correction.',
+  },
+  {
+    name: 'ruleChanges',
+    label: 'Hours rules',
+    schema: ruleChangeSchema,
+    isPermanent: true,
+    findEditError: () => 'Past rules cannot be changed. Choose new rules from a date.',
+  },
+  { name: 'openingBalances', label: 'Earlier hours', schema: openingBalanceSchema },
+  {
+    name: 'dailySheets',
+    label: 'Signed daily logs',
+    schema: dailySheetSchema,
+    partitionField: 'signedAt',
+    getFileIds: (sheet) => [sheet.signatureFileId],
+    isPermanent: true,
+    findEditError: () => 'A signed daily log cannot be changed. Sign it again.',
   },
 ];

@@ -1,1 +1,2 @@
-export {};
+export { listEffectiveEntries, sumDutyMinutes } from './log/entries.js';
+export * from './vocabulary.js';

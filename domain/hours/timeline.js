@@ -1,0 +1,101 @@
+// Turns entries, in any order and with overlaps, into one status for each instant.
+import { uniq } from 'es-toolkit';
+
+// Where entries overlap, the higher rank stands, so driving time is never lost.
+const STATUS_RANKS = { rest: 0, available: 1, other: 2, drive: 3 };
+
+function parseEntries(entries, now) {
+  const segments = [];
+  let previousEndText;
+  let previousEnd;
+  for (const entry of entries) {
+    // Most entries start where the previous one ends, which halves the parsing.
+    const start = entry.start === previousEndText ? previousEnd : Date.parse(entry.start);
+    previousEndText = entry.end;
+    previousEnd = entry.end ? Date.parse(entry.end) : now;
+    const end = previousEnd < now ? previousEnd : now;
+    if (Number.isNaN(start + previousEnd) || STATUS_RANKS[entry.status] === undefined) {
+      throw new RangeError(`Entry ${entry.id} has an invalid status, start or end.`);
+    }
+    if (end > start) segments.push({ start, end, entry });
+  }
+  return segments;
+}
+
+const isSequential = (segments) =>
+  segments.every((segment, index) => index === 0 || segment.start >= segments[index - 1].end);
+
+/** Sorts the prevailing entry first. Within a status, an entry without a qualifier prevails. */
+export const compareEntryRanks = (first, second) =>
+  STATUS_RANKS[second.status] - STATUS_RANKS[first.status] ||
+  (first.statusQualifier ?? '').localeCompare(second.statusQualifier ?? '');
+
+function splitAtBoundaries(cluster) {
+  if (cluster.length === 1) return cluster;
+  const boundaries = uniq(cluster.flatMap(({ start, end }) => [start, end])).sort((a, b) => a - b);
+  return boundaries.slice(1).map((end, index) => {
+    const start = boundaries[index];
+    const [entry, ...overriddenEntries] = cluster
+      .filter((segment) => segment.start < end && segment.end > start)
+      .map((segment) => segment.entry)
+      .sort(compareEntryRanks);
+    return { start, end, entry, overriddenEntries };
+  });
+}
+
+/** Returns sorted spans, each with the `entry` that stands. An open entry ends at `now`. */
+export function listSegments(entries, now) {
+  const segments = parseEntries(entries, now);
+  if (isSequential(segments)) return segments;
+
+  const clusters = [];
+  let clusterEnd = -Infinity;
+  for (const segment of segments.sort((first, second) => first.start - second.start)) {
+    if (segment.start >= clusterEnd) clusters.push([segment]);
+    else clusters[clusters.length - 1].push(segment);
+    if (segment.end > clusterEnd) clusterEnd = segment.end;
+  }
+  return clusters.flatMap(splitAtBoundaries);
+}
+
+/** Returns the spans from `start` to `end` that no segment covers. */
+export function listGaps(segments, start, end) {
+  const gaps = [];
+  let coveredUntil = start;
+  for (const segment of segments) {
+    if (segment.start > coveredUntil) gaps.push({ start: coveredUntil, end: segment.start });
+    coveredUntil = segment.end;
+  }
+  if (end > coveredUntil) gaps.push({ start: coveredUntil, end });
+  return gaps;
+}
+
+/** Returns one span for each run of a `status`, from `start` to `end`. Gaps count as rest. */
+export function listActivities(segments, start, end) {
+  const activities = [];
+  let current = { status: undefined, start, end: start };
+  function extendTo(status, timestamp) {
+    if (status === current.status) {
+      current.end = timestamp;
+      return;
+    }
+    current = { status, start: current.end, end: timestamp };
+    activities.push(current);
+  }
+  for (const segment of segments) {
+    if (segment.start > current.end) extendTo('rest', segment.start);
+    extendTo(segment.entry.status, segment.end);
+  }
+  if (end > current.end) extendTo('rest', end);
+  return activities;
+}
+
+/** Returns the spans in which `isMatch(entry)` holds, with adjacent ones merged. */
+export function listMatchingSpans(segments, isMatch) {
+  const spans = [];
+  for (const { start, end } of segments.filter((segment) => isMatch(segment.entry))) {
+    if (spans.at(-1)?.end === start) spans.at(-1).end = end;
+    else spans.push({ start, end });
+  }
+  return spans;
+}
