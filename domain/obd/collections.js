@@ -13,13 +13,19 @@ import { WARNING_LAMPS } from './faults/lamps.js';
 
 export const MAX_SNAPSHOT_CODE_COUNT = 500;
 
+export const SNAPSHOT_TRIGGER_LABELS = {
+  manual: 'Saved by you',
+  new_code: 'Saved when a new fault appeared',
+  code_gone: 'Saved when a fault went away',
+};
+
 const defineInteger = (label, max) => defineNumber(label, { maxDecimals: 0, max });
 
 // A value that the vehicle did not give is absent. That includes `codes`: [] means "no faults".
 const snapshotSchema = object({
   vehicleId: defineId('Vehicle').required(),
   at: defineInstant('Time').required(),
-  trigger: defineChoice('Trigger', ['manual', 'new_code']),
+  trigger: defineChoice('Trigger', Object.keys(SNAPSHOT_TRIGGER_LABELS)),
   rpm: defineInteger('Engine speed', 16_384),
   coolantC: defineInteger('Coolant temperature', 215).min(-40),
   fuelPct: defineInteger('Fuel level', 100),

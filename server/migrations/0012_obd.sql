@@ -3,7 +3,7 @@ create table obd_snapshots (
   id uuid not null,
   vehicle_id uuid not null,
   at timestamptz not null,
-  trigger text check (trigger in ('manual', 'new_code')),
+  trigger text check (trigger in ('manual', 'new_code', 'code_gone')),
   rpm integer check (rpm >= 0),
   coolant_c integer check (coolant_c >= -40),
   fuel_pct integer check (fuel_pct between 0 and 100),

@@ -1,3 +1,0 @@
-export const SUSPECT_PARAMETERS = {};
-
-export const GENERIC_CODES = {};

@@ -1,0 +1,15 @@
+export const COOLING_SPNS = {
+  109: ['Cooling system pressure', 'stop_if_low', 'coolant pressure cap'],
+  110: ['Coolant temperature', 'stop_if_high', 'coolant temperature sensor'],
+  111: ['Coolant level', 'stop_if_low', 'coolant'],
+  112: ['Pressure drop across the coolant filter', 'repair', 'coolant filter'],
+  647: ['Fan clutch control', 'repair', 'fan clutch'],
+  975: ['Estimated cooling fan speed', 'repair', 'fan clutch'],
+  977: ['Cooling fan drive', 'repair', 'fan clutch'],
+  986: ['Requested cooling fan speed', 'repair', 'fan clutch'],
+  1071: ['Cooling fan control output', 'repair', 'fan clutch solenoid'],
+  1639: ['Cooling fan speed', 'repair', 'fan clutch'],
+  1659: ['Thermostat', 'repair', 'thermostat'],
+  3060: ['Cooling system self-test', 'repair', 'thermostat'],
+  4193: ['Coolant temperature after the water pump', 'stop_if_high', 'water pump'],
+};

@@ -1,0 +1,17 @@
+export const CHASSIS_CODES = {
+  C0020: ['ABS pump: faulty', 'repair', 'ABS pump'],
+  C0031: ['ABS sensor, front left: faulty', 'repair', 'ABS wheel speed sensor'],
+  C0034: ['ABS sensor, front right: faulty', 'repair', 'ABS wheel speed sensor'],
+  C0037: ['ABS sensor, rear left: faulty', 'repair', 'ABS wheel speed sensor'],
+  C003A: ['ABS sensor, rear right: faulty', 'repair', 'ABS wheel speed sensor'],
+  C0040: ['First brake pedal switch: faulty', 'repair', 'brake switch'],
+  C0049: ['The brake fluid is low, or its sensor has failed', 'stop', 'brake fluid'],
+  C0051: ['Steering angle sensor: faulty', 'repair', 'steering angle sensor'],
+  P0500: ['Road speed sensor: electrical fault', 'repair', 'vehicle speed sensor'],
+  P0501: ['Road speed sensor: implausible reading', 'repair', 'vehicle speed sensor'],
+  P0502: ['Road speed sensor: signal too low', 'repair', 'vehicle speed sensor'],
+  P0503: ['Road speed sensor: signal cuts in and out', 'repair', 'vehicle speed sensor'],
+  P0504: ['The two brake pedal switches disagree', 'repair', 'brake switch'],
+  P0571: ['First brake pedal switch: electrical fault', 'repair', 'brake switch'],
+  P0703: ['Second brake pedal switch: electrical fault', 'repair', 'brake switch'],
+};
