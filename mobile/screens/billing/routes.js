@@ -1,1 +1,3 @@
-export const billingRoutes = [];
+import { PaywallScreen } from './PaywallScreen.js';
+
+export const billingRoutes = [{ name: 'Paywall', component: PaywallScreen, title: 'Plans' }];
