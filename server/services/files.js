@@ -14,7 +14,7 @@ import {
 
 const MAX_GIGABYTES_PER_USER = 10;
 
-const getFilePath = (config, userId, id) => join(config.filesDirectory, userId, id);
+export const getFilePath = (config, userId, id) => join(config.filesDirectory, userId, id);
 
 async function checkFileSize(pool, userId, byteCount) {
   if (Number.isNaN(byteCount)) throw new HttpError(411, 'The Content-Length header is required.');

@@ -1,0 +1,9 @@
+import { number, object } from 'yup';
+import { parseInput } from './input.js';
+
+const pageQuerySchema = object({
+  cursor: number().integer().positive().max(Number.MAX_SAFE_INTEGER),
+});
+
+/** Returns the `cursor` query parameter for `queryPage`, or throws a 422. */
+export const parsePageCursor = (request) => parseInput(pageQuerySchema, request.query).cursor;
