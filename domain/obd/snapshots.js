@@ -40,3 +40,10 @@ export function findSnapshotTrigger(liveData, snapshots) {
   const hasTwoReadings = liveData.codes.previousValue !== undefined;
   return hasTwoReadings && difference(savedCodes, codes).length > 0 ? 'code_gone' : undefined;
 }
+
+/** Returns the snapshots of one vehicle, newest first. */
+export const listVehicleSnapshots = (snapshots, vehicleId) =>
+  snapshots
+    .filter((snapshot) => snapshot.vehicleId === vehicleId)
+    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+    .reverse();

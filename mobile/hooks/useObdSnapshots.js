@@ -1,17 +1,24 @@
-import { sortBy } from 'es-toolkit';
+import { getSnapshotValues, listVehicleSnapshots } from '@haulworthy/domain';
 import { useMemo } from 'react';
+import { useAdapters } from '../context/adapters.js';
+import { useDatabase } from '../context/database.js';
 import { useRecords } from './useRecords.js';
 
 /** `snapshots` are the loaded snapshots of one vehicle, newest first. */
 export function useObdSnapshots(vehicleId) {
+  const { clock } = useAdapters();
+  const { records } = useDatabase();
   const allSnapshots = useRecords('obdSnapshots');
   const snapshots = useMemo(
-    () =>
-      sortBy(
-        allSnapshots.filter((snapshot) => snapshot.vehicleId === vehicleId),
-        [({ at }) => -Date.parse(at)],
-      ),
+    () => listVehicleSnapshots(allSnapshots, vehicleId),
     [allSnapshots, vehicleId],
   );
-  return { snapshots };
+  const saveSnapshot = (liveData, trigger) =>
+    records.save('obdSnapshots', {
+      vehicleId,
+      at: clock.getNow(),
+      trigger,
+      ...getSnapshotValues(liveData),
+    });
+  return { snapshots, saveSnapshot, deleteSnapshot: (id) => records.remove('obdSnapshots', id) };
 }

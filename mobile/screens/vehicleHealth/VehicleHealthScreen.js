@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  Chips,
+  EmptyState,
+  ListRow,
+  Screen,
+  UpgradeBanner,
+} from '../../components/ui/index.js';
+import { useDongles } from '../../hooks/useDongles.js';
+import { useEntitlement } from '../../hooks/useEntitlement.js';
+import { useVehicles } from '../../hooks/useVehicles.js';
+import { HistoryRow } from './HistoryRow.js';
+import { LiveView } from './LiveView.js';
+
+function TruckPicker({ trucks, truck, onChange }) {
+  if (trucks.length === 1) return <ListRow icon="truck" iconColor="text" title={truck.reg} />;
+  const options = trucks.map(({ id, reg }) => ({ value: id, label: reg }));
+  return <Chips scrolls label="Truck" options={options} value={truck.id} onChange={onChange} />;
+}
+
+export function VehicleHealthScreen({ navigation }) {
+  const { vehicles, currentTruck } = useVehicles();
+  const { getDongle } = useDongles();
+  const isPro = useEntitlement().hasTier('pro');
+  const [selectedId, setSelectedId] = useState(currentTruck?.id);
+  const trucks = vehicles.filter(({ type }) => type !== 'trailer');
+  const truck = trucks.find(({ id }) => id === selectedId) ?? trucks[0];
+
+  if (!truck) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="truck"
+          title="Add your truck first"
+          message="Each truck keeps its own dongle and health history."
+          actionLabel="Go to Vehicles"
+          onAction={() => navigation.navigate('Vehicles')}
+        />
+      </Screen>
+    );
+  }
+
+  const picker = <TruckPicker trucks={trucks} truck={truck} onChange={setSelectedId} />;
+  if (isPro && getDongle(truck.id))
+    return <LiveView key={truck.id} vehicle={truck} header={picker} />;
+
+  const openPairing = () => navigation.navigate('PairDongle', { vehicleId: truck.id });
+  return (
+    <Screen
+      footer={isPro && <Button label="Pair a dongle" icon="bluetooth" onPress={openPairing} />}
+    >
+      <UpgradeBanner tier="pro" />
+      {picker}
+      <Card>
+        <EmptyState
+          icon="speedometer-outline"
+          title="Know what that warning lamp means"
+          message="Plug a Bluetooth OBD dongle into the diagnostic port for live gauges and fault codes in plain words. It only reads, and changes nothing on your truck."
+        />
+      </Card>
+      <Card>
+        <HistoryRow vehicle={truck} />
+      </Card>
+    </Screen>
+  );
+}
