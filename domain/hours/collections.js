@@ -2,13 +2,14 @@ import { isEqual } from 'es-toolkit';
 import {
   dailySheetSchema,
   dutyEntrySchema,
+  dutyLocationSchema,
   dutyRevisionSchema,
   openingBalanceSchema,
   ruleChangeSchema,
 } from './schemas.js';
 
 // The current month and seven whole months cover the 30 weeks that the hours rules need.
-export const STARTUP_MONTH_COUNT = 8;
+const STARTUP_MONTH_COUNT = 8;
 
 const getFixedFields = ({ start, end, ...fields }) => ({ ...fields, start: Date.parse(start) });
 
@@ -50,6 +51,12 @@ export const hoursCollections = [
     schema: ruleChangeSchema,
     isPermanent: true,
     findEditError: () => 'Past rules cannot be changed. Choose new rules from a date.',
+  },
+  {
+    name: 'dutyLocations',
+    label: 'Towns in the log',
+    schema: dutyLocationSchema,
+    partitionField: 'at',
   },
   { name: 'openingBalances', label: 'Earlier hours', schema: openingBalanceSchema },
   {

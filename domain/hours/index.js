@@ -1,2 +1,31 @@
-export { listEffectiveEntries, sumDutyMinutes } from './log/entries.js';
+export { checkHours } from './checkHours.js';
+export { OFFICIAL_BAND_LABELS } from './findings.js';
+export {
+  CORRECTION_REASONS,
+  getReplacedDriveMinutes,
+  listShiftEntries,
+  planEntryCorrection,
+  planEntryRemoval,
+  planShiftDeclaration,
+} from './log/corrections.js';
+export { formatHoursCsv } from './log/csv.js';
+export { attachDayRecords } from './log/days.js';
+export { formatClockDuration } from './log/durations.js';
+export {
+  listDutyCorrections,
+  listEffectiveEntries,
+  overlapsSpan,
+  sumDutyMinutes,
+} from './log/entries.js';
+export { listHoursNotifications, listRestProgress } from './log/notifications.js';
+export { getCurrentRules } from './log/rules.js';
+export { createSetupFormSchema, listOpeningDates, toOpeningBalance } from './log/setup.js';
+export * from './log/statusChanges.js';
+export * from './log/summary.js';
+export {
+  dailySheetSchema,
+  dutyEntrySchema,
+  dutyRevisionSchema,
+  ruleChangeSchema,
+} from './schemas.js';
 export * from './vocabulary.js';

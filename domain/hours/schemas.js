@@ -44,6 +44,13 @@ export const dutyRevisionSchema = object({
   entry: defineOptionalObject(dutyEntrySchema),
 });
 
+/** Where an entry began. A position arrives after the entry is stored, so it is a record apart. */
+export const dutyLocationSchema = object({
+  entryId: defineId('Entry').required(),
+  at: defineInstant('Time').required(),
+  location: defineText('Town').required(),
+});
+
 export const ruleChangeSchema = object({
   effectiveFrom: defineInstant('Applies from').required(),
   ruleSet: defineChoice('Rules', Object.keys(RULE_SETS)).required(),

@@ -28,7 +28,8 @@ const isSequential = (segments) =>
 /** Sorts the prevailing entry first. Within a status, an entry without a qualifier prevails. */
 export const compareEntryRanks = (first, second) =>
   STATUS_RANKS[second.status] - STATUS_RANKS[first.status] ||
-  (first.statusQualifier ?? '').localeCompare(second.statusQualifier ?? '');
+  (first.statusQualifier ?? '').localeCompare(second.statusQualifier ?? '') ||
+  String(first.id).localeCompare(String(second.id));
 
 function splitAtBoundaries(cluster) {
   if (cluster.length === 1) return cluster;

@@ -1,6 +1,9 @@
-import { listEffectiveEntries } from '@haulworthy/domain';
+import { getCurrentRules, listEffectiveEntries, summarizeHours } from '@haulworthy/domain';
 import { createSelector } from '@reduxjs/toolkit';
+import { v4 as createUuid } from 'uuid';
 import { selectRecords } from './selectors.js';
+
+export const SUMMARY_MAX_AGE_MS = 15_000;
 
 const selectCollection = (collectionName) => (state) => selectRecords(state, collectionName);
 
@@ -8,3 +11,40 @@ export const selectDutyEntries = createSelector(
   [selectCollection('dutyEntries'), selectCollection('dutyRevisions')],
   listEffectiveEntries,
 );
+
+/** `selectDutyLog(state, region, timeZone)` returns the same object until one of its parts changes. */
+export const selectDutyLog = createSelector(
+  [
+    (state) => selectDutyEntries(state),
+    selectCollection('ruleChanges'),
+    selectCollection('openingBalances'),
+    (_state, region) => region,
+    (_state, _region, timeZone) => timeZone,
+  ],
+  (entries, ruleChanges, [openingBalance], region, timeZone) => {
+    return { entries, ruleChanges, openingBalance, settings: { region, timeZone } };
+  },
+);
+
+const summariesByLog = new WeakMap();
+
+/** Checks `dutyLog` once for all of its readers, and again when the result has aged. */
+export function getHoursSummary(dutyLog, now) {
+  const ageMs = Date.parse(now) - Date.parse(summariesByLog.get(dutyLog)?.now);
+  const isFresh = ageMs >= 0 && ageMs < SUMMARY_MAX_AGE_MS;
+  if (!isFresh) summariesByLog.set(dutyLog, summarizeHours(dutyLog, now));
+  return summariesByLog.get(dutyLog);
+}
+
+/**
+ * Writes what the domain function `plan` returns for the current entries. The rules in force are
+ * stored with it, so that a later change of `settings` cannot alter how these entries are judged.
+ */
+export const applyDutyPlan = ({ records, store }, { settings, now }, plan) =>
+  records.transact(() => {
+    const storedEntries = records.list('dutyEntries');
+    const entries = selectDutyEntries(store.getState());
+    const edits = plan({ storedEntries, entries, now, createId: createUuid });
+    const rules = getCurrentRules({ ruleChanges: records.list('ruleChanges'), settings, now });
+    return rules.id ? edits : [{ collectionName: 'ruleChanges', record: rules }, ...edits];
+  });

@@ -1,1 +1,11 @@
-export function useHoursNotifications() {}
+import { listHoursNotifications } from '@haulworthy/domain';
+import { useHours } from './useHours.js';
+import { useScheduledNotifications } from './useScheduledNotifications.js';
+
+export function useHoursNotifications() {
+  const notifications = listHoursNotifications(useHours());
+  useScheduledNotifications(
+    'hours',
+    notifications.map((notification) => ({ ...notification, route: 'Hours' })),
+  );
+}

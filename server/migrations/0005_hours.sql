@@ -19,6 +19,15 @@ create table duty_revisions (
   primary key (user_id, id)
 );
 
+create table duty_locations (
+  user_id uuid not null references users on delete cascade,
+  id uuid not null,
+  entry_id uuid not null,
+  at timestamptz not null,
+  location text not null,
+  primary key (user_id, id)
+);
+
 create table rule_changes (
   user_id uuid not null references users on delete cascade,
   id uuid not null,

@@ -51,6 +51,11 @@ export function listDutyCorrections(storedEntries, revisions) {
 export const findCurrentEntry = (entries) =>
   entries.filter((entry) => !entry.end).sort(compareEntryRanks)[0];
 
+/** `start` and `end` are instants. Without `end`, an entry or a span is open. */
+export const overlapsSpan = (entry, { start, end }) =>
+  (!end || Date.parse(entry.start) < Date.parse(end)) &&
+  (!entry.end || Date.parse(entry.end) > Date.parse(start));
+
 export function sumSegmentMinutes(segments, start, end) {
   const totals = { drive: 0, other: 0, available: 0, rest: 0 };
   for (const segment of listOverlapping(segments, start, end)) {

@@ -1,0 +1,57 @@
+// Days and weeks by index: day 0 is 1970-01-01, and week 0 is the Monday-to-Sunday week around it.
+import { memoize, range } from 'es-toolkit';
+import { IANAZone } from 'luxon';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js';
+
+const WEEK_MS = 7 * DAY_MS;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+export const toDayIndex = (date) => Date.parse(date) / DAY_MS;
+export const toDate = (dayIndex) => toInstant(dayIndex * DAY_MS).slice(0, 10);
+export const toWeekIndex = (dayIndex) => Math.floor((dayIndex + 3) / 7);
+export const getMondayIndex = (weekIndex) => weekIndex * 7 - 3;
+
+/** Returns a function from a wall-clock time in `timeZone`, written as UTC, to its timestamp. */
+const getZoneConverter = memoize((timeZone) => {
+  const zone = IANAZone.create(timeZone);
+  if (!zone.isValid) throw new RangeError(`timeZone must be an IANA zone, got ${timeZone}.`);
+  const readOffset = (timestamp) => zone.offset(timestamp) * MINUTE_MS;
+  const readWeekOffset = memoize((weekCount) => readOffset(weekCount * WEEK_MS));
+
+  // Intl is slow, so it is asked about single instants only in a week with a clock change.
+  function getOffset(timestamp) {
+    const weekCount = Math.floor(timestamp / WEEK_MS);
+    const offset = readWeekOffset(weekCount);
+    return offset === readWeekOffset(weekCount + 1) ? offset : readOffset(timestamp);
+  }
+  return memoize((wallTime) => wallTime - getOffset(wallTime - getOffset(wallTime - DAY_MS)));
+});
+
+function createCalendar(getDayStart) {
+  function getDayIndex(timestamp) {
+    let dayIndex = Math.floor(timestamp / DAY_MS) + 1;
+    while (getDayStart(dayIndex) > timestamp) dayIndex -= 1;
+    return dayIndex;
+  }
+  const getWeekIndex = (timestamp) => toWeekIndex(getDayIndex(timestamp));
+  const getWeekStart = (weekIndex) => getDayStart(getMondayIndex(weekIndex));
+  const getDay = (index) => ({ index, start: getDayStart(index), end: getDayStart(index + 1) });
+  const getWeek = (index) => ({ index, start: getWeekStart(index), end: getWeekStart(index + 1) });
+  return {
+    getDayIndex,
+    getWeekIndex,
+    getDay,
+    getWeek,
+    listDays: (start, end) => range(getDayIndex(start), getDayIndex(end) + 1).map(getDay),
+    listWeeks: (start, end) => range(getWeekIndex(start), getWeekIndex(end) + 1).map(getWeek),
+  };
+}
+
+export const UTC_CALENDAR = createCalendar((dayIndex) => dayIndex * DAY_MS);
+
+/** A day starts by the rules in force before it began, so no change of rules moves a past day. */
+export const createLocalCalendar = (getRulesAt) =>
+  createCalendar((dayIndex) => {
+    const { timeZone, dayStartHour = 0 } = getRulesAt(dayIndex * DAY_MS - MAX_UTC_OFFSET_MS);
+    return getZoneConverter(timeZone)(dayIndex * DAY_MS + dayStartHour * HOUR_MS);
+  });
