@@ -7,12 +7,16 @@ import { Dialog } from '../modal/Dialog.js';
 import { AppText, IconButton, Touchable } from '../ui/index.js';
 import { StoredImage } from './StoredImage.js';
 
-/** Two columns of stamped photos; a tap opens one. `getApiPath(fileId)` locates another user's. */
-export function PhotoGrid({ photos, onRemove, getApiPath }) {
+/**
+ * Two columns of stamped photos; a tap opens one. `getApiPath(fileId)` locates another user's.
+ * Stamps are in `timeZone`, by default the home-base zone.
+ */
+export function PhotoGrid({ photos, onRemove, getApiPath, timeZone }) {
   const { colors } = useTheme();
   const { settings } = useSettings();
   const [openPhoto, setOpenPhoto] = useState();
   if (photos.length === 0) return null;
+  const format = { region: settings.region, timeZone: timeZone ?? settings.timeZone };
   const getSource = ({ fileId }) => ({ fileId, apiPath: getApiPath?.(fileId) });
   return (
     <View style={styles.grid}>
@@ -21,7 +25,7 @@ export function PhotoGrid({ photos, onRemove, getApiPath }) {
           <Touchable aria-label={`View photo ${index + 1}`} onPress={() => setOpenPhoto(photo)}>
             <StoredImage {...getSource(photo)} style={styles.thumbnail} />
             <AppText variant="caption" color="muted" style={styles.stamp}>
-              {formatPhotoStamp(photo, settings)}
+              {formatPhotoStamp(photo, format)}
             </AppText>
           </Touchable>
           {onRemove && (
@@ -43,7 +47,7 @@ export function PhotoGrid({ photos, onRemove, getApiPath }) {
             contentFit="contain"
             style={styles.photo}
           />
-          <AppText color="muted">{formatPhotoStamp(openPhoto, settings)}</AppText>
+          <AppText color="muted">{formatPhotoStamp(openPhoto, format)}</AppText>
         </Dialog>
       )}
     </View>

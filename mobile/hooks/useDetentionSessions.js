@@ -1,0 +1,97 @@
+import {
+  createDetentionSession,
+  getDetentionSiteFields,
+  toPlainDate,
+  UserError,
+} from '@haulworthy/domain';
+import { useAdapters } from '../context/adapters.js';
+import { useDatabase } from '../context/database.js';
+import { showToast } from './toast.js';
+import { useJob } from './useJobs.js';
+import { useRecords } from './useRecords.js';
+import { useSettings } from './useSettings.js';
+
+const COLLECTION_NAME = 'detentionSessions';
+
+/** `sessions` are the loaded sessions: recent ones, and all running, unsent or unpaid ones. */
+export function useDetentionSessions() {
+  const { clock, haptics, location } = useAdapters();
+  const { records } = useDatabase();
+  const { settings } = useSettings();
+  const sessions = useRecords(COLLECTION_NAME);
+
+  /** Merges `getFields(storedSession)` into the session. */
+  const updateSession = ({ id }, getFields) => records.update(COLLECTION_NAME, id, getFields);
+
+  // Callers do not await this: the time is already stored, and a position can take seconds.
+  async function addPosition(session, toFields) {
+    const { position } = await location.getPosition();
+    if (!position) return;
+    await updateSession(session, () => toFields(position)).catch(() =>
+      showToast('Your position could not be saved.', 'danger'),
+    );
+  }
+
+  async function startDetention(job) {
+    const now = clock.getNow();
+    const [session] = await records.transact(() => {
+      const storedSessions = records.list(COLLECTION_NAME);
+      if (storedSessions.some(({ jobId, departAt }) => jobId === job.id && !departAt)) {
+        throw new UserError('The clock is already running for this job.');
+      }
+      const phoneTimeZone = clock.getTimeZone();
+      const record = createDetentionSession({ job, sessions: storedSessions, now, phoneTimeZone });
+      return [{ collectionName: COLLECTION_NAME, record }];
+    });
+    haptics.playSuccess();
+    addPosition(session, ({ lat, lng }) => ({ lat, lng }));
+  }
+
+  async function stopDetention(session) {
+    const departAt = clock.getNow();
+    await updateSession(session, () => ({ departAt }));
+    haptics.playSuccess();
+    addPosition(session, ({ lat, lng }) => ({ departLat: lat, departLng: lng }));
+  }
+
+  // The position of a late tap is not where the driver left, so it is removed.
+  function correctStop(session, { departAt, correctionReason }) {
+    if (Date.parse(departAt) > Date.parse(clock.getNow())) {
+      const message = 'That time is in the future.';
+      throw new UserError(message, { fieldErrors: { departAt: message } });
+    }
+    const fields = { departAt, correctionReason, departLat: null, departLng: null };
+    return updateSession(session, () => fields);
+  }
+
+  const setClaimStatus = (session, claimStatus) =>
+    updateSession(session, ({ sentAt, paidOn }) => {
+      const now = clock.getNow();
+      return {
+        claimStatus,
+        sentAt: claimStatus === 'draft' ? null : (sentAt ?? now),
+        paidOn: claimStatus === 'paid' ? (paidOn ?? toPlainDate(now, settings.timeZone)) : null,
+      };
+    });
+
+  return {
+    sessions,
+    updateSession,
+    startDetention,
+    stopDetention,
+    correctStop,
+    setClaimStatus,
+    changeSite: (session, job, site) =>
+      updateSession(session, () => getDetentionSiteFields(job, site, clock.getTimeZone())),
+    addNote: (session, text) =>
+      updateSession(session, ({ notes }) => ({ notes: [...notes, { at: clock.getNow(), text }] })),
+    deleteSession: ({ id }) => records.remove(COLLECTION_NAME, id),
+  };
+}
+
+/** Returns a loaded session and its job. Either is undefined once it has been deleted. */
+export function useDetentionSession(sessionId) {
+  const session = useRecords(COLLECTION_NAME).find(({ id }) => id === sessionId);
+  const { job } = useJob(session?.jobId);
+  return { session, job };
+}

@@ -1,0 +1,61 @@
+import {
+  CONSUMPTION_UNIT_LABELS,
+  CURRENCY_SYMBOLS,
+  DISTANCE_UNIT_LABELS,
+  FUEL_UNIT_LABELS,
+  toOptions,
+} from '@haulworthy/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FieldRow } from '../../components/form/FieldRow.js';
+import { ChoiceField, NumberField } from '../../components/form/index.js';
+import { Dialog } from '../../components/modal/Dialog.js';
+import { Button, Card, ListRow } from '../../components/ui/index.js';
+import { CURRENCY_OPTIONS, PER_FUEL_LABELS, SHORT_CONSUMPTION_LABELS } from './unitLabels.js';
+
+function UnitsDialog({ isCurrencyFixed, onClose }) {
+  return (
+    <Dialog title="Units for this load" onClose={onClose}>
+      {!isCurrencyFixed && <ChoiceField name="currency" label="Currency" options={CURRENCY_OPTIONS} />}
+      <ChoiceField name="distanceUnit" label="Distance" options={toOptions(DISTANCE_UNIT_LABELS)} />
+      <ChoiceField name="consumptionUnit" label="Consumption" options={toOptions(CONSUMPTION_UNIT_LABELS)} />
+      <ChoiceField name="fuelUnit" label="Fuel" options={toOptions(FUEL_UNIT_LABELS)} />
+      <Button label="Done" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** The inputs of a `useLoadForm` form. */
+export function LoadFields({ isCurrencyFixed }) {
+  const [isChoosingUnits, setIsChoosingUnits] = useState(false);
+  const [currency, distanceUnit, consumptionUnit, fuelUnit] = useWatch({
+    name: ['currency', 'distanceUnit', 'consumptionUnit', 'fuelUnit'],
+  });
+  const symbol = CURRENCY_SYMBOLS[currency];
+  const unitLabels = [
+    DISTANCE_UNIT_LABELS[distanceUnit],
+    CONSUMPTION_UNIT_LABELS[consumptionUnit],
+    FUEL_UNIT_LABELS[fuelUnit],
+  ];
+  return (
+    <Card>
+      <NumberField name="rate" label="Rate" unit={symbol} placeholder="For the whole load" />
+      <FieldRow>
+        <NumberField name="loadedDist" label="Loaded" unit={distanceUnit} />
+        <NumberField name="deadheadDist" label="Deadhead" unit={distanceUnit} placeholder="0" />
+      </FieldRow>
+      <FieldRow>
+        <NumberField name="consumption" label="Consumption" unit={SHORT_CONSUMPTION_LABELS[consumptionUnit]} />
+        <NumberField name="fuelPrice" label="Fuel price" unit={`${symbol}/${PER_FUEL_LABELS[fuelUnit]}`} />
+      </FieldRow>
+      <FieldRow>
+        <NumberField name="tolls" label="Tolls" unit={symbol} placeholder="0" />
+        <NumberField name="other" label="Other costs" unit={symbol} placeholder="0" />
+      </FieldRow>
+      <ListRow title="Units" subtitle={unitLabels.join(' · ')} onPress={() => setIsChoosingUnits(true)} />
+      {isChoosingUnits && (
+        <UnitsDialog isCurrencyFixed={isCurrencyFixed} onClose={() => setIsChoosingUnits(false)} />
+      )}
+    </Card>
+  );
+}
