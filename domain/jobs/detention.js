@@ -61,6 +61,9 @@ export function calculateSessionClaim(session, now = session.arriveAt) {
   return session.ratePerHour ? calculateDetentionClaim(terms) : calculateDetentionTimes(terms);
 }
 
+export const findRunningSession = (sessions, job) =>
+  sessions.find((session) => session.jobId === job.id && !session.departAt);
+
 /** True for a stopped session with time to charge, whose claim has not been sent. */
 export const isClaimUnsent = (session) =>
   session.claimStatus === 'draft' && calculateSessionClaim(session).billableMs > 0;

@@ -1,11 +1,12 @@
-export * from './activeJob.js';
 export { sumByCurrency } from './amounts.js';
 export * from './detention.js';
 export * from './history.js';
 export * from './jobProfit.js';
 export * from './jobsCsv.js';
+export * from './jobStates.js';
 export * from './loadProfit.js';
 export * from './moneyOwed.js';
 export * from './newSession.js';
 export * from './schemas.js';
 export * from './text.js';
+export * from './timeline.js';

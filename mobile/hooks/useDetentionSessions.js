@@ -1,5 +1,6 @@
 import {
   createDetentionSession,
+  findRunningSession,
   getDetentionSiteFields,
   toPlainDate,
   UserError,
@@ -36,7 +37,7 @@ export function useDetentionSessions() {
     const now = clock.getNow();
     const [session] = await records.transact(() => {
       const storedSessions = records.list(COLLECTION_NAME);
-      if (storedSessions.some(({ jobId, departAt }) => jobId === job.id && !departAt)) {
+      if (findRunningSession(storedSessions, job)) {
         throw new UserError('The clock is already running for this job.');
       }
       const phoneTimeZone = clock.getTimeZone();
@@ -76,6 +77,7 @@ export function useDetentionSessions() {
 
   return {
     sessions,
+    findRunningSession: (job) => findRunningSession(sessions, job),
     updateSession,
     startDetention,
     stopDetention,

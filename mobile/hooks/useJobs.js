@@ -1,4 +1,5 @@
 import {
+  findRunningSession,
   formatJobRoute,
   listSupersededJobs,
   resolveJobStates,
@@ -39,6 +40,9 @@ export function useJobs() {
   // A superseded job is stored as planned here, or it would become active as this one closes.
   async function closeJob({ id }, fields) {
     const [closedJob] = await records.transact(() => {
+      if (findRunningSession(records.list('detentionSessions'), { id })) {
+ throw new UserError('Stop the detention clock first.');
+}
       const currentJobs = records.list('jobs');
       const job = currentJobs.find((candidate) => candidate.id === id);
       return [

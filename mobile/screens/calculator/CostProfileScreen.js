@@ -1,11 +1,10 @@
-import { costProfileSchema, CURRENCY_SYMBOLS, DISTANCE_UNIT_LABELS, toOptions } from '@haulworthy/domain';
+import { costProfileSchema, CURRENCY_SYMBOLS } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, FormScreen, NumberField, useSchemaForm } from '../../components/form/index.js';
+import { FormScreen, NumberField, UnitField, useSchemaForm } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
 import { useCostProfile } from '../../hooks/useCostProfile.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { CURRENCY_OPTIONS } from './unitLabels.js';
 
 const EMPTY_VALUES = { monthlyFixedCosts: '', monthlyDist: '', maintenancePerDist: '', feePct: '' };
 
@@ -27,8 +26,8 @@ export function CostProfileScreen() {
         <NumberField name="feePct" label="Dispatch or factoring" unit="% of the rate" />
       </Card>
       <Card>
-        <ChoiceField name="currency" label="Currency" options={CURRENCY_OPTIONS} />
-        <ChoiceField name="distanceUnit" label="Distance" options={toOptions(DISTANCE_UNIT_LABELS)} />
+        <UnitField name="currency"  />
+        <UnitField name="distanceUnit"  />
       </Card>
     </FormScreen>
   );

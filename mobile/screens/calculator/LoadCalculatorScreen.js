@@ -25,7 +25,7 @@ export function LoadCalculatorScreen({ navigation, route }) {
     navigation.navigate(name, params);
   }
 
-  const openNewJob = () => openScreen('JobForm', { initialFields: convertLoadToJobFields(load) });
+  const openNewJob = () => openScreen('NewJob', { initialFields: convertLoadToJobFields(load) });
 
   async function saveToJob(job) {
     await updateJob(job, () => convertLoadToJobFields({ ...load, rate: load.rate ?? job.rate }));

@@ -3,23 +3,21 @@ import {
   CURRENCY_SYMBOLS,
   DISTANCE_UNIT_LABELS,
   FUEL_UNIT_LABELS,
-  toOptions,
 } from '@haulworthy/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FieldRow } from '../../components/form/FieldRow.js';
-import { ChoiceField, NumberField } from '../../components/form/index.js';
+import { FieldRow, NumberField, UnitField } from '../../components/form/index.js';
 import { Dialog } from '../../components/modal/Dialog.js';
 import { Button, Card, ListRow } from '../../components/ui/index.js';
-import { CURRENCY_OPTIONS, PER_FUEL_LABELS, SHORT_CONSUMPTION_LABELS } from './unitLabels.js';
+import { PER_FUEL_LABELS, SHORT_CONSUMPTION_LABELS } from './unitLabels.js';
 
 function UnitsDialog({ isCurrencyFixed, onClose }) {
   return (
     <Dialog title="Units for this load" onClose={onClose}>
-      {!isCurrencyFixed && <ChoiceField name="currency" label="Currency" options={CURRENCY_OPTIONS} />}
-      <ChoiceField name="distanceUnit" label="Distance" options={toOptions(DISTANCE_UNIT_LABELS)} />
-      <ChoiceField name="consumptionUnit" label="Consumption" options={toOptions(CONSUMPTION_UNIT_LABELS)} />
-      <ChoiceField name="fuelUnit" label="Fuel" options={toOptions(FUEL_UNIT_LABELS)} />
+      {!isCurrencyFixed && <UnitField name="currency"  />}
+      <UnitField name="distanceUnit"  />
+      <UnitField name="consumptionUnit"  />
+      <UnitField name="fuelUnit"  />
       <Button label="Done" onPress={onClose} />
     </Dialog>
   );

@@ -1,5 +1,3 @@
-import { CURRENCIES, CURRENCY_SYMBOLS } from '@haulworthy/domain';
-
 export const PER_DISTANCE_LABELS = { mi: 'mile', km: 'km' };
 export const PER_FUEL_LABELS = { l: 'L', gal_us: 'gal' };
 export const SHORT_CONSUMPTION_LABELS = {
@@ -8,7 +6,3 @@ export const SHORT_CONSUMPTION_LABELS = {
   l_per_100km: 'L/100 km',
   km_per_l: 'km/L',
 };
-export const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
-  value,
-  label: `${CURRENCY_SYMBOLS[value]} ${value}`,
-}));

@@ -1,3 +1,34 @@
+import { formatJobRoute, listPlannedJobs } from '@haulworthy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Card, ListRow } from '../../components/ui/index.js';
+import { useJobs } from '../../hooks/useJobs.js';
+import { DetentionControl } from '../detention/DetentionControl.js';
+
 export function JobCard() {
-  return null;
+  const navigation = useNavigation();
+  const { jobs, activeJob, startJob } = useJobs();
+  const job = activeJob ?? listPlannedJobs(jobs)[0];
+  if (!job) {
+    return (
+      <Card>
+        <ListRow icon="cube-outline" title="No active job" />
+        <Button label="Start a job" variant="secondary" onPress={() => navigation.navigate('NewJob')} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <ListRow
+        icon="cube-outline"
+        title={formatJobRoute(job)}
+        subtitle={[activeJob ? 'Active job' : 'Next job', job.ref].filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('Job', { jobId: job.id })}
+      />
+      {activeJob ? (
+        <DetentionControl job={job} />
+      ) : (
+        <Button label="Start this job" variant="secondary" onPress={() => startJob(job)} />
+      )}
+    </Card>
+  );
 }

@@ -1,3 +1,54 @@
-export function JobsScreen() {
-  return null;
+import {
+  formatCurrencyTotals,
+  listClosedJobs,
+  listPlannedJobs,
+  listReceivables,
+  sumByCurrency,
+} from '@haulworthy/domain';
+import { useMemo } from 'react';
+import { Button, Card, EmptyState, ListRow, ListScreen } from '../../components/ui/index.js';
+import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useJobs } from '../../hooks/useJobs.js';
+import { useRecordRange } from '../../hooks/useRecords.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { JobRow } from './JobRow.js';
+
+const RECENT_JOB_COUNT = 20;
+
+export function JobsScreen({ navigation }) {
+  const { settings } = useSettings();
+  const { jobs, activeJob } = useJobs();
+  const { sessions } = useDetentionSessions();
+  useRecordRange('jobs', { enabled: jobs.length < RECENT_JOB_COUNT });
+  const listedJobs = useMemo(
+    () => [activeJob, ...listPlannedJobs(jobs), ...listClosedJobs(jobs).slice(0, RECENT_JOB_COUNT)].filter(Boolean),
+    [activeJob, jobs],
+  );
+  const amountOwed = formatCurrencyTotals(sumByCurrency(listReceivables(jobs, sessions)));
+
+  const header = jobs.length > 0 && (
+    <Card>
+      <ListRow
+        icon="cash-outline"
+        title={amountOwed ? `${amountOwed} owed to you` : 'Nothing owed to you'}
+        onPress={() => navigation.navigate('MoneyOwed')}
+      />
+      <ListRow icon="stats-chart-outline" title="History and totals" onPress={() => navigation.navigate('JobHistory')} />
+    </Card>
+  );
+  return (
+    <ListScreen
+      items={listedJobs}
+      header={header}
+      renderItem={(job) => (
+        <JobRow job={job} sessions={sessions} settings={settings} onPress={() => navigation.navigate('Job', { jobId: job.id })} />
+      )}
+      empty={
+        <EmptyState icon="cube-outline" title="No jobs yet" message="A job keeps a load’s paperwork, hours and costs together, and shows what it paid." />
+      }
+      footer={
+        <Button label={activeJob ? 'Plan a job' : 'Start a job'} icon="add" onPress={() => navigation.navigate('NewJob')} />
+      }
+    />
+  );
 }

@@ -1,9 +1,4 @@
 import {
-  CONSUMPTION_UNIT_LABELS,
-  CURRENCIES,
-  CURRENCY_SYMBOLS,
-  DISTANCE_UNIT_LABELS,
-  FUEL_UNIT_LABELS,
   listTimeZoneOptions,
   REGION_LABELS,
   settingsSchema,
@@ -15,6 +10,7 @@ import {
   ChoiceField,
   FormScreen,
   SelectField,
+  UnitField,
   useSchemaForm,
 } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
@@ -28,10 +24,6 @@ const FIELD_NAMES = [
   'consumptionUnit',
   'fuelUnit',
 ];
-const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
-  value,
-  label: `${CURRENCY_SYMBOLS[value]} ${value}`,
-}));
 const formSchema = settingsSchema.pick(FIELD_NAMES);
 
 export function PreferencesScreen() {
@@ -50,23 +42,10 @@ export function PreferencesScreen() {
         />
       </Card>
       <Card>
-        <ChoiceField name="currency" label="Currency" options={CURRENCY_OPTIONS} />
-        <ChoiceField
-          name="distanceUnit"
-          label="Distance"
-          options={toOptions(DISTANCE_UNIT_LABELS)}
-        />
-        <ChoiceField
-          name="consumptionUnit"
-          label="Consumption"
-          options={toOptions(CONSUMPTION_UNIT_LABELS)}
-        />
-        <ChoiceField
-          name="fuelUnit"
-          label="Fuel"
-          hint="Past records keep the units they were saved in."
-          options={toOptions(FUEL_UNIT_LABELS)}
-        />
+        <UnitField name="currency"  />
+        <UnitField name="distanceUnit"  />
+        <UnitField name="consumptionUnit"  />
+        <UnitField name="fuelUnit" hint="Past records keep the units they were saved in." />
       </Card>
     </FormScreen>
   );

@@ -19,3 +19,10 @@ export function resolveJobStates(jobs) {
   const supersededJobs = listSupersededJobs(jobs);
   return jobs.map((job) => supersededJobs.find(({ id }) => id === job.id) ?? job);
 }
+
+/** Returns the planned `jobs`, the next pickup first. */
+export const listPlannedJobs = (jobs) =>
+  sortBy(
+    jobs.filter((job) => job.state === 'planned'),
+    [(job) => Date.parse(job.pickupAt ?? job.createdAt)],
+  );

@@ -1,0 +1,107 @@
+import {
+  calculateJobTotals,
+  formatCount,
+  formatCurrencyTotals,
+  formatDate,
+  getJobPeriod,
+  listClosedJobs,
+  toDateTime,
+  toOptions,
+} from '@haulworthy/domain';
+import { useState } from 'react';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Chips,
+  DetailRow,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  QueryState,
+  Row,
+  Stack,
+} from '../../components/ui/index.js';
+import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useJobs } from '../../hooks/useJobs.js';
+import { useJobsExport } from '../../hooks/useJobsExport.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRecordRange } from '../../hooks/useRecords.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { ProfitFigure } from './figures.js';
+import { JobRow } from './JobRow.js';
+
+const UNIT_OPTIONS = toOptions({ week: 'Week', month: 'Month' });
+
+const formatPeriod = (unit, { from }, settings) =>
+  unit === 'week'
+    ? `Week of ${formatDate(from, settings)}`
+    : toDateTime(from, settings.timeZone).toFormat('LLLL yyyy');
+
+function TotalsCard({ jobs, sessions }) {
+  const totals = calculateJobTotals(jobs, sessions);
+  return (
+    <Card>
+      {totals.profit.map(({ amount, currency }) => (
+        <ProfitFigure key={currency} profit={amount} currency={currency} />
+      ))}
+      <DetailRow label="Jobs" value={jobs.length} />
+      <DetailRow label="Revenue" value={formatCurrencyTotals(totals.revenue)} />
+      <DetailRow label="Costs" value={formatCurrencyTotals(totals.costs)} />
+      <DetailRow label="Detention paid on top" value={formatCurrencyTotals(totals.paidClaims)} />
+      {totals.unpricedCount > 0 && (
+        <Banner tone="warning" message={`Leaves out ${formatCount(totals.unpricedCount, 'job')} with no rate.`} />
+      )}
+      {totals.uncostedCount > 0 && (
+        <Banner tone="warning" message={`Includes ${formatCount(totals.uncostedCount, 'job')} with no costs entered.`} />
+      )}
+    </Card>
+  );
+}
+
+export function JobHistoryScreen({ navigation }) {
+  const { settings } = useSettings();
+  const { jobs } = useJobs();
+  const { sessions } = useDetentionSessions();
+  const exportJobs = useJobsExport();
+  // A job is stored under the month of its creation, and can close in any later one.
+  const queries = [useRecordRange('jobs'), useRecordRange('detentionSessions')];
+  const pendingQuery = queries.find((query) => !query.isSuccess);
+  const [{ unit, offset }, setSelection] = useState({ unit: 'week', offset: 0 });
+  const period = getJobPeriod({ unit, offset, now: useNow(), timeZone: settings.timeZone });
+  const periodName = formatPeriod(unit, period, settings);
+  const periodJobs = pendingQuery ? [] : listClosedJobs(jobs, period);
+
+  const header = (
+    <>
+      <Row spread wrap>
+        <Chips label="Period" options={UNIT_OPTIONS} value={unit} onChange={(nextUnit) => setSelection({ unit: nextUnit, offset: 0 })} />
+        <Button label="Export all" variant="text" onPress={() => exportJobs('All jobs')} />
+      </Row>
+      <Row>
+        <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => setSelection({ unit, offset: offset - 1 })} />
+        <Stack fill>
+          <AppText variant="heading" role="heading" align="center">
+            {periodName}
+          </AppText>
+        </Stack>
+        <IconButton icon="chevron-forward" label={`Next ${unit}`} disabled={offset === 0} onPress={() => setSelection({ unit, offset: offset + 1 })} />
+      </Row>
+      {periodJobs.length > 0 && <TotalsCard jobs={periodJobs} sessions={sessions} />}
+    </>
+  );
+  return (
+    <ListScreen
+      items={periodJobs}
+      header={header}
+      renderItem={(job) => (
+        <JobRow job={job} sessions={sessions} settings={settings} onPress={() => navigation.navigate('Job', { jobId: job.id })} />
+      )}
+      empty={pendingQuery ? <QueryState query={pendingQuery} /> : <EmptyState icon="stats-chart-outline" title={`No jobs closed in this ${unit}`} message="A job counts here once you close it." />}
+      footer={
+        <Button label={`Export ${unit} as CSV`} icon="share-outline" disabled={periodJobs.length === 0} onPress={() => exportJobs(`Jobs ${periodName}`, period)} />
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { defineDate, toPlainDate } from '@haulworthy/domain';
+import { object } from 'yup';
+import { DateField, FormDialog, useSchemaForm } from '../../components/form/index.js';
+import { useJobs } from '../../hooks/useJobs.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useSettings } from '../../hooks/useSettings.js';
+
+const formSchema = object({
+  paidOn: defineDate('Payment date')
+    .required()
+    .test('past', 'That date is in the future.', (paidOn, { options }) => paidOn <= options.context.today),
+});
+
+export function PaymentDialog({ job, onClose }) {
+  const { updateJob } = useJobs();
+  const today = toPlainDate(useNow(), useSettings().settings.timeZone);
+  const form = useSchemaForm(formSchema, { paidOn: today }, { context: { today } });
+  return (
+    <FormDialog form={form} title="Mark as paid" onSubmit={(values) => updateJob(job, () => values)} onClose={onClose}>
+      <DateField name="paidOn" label="Paid on" />
+    </FormDialog>
+  );
+}
