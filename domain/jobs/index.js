@@ -1,6 +1,7 @@
 export { sumByCurrency } from './amounts.js';
 export * from './detention.js';
 export * from './history.js';
+export * from './jobInspection.js';
 export * from './jobProfit.js';
 export * from './jobsCsv.js';
 export * from './jobStates.js';
@@ -9,4 +10,3 @@ export * from './moneyOwed.js';
 export * from './newSession.js';
 export * from './schemas.js';
 export * from './text.js';
-export * from './timeline.js';

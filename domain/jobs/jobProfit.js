@@ -23,6 +23,6 @@ export function calculateJobProfit(job) {
   return { revenue, costs, profit: revenue && roundAmount(Big(revenue).minus(costs ?? 0)) };
 }
 
-/** Returns undefined without a profit or without time on duty. */
-export const calculateProfitPerHour = (profit, dutyMinutes) =>
-  profit && divideAmount(Big(profit).times(60), dutyMinutes);
+/** Returns undefined without a profit, or with less than a minute on duty. */
+export const calculateProfitPerHour = (profit, onDutyMinutes) =>
+  profit && divideAmount(Big(profit).times(60), Math.floor(onDutyMinutes));

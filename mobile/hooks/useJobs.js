@@ -41,8 +41,8 @@ export function useJobs() {
   async function closeJob({ id }, fields) {
     const [closedJob] = await records.transact(() => {
       if (findRunningSession(records.list('detentionSessions'), { id })) {
- throw new UserError('Stop the detention clock first.');
-}
+        throw new UserError('Stop the detention clock first.');
+      }
       const currentJobs = records.list('jobs');
       const job = currentJobs.find((candidate) => candidate.id === id);
       return [

@@ -70,7 +70,8 @@ export function renderDetentionClaimBody({ images, ...details }) {
     describeEvent(event, session),
   ]);
   const amountDue =
-    claim.claimAmount && html`<h2>Amount due: ${formatMoney(claim.claimAmount, session.currency)}</h2>`;
+    claim.claimAmount &&
+    html`<h2>Amount due: ${formatMoney(claim.claimAmount, session.currency)}</h2>`;
   return html`${amountDue} ${renderParties(details)}
     <h2>Times (${formatTimeZone(session.timeZone)})</h2>
     ${renderTimes(session, claim, format)}

@@ -24,9 +24,11 @@ export function PhotoGrid({ photos, onRemove, getApiPath, timeZone }) {
         <View key={photo.fileId} style={[styles.card, { borderColor: colors.border }]}>
           <Touchable aria-label={`View photo ${index + 1}`} onPress={() => setOpenPhoto(photo)}>
             <StoredImage {...getSource(photo)} style={styles.thumbnail} />
-            <AppText variant="caption" color="muted" style={styles.stamp}>
-              {formatPhotoStamp(photo, format)}
-            </AppText>
+            {photo.at ? (
+              <AppText variant="caption" color="muted" style={styles.stamp}>
+                {formatPhotoStamp(photo, format)}
+              </AppText>
+            ) : null}
           </Touchable>
           {onRemove && (
             <IconButton
@@ -47,7 +49,9 @@ export function PhotoGrid({ photos, onRemove, getApiPath, timeZone }) {
             contentFit="contain"
             style={styles.photo}
           />
-          <AppText color="muted">{formatPhotoStamp(openPhoto, format)}</AppText>
+          {openPhoto.at ? (
+            <AppText color="muted">{formatPhotoStamp(openPhoto, format)}</AppText>
+          ) : null}
         </Dialog>
       )}
     </View>

@@ -20,7 +20,10 @@ export function CostBar({ load, result }) {
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors.mutedSurface }]}>
       {segments.map(({ label, amount, color }) => (
-        <View key={label} style={{ flex: Number(amount) / total, backgroundColor: colors[color] }} />
+        <View
+          key={label}
+          style={{ flex: Number(amount) / total, backgroundColor: colors[color] }}
+        />
       ))}
     </View>
   );

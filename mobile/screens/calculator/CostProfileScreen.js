@@ -15,19 +15,36 @@ export function CostProfileScreen() {
     costProfileSchema,
     pick({ ...EMPTY_VALUES, ...settings, ...costProfile }, Object.keys(costProfileSchema.fields)),
   );
-  const [currency, distanceUnit] = useWatch({ control: form.control, name: ['currency', 'distanceUnit'] });
+  const [currency, distanceUnit] = useWatch({
+    control: form.control,
+    name: ['currency', 'distanceUnit'],
+  });
   const symbol = CURRENCY_SYMBOLS[currency];
   return (
     <FormScreen form={form} onSubmit={saveCostProfile}>
       <Card>
-        <NumberField name="monthlyFixedCosts" label="Fixed costs a month" hint="Truck payments, insurance, permits and parking." unit={symbol} />
-        <NumberField name="monthlyDist" label="Distance a month" hint="Each load carries its share of the fixed costs." unit={distanceUnit} />
-        <NumberField name="maintenancePerDist" label={`Maintenance and ${terms.tyre}s`} unit={`${symbol}/${distanceUnit}`} />
+        <NumberField
+          name="monthlyFixedCosts"
+          label="Fixed costs a month"
+          hint="Truck payments, insurance, permits and parking."
+          unit={symbol}
+        />
+        <NumberField
+          name="monthlyDist"
+          label="Distance a month"
+          hint="Each load carries its share of the fixed costs."
+          unit={distanceUnit}
+        />
+        <NumberField
+          name="maintenancePerDist"
+          label={`Maintenance and ${terms.tyre}s`}
+          unit={`${symbol}/${distanceUnit}`}
+        />
         <NumberField name="feePct" label="Dispatch or factoring" unit="% of the rate" />
       </Card>
       <Card>
-        <UnitField name="currency"  />
-        <UnitField name="distanceUnit"  />
+        <UnitField name="currency" />
+        <UnitField name="distanceUnit" />
       </Card>
     </FormScreen>
   );

@@ -9,10 +9,17 @@ import { useLoadForm } from './useLoadForm.js';
 
 function CostSheetForm({ job }) {
   const { updateJob } = useJobs();
-  const { form, load } = useLoadForm({ ...job.costSheet, rate: job.rate ?? '', currency: job.currency });
+  const { form, load } = useLoadForm({
+    ...job.costSheet,
+    rate: job.rate ?? '',
+    currency: job.currency,
+  });
   return (
     <ProfitLayout load={load}>
-      <FormScreen form={form} onSubmit={(values) => updateJob(job, () => convertLoadToJobFields(values))}>
+      <FormScreen
+        form={form}
+        onSubmit={(values) => updateJob(job, () => convertLoadToJobFields(values))}
+      >
         <LoadFields isCurrencyFixed />
         <LoadResults load={load} />
       </FormScreen>

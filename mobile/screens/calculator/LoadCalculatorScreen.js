@@ -49,7 +49,12 @@ export function LoadCalculatorScreen({ navigation, route }) {
         </Screen>
       </ProfitLayout>
       {isChoosingJob && (
-        <SaveToJobDialog jobs={openJobs} onSelectJob={saveToJob} onNewJob={openNewJob} onClose={() => setIsChoosingJob(false)} />
+        <SaveToJobDialog
+          jobs={openJobs}
+          onSelectJob={saveToJob}
+          onNewJob={openNewJob}
+          onClose={() => setIsChoosingJob(false)}
+        />
       )}
     </FormProvider>
   );

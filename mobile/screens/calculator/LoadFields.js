@@ -14,10 +14,10 @@ import { PER_FUEL_LABELS, SHORT_CONSUMPTION_LABELS } from './unitLabels.js';
 function UnitsDialog({ isCurrencyFixed, onClose }) {
   return (
     <Dialog title="Units for this load" onClose={onClose}>
-      {!isCurrencyFixed && <UnitField name="currency"  />}
-      <UnitField name="distanceUnit"  />
-      <UnitField name="consumptionUnit"  />
-      <UnitField name="fuelUnit"  />
+      {!isCurrencyFixed && <UnitField name="currency" />}
+      <UnitField name="distanceUnit" />
+      <UnitField name="consumptionUnit" />
+      <UnitField name="fuelUnit" />
       <Button label="Done" onPress={onClose} />
     </Dialog>
   );
@@ -43,14 +43,26 @@ export function LoadFields({ isCurrencyFixed }) {
         <NumberField name="deadheadDist" label="Deadhead" unit={distanceUnit} placeholder="0" />
       </FieldRow>
       <FieldRow>
-        <NumberField name="consumption" label="Consumption" unit={SHORT_CONSUMPTION_LABELS[consumptionUnit]} />
-        <NumberField name="fuelPrice" label="Fuel price" unit={`${symbol}/${PER_FUEL_LABELS[fuelUnit]}`} />
+        <NumberField
+          name="consumption"
+          label="Consumption"
+          unit={SHORT_CONSUMPTION_LABELS[consumptionUnit]}
+        />
+        <NumberField
+          name="fuelPrice"
+          label="Fuel price"
+          unit={`${symbol}/${PER_FUEL_LABELS[fuelUnit]}`}
+        />
       </FieldRow>
       <FieldRow>
         <NumberField name="tolls" label="Tolls" unit={symbol} placeholder="0" />
         <NumberField name="other" label="Other costs" unit={symbol} placeholder="0" />
       </FieldRow>
-      <ListRow title="Units" subtitle={unitLabels.join(' · ')} onPress={() => setIsChoosingUnits(true)} />
+      <ListRow
+        title="Units"
+        subtitle={unitLabels.join(' · ')}
+        onPress={() => setIsChoosingUnits(true)}
+      />
       {isChoosingUnits && (
         <UnitsDialog isCurrencyFixed={isCurrencyFixed} onClose={() => setIsChoosingUnits(false)} />
       )}

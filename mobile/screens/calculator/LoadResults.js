@@ -1,7 +1,4 @@
-import {
-  calculateLoadProfit,
-  calculateProfitAfterRunningCosts,
-} from '@haulworthy/domain';
+import { calculateLoadProfit, calculateProfitAfterRunningCosts } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Card } from '../../components/ui/index.js';
 import { useCostProfile } from '../../hooks/useCostProfile.js';
@@ -35,17 +32,29 @@ function BreakdownCards({ load }) {
 function RunningCosts({ load }) {
   const { costProfile } = useCostProfile();
   if (!costProfile) {
-    return <AppText color="muted">Add fixed costs, maintenance and fees to see what a load really leaves.</AppText>;
+    return (
+      <AppText color="muted">
+        Add fixed costs, maintenance and fees to see what a load really leaves.
+      </AppText>
+    );
   }
   const result = load && calculateProfitAfterRunningCosts(load, costProfile);
   if (!result) {
-    return <AppText color="muted">Yours are saved, and apply to loads in {costProfile.currency}.</AppText>;
+    return (
+      <AppText color="muted">
+        Yours are saved, and apply to loads in {costProfile.currency}.
+      </AppText>
+    );
   }
   const { currency } = load;
   return (
     <>
       {result.profit ? (
-        <ProfitFigure label="Profit after running costs" profit={result.profit} currency={currency} />
+        <ProfitFigure
+          label="Profit after running costs"
+          profit={result.profit}
+          currency={currency}
+        />
       ) : null}
       <MoneyRow label="This load’s share" amount={result.runningCost} currency={currency} />
       <MoneyRow label="Rate that covers it all" amount={result.breakEvenRate} currency={currency} />

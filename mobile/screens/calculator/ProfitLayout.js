@@ -15,7 +15,10 @@ function Answer({ load, result }) {
     <Row spread wrap>
       <ProfitFigure profit={profit} currency={load.currency} />
       {marginPct ? (
-        <Badge label={Number(profit) < 0 ? 'Loss' : `${marginPct}% margin`} tone={getProfitColor(profit)} />
+        <Badge
+          label={Number(profit) < 0 ? 'Loss' : `${marginPct}% margin`}
+          tone={getProfitColor(profit)}
+        />
       ) : null}
     </Row>
   );
@@ -27,7 +30,10 @@ export function ProfitLayout({ load, children }) {
   const result = load && calculateLoadProfit(load);
   return (
     <Stack gap="none" fill>
-      <Stack gap="xs" style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <Stack
+        gap="xs"
+        style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}
+      >
         <Answer load={load} result={result} />
         <CostBar load={load} result={result} />
       </Stack>

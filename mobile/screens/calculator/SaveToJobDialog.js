@@ -4,7 +4,11 @@ import { Button, ListRow } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 
 const describeJob = (job) =>
-  [job.state === 'active' ? 'Active' : 'Planned', job.ref, job.costSheet && 'Replaces its cost sheet']
+  [
+    job.state === 'active' ? 'Active' : 'Planned',
+    job.ref,
+    job.costSheet && 'Replaces its cost sheet',
+  ]
     .filter(Boolean)
     .join(' · ');
 

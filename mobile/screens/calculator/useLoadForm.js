@@ -37,7 +37,9 @@ export function useLoadForm(initialValues) {
     const priceUnit = getPriceUnit(load);
     if (fuelValues[consumptionUnit] === consumption && fuelValues[priceUnit] === fuelPrice) return;
     // A failed write only means that the next calculation starts with older values.
-    setFuelValues({ ...fuelValues, [consumptionUnit]: consumption, [priceUnit]: fuelPrice }).catch(noop);
+    setFuelValues({ ...fuelValues, [consumptionUnit]: consumption, [priceUnit]: fuelPrice }).catch(
+      noop,
+    );
   });
   useEffect(() => {
     if (load) rememberFuelValues(load);

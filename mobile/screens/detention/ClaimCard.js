@@ -22,7 +22,12 @@ export function ClaimCard({ session }) {
     <Card>
       <Figure label="Claim" value={amount} />
       <DetailRow label="Time on site" value={duration} />
-      <Chips label="Claim status" options={toOptions(CLAIM_STATUS_LABELS)} value={session.claimStatus} onChange={changeStatus} />
+      <Chips
+        label="Claim status"
+        options={toOptions(CLAIM_STATUS_LABELS)}
+        value={session.claimStatus}
+        onChange={changeStatus}
+      />
     </Card>
   );
 }

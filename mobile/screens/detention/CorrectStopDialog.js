@@ -1,6 +1,11 @@
 import { detentionSessionSchema, formatTimeZone } from '@haulworthy/domain';
 import { object } from 'yup';
-import { DateTimeField, FormDialog, TextField, useSchemaForm } from '../../components/form/index.js';
+import {
+  DateTimeField,
+  FormDialog,
+  TextField,
+  useSchemaForm,
+} from '../../components/form/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useNow } from '../../hooks/useNow.js';
 
@@ -20,9 +25,24 @@ export function CorrectStopDialog({ session, onClose }) {
     correctionReason: session.correctionReason ?? '',
   });
   return (
-    <FormDialog form={form} title="When did you leave?" onSubmit={(values) => correctStop(session, values)} onClose={onClose}>
-      <DateTimeField name="departAt" label="Departure" timeZone={session.timeZone} hint={formatTimeZone(session.timeZone)} />
-      <TextField name="correctionReason" label="Reason" hint="The claim marks this time as entered by hand, and prints the reason." multiline />
+    <FormDialog
+      form={form}
+      title="When did you leave?"
+      onSubmit={(values) => correctStop(session, values)}
+      onClose={onClose}
+    >
+      <DateTimeField
+        name="departAt"
+        label="Departure"
+        timeZone={session.timeZone}
+        hint={formatTimeZone(session.timeZone)}
+      />
+      <TextField
+        name="correctionReason"
+        label="Reason"
+        hint="The claim marks this time as entered by hand, and prints the reason."
+        multiline
+      />
     </FormDialog>
   );
 }

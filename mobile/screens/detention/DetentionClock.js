@@ -15,7 +15,9 @@ function ChargeBadge({ session, now }) {
     const time = formatTime(freeEndAt, { region, timeZone });
     return <Badge label={`Free until ${time} ${formatTimeZone(timeZone)}`} icon="time-outline" />;
   }
-  const label = claimAmount ? `${formatMoney(claimAmount, currency)} to claim so far` : 'Free time is over';
+  const label = claimAmount
+    ? `${formatMoney(claimAmount, currency)} to claim so far`
+    : 'Free time is over';
   return <Badge label={label} tone="warning" icon="cash" />;
 }
 
@@ -25,7 +27,10 @@ export function DetentionClock({ session }) {
   const elapsedMs = Math.max(0, Date.parse(now) - Date.parse(session.arriveAt));
   return (
     <Stack gap="xs">
-      <Figure label={`Waiting at ${session.facility}`} value={Duration.fromMillis(elapsedMs).toFormat('h:mm:ss')} />
+      <Figure
+        label={`Waiting at ${session.facility}`}
+        value={Duration.fromMillis(elapsedMs).toFormat('h:mm:ss')}
+      />
       <ChargeBadge session={session} now={now} />
     </Stack>
   );

@@ -13,14 +13,24 @@ export function DetentionNoticeScreen({ route }) {
   if (!session || session.departAt) {
     return (
       <Screen>
-        <EmptyState icon="hourglass-outline" title="This clock has stopped" message="There is no notice to send." />
+        <EmptyState
+          icon="hourglass-outline"
+          title="This clock has stopped"
+          message="There is no notice to send."
+        />
       </Screen>
     );
   }
   const notice = formatDetentionNotice({ session, job, settings, now });
   return (
-    <Screen footer={<Button label="Send notice" icon="paper-plane-outline" onPress={() => shareText(notice)} />}>
-      <AppText color="muted">Many brokers pay detention only if they hear before free time ends.</AppText>
+    <Screen
+      footer={
+        <Button label="Send notice" icon="paper-plane-outline" onPress={() => shareText(notice)} />
+      }
+    >
+      <AppText color="muted">
+        Many brokers pay detention only if they hear before free time ends.
+      </AppText>
       <Card>
         <AppText selectable>{notice}</AppText>
       </Card>

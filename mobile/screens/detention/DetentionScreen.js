@@ -1,6 +1,16 @@
 import { formatDate, formatJobRoute } from '@haulworthy/domain';
 import { orderBy } from 'es-toolkit';
-import { AppText, Badge, Button, Card, EmptyState, ListRow, ListScreen, QueryState, UpgradeBanner } from '../../components/ui/index.js';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  ListScreen,
+  QueryState,
+  UpgradeBanner,
+} from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { useRecordRange } from '../../hooks/useRecords.js';
@@ -53,9 +63,21 @@ export function DetentionScreen({ navigation }) {
       items={orderBy(sessions, ['arriveAt'], ['desc'])}
       header={<UpgradeBanner tier="pro" />}
       renderItem={(session) => (
-        <SessionRow session={session} region={region} onPress={() => navigation.navigate('DetentionSession', { sessionId: session.id })} />
+        <SessionRow
+          session={session}
+          region={region}
+          onPress={() => navigation.navigate('DetentionSession', { sessionId: session.id })}
+        />
       )}
-      empty={query.isSuccess ? <EmptyState icon="hourglass-outline" title="Get paid for waiting" message="Start the clock when you arrive. Your time and position become the proof for a claim." /> : null}
+      empty={
+        query.isSuccess ? (
+          <EmptyState
+            icon="hourglass-outline"
+            title="Get paid for waiting"
+            message="Start the clock when you arrive. Your time and position become the proof for a claim."
+          />
+        ) : null
+      }
       ListFooterComponent={<QueryState query={query} />}
       footer={footer}
     />

@@ -27,12 +27,22 @@ export function DetentionSessionScreen({ navigation, route }) {
           <DetentionClock session={session} />
           <NotificationPermissionBanner subject="detention alerts" isTimeCritical />
           {hasPro && (
-            <Button label="Notify the broker" icon="paper-plane-outline" variant="secondary" onPress={() => navigation.navigate('DetentionNotice', { sessionId })} />
+            <Button
+              label="Notify the broker"
+              icon="paper-plane-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('DetentionNotice', { sessionId })}
+            />
           )}
         </Card>
       )}
       {isEditable && !session.ratePerHour && (
-        <Banner tone="warning" title="Add the hourly rate" message="It is on your rate confirmation, and is kept for next time." onPress={openTerms} />
+        <Banner
+          tone="warning"
+          title="Add the hourly rate"
+          message="It is on your rate confirmation, and is kept for next time."
+          onPress={openTerms}
+        />
       )}
       <TermsCard session={session} job={job} onEdit={isEditable ? openTerms : undefined} />
       <EvidenceCard session={session} isEditable={isEditable} />

@@ -1,6 +1,12 @@
 import { CURRENCY_SYMBOLS, detentionSessionSchema } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
-import { FieldRow, FormScreen, NumberField, TextField, useSchemaForm } from '../../components/form/index.js';
+import {
+  FieldRow,
+  FormScreen,
+  NumberField,
+  TextField,
+  useSchemaForm,
+} from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
 import { useDetentionSession, useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { MissingRecordScreen } from '../jobs/MissingRecordScreen.js';
@@ -21,11 +27,22 @@ function TermsForm({ session }) {
           <NumberField name="ratePerHour" label="Hourly rate" unit={symbol} />
           <NumberField name="freeHours" label="Free hours" unit="h" />
         </FieldRow>
-        <NumberField name="maxClaimAmount" label="Cap" unit={symbol} hint="The most this broker pays for a wait, if there is a limit." />
+        <NumberField
+          name="maxClaimAmount"
+          label="Cap"
+          unit={symbol}
+          hint="The most this broker pays for a wait, if there is a limit."
+        />
       </Card>
       <Card>
         <TextField name="facility" label="Facility" autoCapitalize="words" />
-        <ZonedTimeFields name="appointmentAt" label="Appointment" timeZoneName="timeZone" timeZoneLabel="Facility time zone" hint="If you arrive early, free time starts at the appointment." />
+        <ZonedTimeFields
+          name="appointmentAt"
+          label="Appointment"
+          timeZoneName="timeZone"
+          timeZoneLabel="Facility time zone"
+          hint="If you arrive early, free time starts at the appointment."
+        />
       </Card>
     </FormScreen>
   );

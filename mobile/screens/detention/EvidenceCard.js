@@ -1,4 +1,10 @@
-import { detentionNoteSchema, formatDateTime, formatPosition, formatTimeZone, listDetentionEvents } from '@haulworthy/domain';
+import {
+  detentionNoteSchema,
+  formatDateTime,
+  formatPosition,
+  formatTimeZone,
+  listDetentionEvents,
+} from '@haulworthy/domain';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { FormDialog, TextField, useSchemaForm } from '../../components/form/index.js';
@@ -22,8 +28,19 @@ function NoteDialog({ session, onClose }) {
   const { addNote } = useDetentionSessions();
   const form = useSchemaForm(noteFormSchema, { text: '' });
   return (
-    <FormDialog form={form} title="Add a note" onSubmit={({ text }) => addNote(session, text)} onClose={onClose}>
-      <TextField name="text" label="Note" hint="Who you spoke to, the door number, the reason given." multiline autoFocus />
+    <FormDialog
+      form={form}
+      title="Add a note"
+      onSubmit={({ text }) => addNote(session, text)}
+      onClose={onClose}
+    >
+      <TextField
+        name="text"
+        label="Note"
+        hint="Who you spoke to, the door number, the reason given."
+        multiline
+        autoFocus
+      />
     </FormDialog>
   );
 }
@@ -44,7 +61,8 @@ export function EvidenceCard({ session, isEditable }) {
   const [isAddingNote, setIsAddingNote] = useState(false);
   const events = listDetentionEvents(session);
 
-  const addPhoto = (photo) => updateSession(session, ({ photos }) => ({ photos: [...photos, photo] }));
+  const addPhoto = (photo) =>
+    updateSession(session, ({ photos }) => ({ photos: [...photos, photo] }));
 
   async function removeEvent(event) {
     const isConfirmed = await confirm({
@@ -62,7 +80,12 @@ export function EvidenceCard({ session, isEditable }) {
 
   const renderRemoveButton = (event) =>
     isEditable && (event.photo || event.note) ? (
-      <IconButton icon="trash-outline" label={`Remove ${event.kind}`} color="muted" onPress={() => removeEvent(event)} />
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${event.kind}`}
+        color="muted"
+        onPress={() => removeEvent(event)}
+      />
     ) : null;
 
   return (
@@ -83,7 +106,12 @@ export function EvidenceCard({ session, isEditable }) {
       {isEditable && (
         <Stack gap="sm">
           <AddPhotoButtons onAdd={addPhoto} />
-          <Button label="Add a note" icon="chatbox-outline" variant="secondary" onPress={() => setIsAddingNote(true)} />
+          <Button
+            label="Add a note"
+            icon="chatbox-outline"
+            variant="secondary"
+            onPress={() => setIsAddingNote(true)}
+          />
         </Stack>
       )}
       {isAddingNote && <NoteDialog session={session} onClose={() => setIsAddingNote(false)} />}

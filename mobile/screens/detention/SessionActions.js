@@ -54,11 +54,19 @@ export function SecondarySessionActions({ session, job, isEditable }) {
   return (
     <>
       {(isEditable || !session.departAt) && (
-        <Button label={session.departAt ? 'Correct the stop time' : 'I forgot to stop the clock'} variant="secondary" onPress={() => setIsCorrecting(true)} />
+        <Button
+          label={session.departAt ? 'Correct the stop time' : 'I forgot to stop the clock'}
+          variant="secondary"
+          onPress={() => setIsCorrecting(true)}
+        />
       )}
-      {session.photos.length > 0 && <Button label="Share the photos" variant="secondary" onPress={sharePhotos} />}
+      {session.photos.length > 0 && (
+        <Button label="Share the photos" variant="secondary" onPress={sharePhotos} />
+      )}
       <Button label="Delete detention" variant="danger" onPress={confirmDelete} />
-      {isCorrecting && <CorrectStopDialog session={session} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && (
+        <CorrectStopDialog session={session} onClose={() => setIsCorrecting(false)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { calculateSessionClaim, CLAIM_STATUS_LABELS, formatDuration, formatMoney, MINUTE_MS } from '@haulworthy/domain';
+import {
+  calculateSessionClaim,
+  CLAIM_STATUS_LABELS,
+  formatDuration,
+  formatMoney,
+  MINUTE_MS,
+} from '@haulworthy/domain';
 
 const CLAIM_STATUS_BADGES = {
   draft: { tone: 'warning', icon: 'create' },
@@ -10,12 +16,19 @@ const CLAIM_STATUS_BADGES = {
 /** Returns the props of the session's `badge`, and the texts `amount`, `duration` and `summary`. */
 export function describeSession(session) {
   if (!session.departAt) {
-    return { badge: { label: 'Clock running', tone: 'primary', icon: 'hourglass' }, summary: 'Clock running' };
+    return {
+      badge: { label: 'Clock running', tone: 'primary', icon: 'hourglass' },
+      summary: 'Clock running',
+    };
   }
   const { elapsedMs, billableMs, claimAmount } = calculateSessionClaim(session);
   const duration = formatDuration(elapsedMs / MINUTE_MS);
   if (billableMs === 0) {
-    return { badge: { label: 'Within free time', icon: 'checkmark' }, duration, summary: `${duration} · Within free time` };
+    return {
+      badge: { label: 'Within free time', icon: 'checkmark' },
+      duration,
+      summary: `${duration} · Within free time`,
+    };
   }
   const label = CLAIM_STATUS_LABELS[session.claimStatus];
   const amount = claimAmount && formatMoney(claimAmount, session.currency);

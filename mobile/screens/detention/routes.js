@@ -8,5 +8,10 @@ export const detentionRoutes = [
   { name: 'Detention', component: DetentionScreen, title: 'Detention' },
   { name: 'DetentionSession', component: DetentionSessionScreen, title: 'Detention' },
   { name: 'DetentionTerms', component: DetentionTermsScreen, title: 'Terms', tier: 'pro' },
-  { name: 'DetentionNotice', component: DetentionNoticeScreen, title: 'Notice to the broker', tier: 'pro' },
+  {
+    name: 'DetentionNotice',
+    component: DetentionNoticeScreen,
+    title: 'Notice to the broker',
+    tier: 'pro',
+  },
 ];

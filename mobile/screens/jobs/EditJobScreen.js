@@ -10,22 +10,30 @@ import { getEmptyJobValues, jobFormSchema, omitUnusedTimeZones } from './jobForm
 import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 const startedJobSchema = jobFormSchema.shape({ startedAt: defineInstant('Start time') });
-const closedJobSchema = startedJobSchema.concat(cancellationSchema).shape({
-  closedAt: defineInstant('Closing time').test(
-    'order',
-    'The job cannot close before it started.',
-    (closedAt, { parent }) => !(Date.parse(closedAt) < Date.parse(parent.startedAt)),
-  ),
-});
+const closedJobSchema = startedJobSchema
+  .concat(cancellationSchema)
+  .shape({
+    closedAt: defineInstant('Closing time').test(
+      'order',
+      'The job cannot close before it started.',
+      (closedAt, { parent }) => !(Date.parse(closedAt) < Date.parse(parent.startedAt)),
+    ),
+  });
 const STATE_SCHEMAS = { planned: jobFormSchema, active: startedJobSchema, closed: closedJobSchema };
 
 function EditJobForm({ job }) {
   const { settings } = useSettings();
   const { updateJob } = useJobs();
   const schema = STATE_SCHEMAS[job.state];
-  const form = useSchemaForm(schema, pick({ ...getEmptyJobValues(settings), ...job }, Object.keys(schema.fields)));
+  const form = useSchemaForm(
+    schema,
+    pick({ ...getEmptyJobValues(settings), ...job }, Object.keys(schema.fields)),
+  );
   return (
-    <FormScreen form={form} onSubmit={(values) => updateJob(job, () => omitUnusedTimeZones(values))}>
+    <FormScreen
+      form={form}
+      onSubmit={(values) => updateJob(job, () => omitUnusedTimeZones(values))}
+    >
       {job.isCancelled && (
         <Card>
           <CancellationFields currency={job.currency} />

@@ -54,9 +54,22 @@ export function SecondaryJobActions({ job }) {
 
   return (
     <>
-      <Button label="Edit job" icon="create-outline" variant="secondary" onPress={() => navigation.navigate('EditJob', { jobId: job.id })} />
-      {job.state !== 'closed' && <Button label="Cancel job" variant="secondary" onPress={() => setIsCancelling(true)} />}
-      {job.paidOn ? <Button label="Mark as unpaid" variant="secondary" onPress={() => updateJob(job, () => ({ paidOn: null }))} /> : null}
+      <Button
+        label="Edit job"
+        icon="create-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate('EditJob', { jobId: job.id })}
+      />
+      {job.state !== 'closed' && (
+        <Button label="Cancel job" variant="secondary" onPress={() => setIsCancelling(true)} />
+      )}
+      {job.paidOn ? (
+        <Button
+          label="Mark as unpaid"
+          variant="secondary"
+          onPress={() => updateJob(job, () => ({ paidOn: null }))}
+        />
+      ) : null}
       <Button label="Delete job" variant="danger" onPress={confirmDelete} />
       {isCancelling && <CancelJobDialog job={job} onClose={() => setIsCancelling(false)} />}
     </>

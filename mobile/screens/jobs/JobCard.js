@@ -12,7 +12,11 @@ export function JobCard() {
     return (
       <Card>
         <ListRow icon="cube-outline" title="No active job" />
-        <Button label="Start a job" variant="secondary" onPress={() => navigation.navigate('NewJob')} />
+        <Button
+          label="Start a job"
+          variant="secondary"
+          onPress={() => navigation.navigate('NewJob')}
+        />
       </Card>
     );
   }

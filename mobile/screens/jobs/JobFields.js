@@ -11,21 +11,37 @@ export function JobFields({ isCurrencyFixed }) {
   const isInUs = useSettings().settings.region === 'US';
   const [currency, vehicleId] = useWatch({ name: ['currency', 'vehicleId'] });
   const truckOptions = useVehicles()
-    .allVehicles.filter((vehicle) => vehicle.id === vehicleId || (isTruck(vehicle) && !vehicle.retiredAt))
+    .allVehicles.filter(
+      (vehicle) => vehicle.id === vehicleId || (isTruck(vehicle) && !vehicle.retiredAt),
+    )
     .map(({ id, reg }) => ({ value: id, label: reg }));
   return (
     <>
       <Card>
         <SiteFields site="pickup" />
-<SiteFields site="drop" />
-        <NumberField name="rate" label="Rate" unit={CURRENCY_SYMBOLS[currency]} hint="Leave it empty if you drive for a wage." />
+        <SiteFields site="drop" />
+        <NumberField
+          name="rate"
+          label="Rate"
+          unit={CURRENCY_SYMBOLS[currency]}
+          hint="Leave it empty if you drive for a wage."
+        />
         {!isInUs && !isCurrencyFixed && <UnitField name="currency" />}
       </Card>
       <Card title="Optional details">
-        <TextField name="ref" label="Load reference" autoCapitalize="characters" autoCorrect={false} />
+        <TextField
+          name="ref"
+          label="Load reference"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <TextField name="brokerName" label="Broker or customer" autoCapitalize="words" />
-        {isInUs && <TextField name="brokerMc" label="Broker’s MC number" keyboardType="number-pad" />}
-        {truckOptions.length > 0 && <SelectField name="vehicleId" label="Vehicle" options={truckOptions} />}
+        {isInUs && (
+          <TextField name="brokerMc" label="Broker’s MC number" keyboardType="number-pad" />
+        )}
+        {truckOptions.length > 0 && (
+          <SelectField name="vehicleId" label="Vehicle" options={truckOptions} />
+        )}
       </Card>
     </>
   );

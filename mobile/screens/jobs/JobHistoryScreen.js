@@ -51,10 +51,16 @@ function TotalsCard({ jobs, sessions }) {
       <DetailRow label="Costs" value={formatCurrencyTotals(totals.costs)} />
       <DetailRow label="Detention paid on top" value={formatCurrencyTotals(totals.paidClaims)} />
       {totals.unpricedCount > 0 && (
-        <Banner tone="warning" message={`Leaves out ${formatCount(totals.unpricedCount, 'job')} with no rate.`} />
+        <Banner
+          tone="warning"
+          message={`Leaves out ${formatCount(totals.unpricedCount, 'job')} with no rate.`}
+        />
       )}
       {totals.uncostedCount > 0 && (
-        <Banner tone="warning" message={`Includes ${formatCount(totals.uncostedCount, 'job')} with no costs entered.`} />
+        <Banner
+          tone="warning"
+          message={`Includes ${formatCount(totals.uncostedCount, 'job')} with no costs entered.`}
+        />
       )}
     </Card>
   );
@@ -76,17 +82,31 @@ export function JobHistoryScreen({ navigation }) {
   const header = (
     <>
       <Row spread wrap>
-        <Chips label="Period" options={UNIT_OPTIONS} value={unit} onChange={(nextUnit) => setSelection({ unit: nextUnit, offset: 0 })} />
+        <Chips
+          label="Period"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={(nextUnit) => setSelection({ unit: nextUnit, offset: 0 })}
+        />
         <Button label="Export all" variant="text" onPress={() => exportJobs('All jobs')} />
       </Row>
       <Row>
-        <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => setSelection({ unit, offset: offset - 1 })} />
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${unit}`}
+          onPress={() => setSelection({ unit, offset: offset - 1 })}
+        />
         <Stack fill>
           <AppText variant="heading" role="heading" align="center">
             {periodName}
           </AppText>
         </Stack>
-        <IconButton icon="chevron-forward" label={`Next ${unit}`} disabled={offset === 0} onPress={() => setSelection({ unit, offset: offset + 1 })} />
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${unit}`}
+          disabled={offset === 0}
+          onPress={() => setSelection({ unit, offset: offset + 1 })}
+        />
       </Row>
       {periodJobs.length > 0 && <TotalsCard jobs={periodJobs} sessions={sessions} />}
     </>
@@ -96,11 +116,31 @@ export function JobHistoryScreen({ navigation }) {
       items={periodJobs}
       header={header}
       renderItem={(job) => (
-        <JobRow job={job} sessions={sessions} settings={settings} onPress={() => navigation.navigate('Job', { jobId: job.id })} />
+        <JobRow
+          job={job}
+          sessions={sessions}
+          settings={settings}
+          onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        />
       )}
-      empty={pendingQuery ? <QueryState query={pendingQuery} /> : <EmptyState icon="stats-chart-outline" title={`No jobs closed in this ${unit}`} message="A job counts here once you close it." />}
+      empty={
+        pendingQuery ? (
+          <QueryState query={pendingQuery} />
+        ) : (
+          <EmptyState
+            icon="stats-chart-outline"
+            title={`No jobs closed in this ${unit}`}
+            message="A job counts here once you close it."
+          />
+        )
+      }
       footer={
-        <Button label={`Export ${unit} as CSV`} icon="share-outline" disabled={periodJobs.length === 0} onPress={() => exportJobs(`Jobs ${periodName}`, period)} />
+        <Button
+          label={`Export ${unit} as CSV`}
+          icon="share-outline"
+          disabled={periodJobs.length === 0}
+          onPress={() => exportJobs(`Jobs ${periodName}`, period)}
+        />
       }
     />
   );

@@ -13,7 +13,8 @@ export function JobPhotosItem({ job, field, title }) {
   const { updateJob } = useJobs();
   const [isAdding, setIsAdding] = useState(false);
   const photos = job[field] ?? [];
-  const updatePhotos = (getPhotos) => updateJob(job, (storedJob) => ({ [field]: getPhotos(storedJob[field] ?? []) }));
+  const updatePhotos = (getPhotos) =>
+    updateJob(job, (storedJob) => ({ [field]: getPhotos(storedJob[field] ?? []) }));
 
   async function addPhoto(photo) {
     await updatePhotos((storedPhotos) => [...storedPhotos, photo]);
@@ -27,7 +28,8 @@ export function JobPhotosItem({ job, field, title }) {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) await updatePhotos((storedPhotos) => storedPhotos.filter((photo) => photo.fileId !== fileId));
+    if (isConfirmed)
+      await updatePhotos((storedPhotos) => storedPhotos.filter((photo) => photo.fileId !== fileId));
   }
 
   return (
@@ -35,7 +37,9 @@ export function JobPhotosItem({ job, field, title }) {
       icon="document-text-outline"
       tone={photos.length > 0 ? 'primary' : 'muted'}
       title={title}
-      subtitle={photos.length > 0 ? `${formatCount(photos.length, 'photo')} · Add another` : 'Add a photo'}
+      subtitle={
+        photos.length > 0 ? `${formatCount(photos.length, 'photo')} · Add another` : 'Add a photo'
+      }
       onPress={() => setIsAdding(true)}
     >
       <PhotoGrid photos={photos} onRemove={removePhoto} />

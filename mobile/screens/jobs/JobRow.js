@@ -37,10 +37,18 @@ export function JobRow({ job, sessions, settings, onPress }) {
   const details = [formatJobDay(job, settings), job.brokerName ?? job.ref];
   return (
     <Card onPress={onPress}>
-      <ListRow title={formatJobRoute(job)} subtitle={details.filter(Boolean).join(' · ')} trailing={<JobAmount job={job} />} />
+      <ListRow
+        title={formatJobRoute(job)}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={<JobAmount job={job} />}
+      />
       <JobBadges job={job}>
         {paidClaims.length > 0 && (
-          <Badge label={`+ ${formatCurrencyTotals(paidClaims)} detention`} tone="success" icon="hourglass" />
+          <Badge
+            label={`+ ${formatCurrencyTotals(paidClaims)} detention`}
+            tone="success"
+            icon="hourglass"
+          />
         )}
       </JobBadges>
     </Card>

@@ -19,15 +19,32 @@ function JobDetails({ job }) {
   const scrollToProfit = () => scrollRef.current?.scrollTo({ y: 0 });
   const hasNextStep = job.state !== 'closed' || isJobUnpaid(job);
   return (
-    <Screen scrollRef={scrollRef} footer={hasNextStep && <MainJobAction job={job} inspection={inspection} onClosed={scrollToProfit} />}>
+    <Screen
+      scrollRef={scrollRef}
+      footer={
+        hasNextStep && <MainJobAction job={job} inspection={inspection} onClosed={scrollToProfit} />
+      }
+    >
       {failedQuery && <QueryState query={failedQuery} />}
-      <JobSummary job={job} vehicle={vehicle} sessions={sessions} dutyMinutes={minutes.dutyMinutes} settings={settings} />
+      <JobSummary
+        job={job}
+        vehicle={vehicle}
+        sessions={sessions}
+        onDutyMinutes={minutes.onDutyMinutes}
+        settings={settings}
+      />
       {job.state === 'active' && (
         <Card>
           <DetentionControl job={job} />
         </Card>
       )}
-      <JobTimeline job={job} inspection={inspection} minutes={minutes} sessions={sessions} settings={settings} />
+      <JobTimeline
+        job={job}
+        inspection={inspection}
+        minutes={minutes}
+        sessions={sessions}
+        settings={settings}
+      />
       <SecondaryJobActions job={job} />
     </Screen>
   );

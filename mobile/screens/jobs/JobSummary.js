@@ -17,7 +17,7 @@ function getProfitLabel(job, costs) {
 }
 
 /** What a job is and what it pays. `sessions` are its detention sessions. */
-export function JobSummary({ job, vehicle, sessions, dutyMinutes, settings }) {
+export function JobSummary({ job, vehicle, sessions, onDutyMinutes, settings }) {
   const { currency } = job;
   const { revenue, costs, profit } = calculateJobProfit(job);
   const details = [job.ref, formatJobBroker(job), vehicle?.reg].filter(Boolean).join(' · ');
@@ -27,7 +27,11 @@ export function JobSummary({ job, vehicle, sessions, dutyMinutes, settings }) {
         <AppText variant="title" role="heading">
           {formatJobRoute(job)}
         </AppText>
-        {details ? <AppText variant="caption" color="muted">{details}</AppText> : null}
+        {details ? (
+          <AppText variant="caption" color="muted">
+            {details}
+          </AppText>
+        ) : null}
       </Stack>
       <JobBadges job={job} />
       {profit ? (
@@ -36,10 +40,22 @@ export function JobSummary({ job, vehicle, sessions, dutyMinutes, settings }) {
         <AppText color="muted">Without a rate, this job is left out of your totals.</AppText>
       )}
       {job.state === 'closed' && (
-        <MoneyRow label="Per hour on duty" amount={calculateProfitPerHour(profit, dutyMinutes)} currency={currency} />
+        <MoneyRow
+          label="Per hour on duty"
+          amount={calculateProfitPerHour(profit, onDutyMinutes)}
+          currency={currency}
+        />
       )}
-      <DetailRow label="Detention paid on top" value={formatCurrencyTotals(sumPaidClaims(sessions))} color="success" />
-      <MoneyRow label={job.isCancelled ? 'Cancellation fee' : 'Rate'} amount={revenue} currency={currency} />
+      <DetailRow
+        label="Detention paid on top"
+        value={formatCurrencyTotals(sumPaidClaims(sessions))}
+        color="success"
+      />
+      <MoneyRow
+        label={job.isCancelled ? 'Cancellation fee' : 'Rate'}
+        amount={revenue}
+        currency={currency}
+      />
       <MoneyRow label="Costs" amount={costs} currency={currency} />
       <DetailRow label="Paid on" value={job.paidOn && formatDate(job.paidOn, settings)} />
     </Card>

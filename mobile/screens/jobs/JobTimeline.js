@@ -18,11 +18,24 @@ function InspectionItem({ job, inspection, settings }) {
   const itemProps = { icon: 'clipboard-outline', title: 'Pre-trip inspection' };
   if (inspection) {
     return (
-      <TimelineItem {...itemProps} tone="success" subtitle={`Signed ${formatDateTime(inspection.at, settings)}`} onPress={() => navigation.navigate('Report', { inspectionId: inspection.id })} />
+      <TimelineItem
+        {...itemProps}
+        tone="success"
+        subtitle={`Signed ${formatDateTime(inspection.at, settings)}`}
+        onPress={() => navigation.navigate('Report', { inspectionId: inspection.id })}
+      />
     );
   }
-  if (job.state !== 'active') return <TimelineItem {...itemProps} tone="muted" subtitle="None recorded" />;
-  return <TimelineItem {...itemProps} tone="warning" subtitle="Not done yet" onPress={() => navigation.navigate('NewInspection')} />;
+  if (job.state !== 'active')
+    return <TimelineItem {...itemProps} tone="muted" subtitle="None recorded" />;
+  return (
+    <TimelineItem
+      {...itemProps}
+      tone="warning"
+      subtitle="Not done yet"
+      onPress={() => navigation.navigate('NewInspection')}
+    />
+  );
 }
 
 function SiteItems({ job, site, sessions, region }) {
@@ -33,7 +46,11 @@ function SiteItems({ job, site, sessions, region }) {
       <TimelineItem
         icon={site === 'pickup' ? 'cube-outline' : 'flag-outline'}
         title={`${JOB_SITE_LABELS[site]}: ${job[site]}`}
-        subtitle={appointmentAt ? formatZonedDateTime(appointmentAt, { region, timeZone: job[`${site}TimeZone`] }) : 'No appointment'}
+        subtitle={
+          appointmentAt
+            ? formatZonedDateTime(appointmentAt, { region, timeZone: job[`${site}TimeZone`] })
+            : 'No appointment'
+        }
       />
       {sessions
         .filter((session) => session.site === site)
@@ -56,8 +73,10 @@ function describeCostSheet({ costSheet, currency }) {
   return `${formatNumber(costSheet.loadedDist)} ${costSheet.distanceUnit} loaded · ${fuelCost} fuel`;
 }
 
-const describeHours = ({ dutyMinutes, driveMinutes }) =>
-  dutyMinutes === 0 ? 'None logged' : `${formatDuration(dutyMinutes)} on duty · ${formatDuration(driveMinutes)} driving`;
+const describeHours = ({ onDutyMinutes, driveMinutes }) =>
+  onDutyMinutes < 1
+    ? 'None logged'
+    : `${formatDuration(onDutyMinutes)} on duty · ${formatDuration(driveMinutes)} driving`;
 
 export function JobTimeline({ job, inspection, minutes, sessions, settings }) {
   const navigation = useNavigation();
@@ -67,17 +86,32 @@ export function JobTimeline({ job, inspection, minutes, sessions, settings }) {
       <Stack gap="none">
         <JobPhotosItem job={job} field="rateConfirmationPhotos" title="Rate confirmation" />
         {!job.isCancelled && (
-          <TimelineItem icon="calculator-outline" tone={job.costSheet ? 'primary' : 'muted'} title="Cost sheet" subtitle={describeCostSheet(job)} onPress={() => navigation.navigate('CostSheet', { jobId: job.id })} />
+          <TimelineItem
+            icon="calculator-outline"
+            tone={job.costSheet ? 'primary' : 'muted'}
+            title="Cost sheet"
+            subtitle={describeCostSheet(job)}
+            onPress={() => navigation.navigate('CostSheet', { jobId: job.id })}
+          />
         )}
         {job.startedAt ? (
           <>
-            <TimelineItem icon="play" title="Started" subtitle={formatDateTime(job.startedAt, settings)} />
+            <TimelineItem
+              icon="play"
+              title="Started"
+              subtitle={formatDateTime(job.startedAt, settings)}
+            />
             <InspectionItem job={job} inspection={inspection} settings={settings} />
           </>
         ) : null}
         <SiteItems site="pickup" {...siteProps} />
         {job.startedAt ? (
-          <TimelineItem icon="time-outline" title="Hours worked" subtitle={describeHours(minutes)} onPress={() => navigation.popTo('Tabs', { screen: 'Hours' })} />
+          <TimelineItem
+            icon="time-outline"
+            title="Hours worked"
+            subtitle={describeHours(minutes)}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Hours' })}
+          />
         ) : null}
         <SiteItems site="drop" {...siteProps} />
         <JobPhotosItem job={job} field="deliveryNotePhotos" title="Delivery note" />

@@ -21,7 +21,12 @@ export function JobsScreen({ navigation }) {
   const { sessions } = useDetentionSessions();
   useRecordRange('jobs', { enabled: jobs.length < RECENT_JOB_COUNT });
   const listedJobs = useMemo(
-    () => [activeJob, ...listPlannedJobs(jobs), ...listClosedJobs(jobs).slice(0, RECENT_JOB_COUNT)].filter(Boolean),
+    () =>
+      [
+        activeJob,
+        ...listPlannedJobs(jobs),
+        ...listClosedJobs(jobs).slice(0, RECENT_JOB_COUNT),
+      ].filter(Boolean),
     [activeJob, jobs],
   );
   const amountOwed = formatCurrencyTotals(sumByCurrency(listReceivables(jobs, sessions)));
@@ -33,7 +38,11 @@ export function JobsScreen({ navigation }) {
         title={amountOwed ? `${amountOwed} owed to you` : 'Nothing owed to you'}
         onPress={() => navigation.navigate('MoneyOwed')}
       />
-      <ListRow icon="stats-chart-outline" title="History and totals" onPress={() => navigation.navigate('JobHistory')} />
+      <ListRow
+        icon="stats-chart-outline"
+        title="History and totals"
+        onPress={() => navigation.navigate('JobHistory')}
+      />
     </Card>
   );
   return (
@@ -41,13 +50,26 @@ export function JobsScreen({ navigation }) {
       items={listedJobs}
       header={header}
       renderItem={(job) => (
-        <JobRow job={job} sessions={sessions} settings={settings} onPress={() => navigation.navigate('Job', { jobId: job.id })} />
+        <JobRow
+          job={job}
+          sessions={sessions}
+          settings={settings}
+          onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        />
       )}
       empty={
-        <EmptyState icon="cube-outline" title="No jobs yet" message="A job keeps a load’s paperwork, hours and costs together, and shows what it paid." />
+        <EmptyState
+          icon="cube-outline"
+          title="No jobs yet"
+          message="A job keeps a load’s paperwork, hours and costs together, and shows what it paid."
+        />
       }
       footer={
-        <Button label={activeJob ? 'Plan a job' : 'Start a job'} icon="add" onPress={() => navigation.navigate('NewJob')} />
+        <Button
+          label={activeJob ? 'Plan a job' : 'Start a job'}
+          icon="add"
+          onPress={() => navigation.navigate('NewJob')}
+        />
       }
     />
   );

@@ -10,7 +10,17 @@ import {
 } from '@haulworthy/domain';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Badge, Banner, Card, EmptyState, ListRow, ListScreen, QueryState, Row } from '../../components/ui/index.js';
+import {
+  AppText,
+  Badge,
+  Banner,
+  Card,
+  EmptyState,
+  ListRow,
+  ListScreen,
+  QueryState,
+  Row,
+} from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -26,8 +36,17 @@ function BrokerHeading({ debt }) {
   const name = debt.brokerName ?? (debt.brokerMc ? `MC ${debt.brokerMc}` : 'No broker named');
   const total = formatCurrencyTotals(debt.totals);
   return (
-    <Row spread wrap accessible role="heading" aria-label={`${name}: ${total}`} style={styles.heading}>
-      <AppText variant="heading" style={styles.name}>{name}</AppText>
+    <Row
+      spread
+      wrap
+      accessible
+      role="heading"
+      aria-label={`${name}: ${total}`}
+      style={styles.heading}
+    >
+      <AppText variant="heading" style={styles.name}>
+        {name}
+      </AppText>
       <AppText variant="heading">{total}</AppText>
     </Row>
   );
@@ -62,13 +81,19 @@ export function MoneyOwedScreen({ navigation }) {
   // A claim can stay unpaid after its job has been paid, and so is no longer loaded at start.
   const query = useRecordRange('jobs', { enabled: receivables.some(({ job }) => !job) });
   const rows = useMemo(
-    () => listBrokerDebts(receivables, { now, timeZone }).flatMap((debt) => [debt, ...debt.receivables]),
+    () =>
+      listBrokerDebts(receivables, { now, timeZone }).flatMap((debt) => [
+        debt,
+        ...debt.receivables,
+      ]),
     [receivables, now, timeZone],
   );
   const unsentClaimCount = sessions.filter(isClaimUnsent).length;
 
   const openReceivable = ({ id, kind }) =>
-    kind === 'claim' ? navigation.navigate('DetentionSession', { sessionId: id }) : navigation.navigate('Job', { jobId: id });
+    kind === 'claim'
+      ? navigation.navigate('DetentionSession', { sessionId: id })
+      : navigation.navigate('Job', { jobId: id });
 
   const header = (
     <>
@@ -78,7 +103,11 @@ export function MoneyOwedScreen({ navigation }) {
         </Card>
       )}
       {unsentClaimCount > 0 && (
-        <Banner tone="warning" title={`${formatCount(unsentClaimCount, 'detention claim')} not sent yet`} onPress={() => navigation.navigate('Detention')} />
+        <Banner
+          tone="warning"
+          title={`${formatCount(unsentClaimCount, 'detention claim')} not sent yet`}
+          onPress={() => navigation.navigate('Detention')}
+        />
       )}
       <QueryState query={query} />
     </>
@@ -88,8 +117,20 @@ export function MoneyOwedScreen({ navigation }) {
       items={rows}
       header={header}
       getItemType={(row) => (row.receivables ? 'broker' : 'receivable')}
-      renderItem={(row) => (row.receivables ? <BrokerHeading debt={row} /> : <ReceivableRow receivable={row} onPress={() => openReceivable(row)} />)}
-      empty={<EmptyState icon="cash-outline" title="Nothing owed to you" message="Closed jobs and sent claims stay here until you mark them paid." />}
+      renderItem={(row) =>
+        row.receivables ? (
+          <BrokerHeading debt={row} />
+        ) : (
+          <ReceivableRow receivable={row} onPress={() => openReceivable(row)} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="cash-outline"
+          title="Nothing owed to you"
+          message="Closed jobs and sent claims stay here until you mark them paid."
+        />
+      }
     />
   );
 }

@@ -8,7 +8,11 @@ import { useSettings } from '../../hooks/useSettings.js';
 const formSchema = object({
   paidOn: defineDate('Payment date')
     .required()
-    .test('past', 'That date is in the future.', (paidOn, { options }) => paidOn <= options.context.today),
+    .test(
+      'past',
+      'That date is in the future.',
+      (paidOn, { options }) => paidOn <= options.context.today,
+    ),
 });
 
 export function PaymentDialog({ job, onClose }) {
@@ -16,7 +20,12 @@ export function PaymentDialog({ job, onClose }) {
   const today = toPlainDate(useNow(), useSettings().settings.timeZone);
   const form = useSchemaForm(formSchema, { paidOn: today }, { context: { today } });
   return (
-    <FormDialog form={form} title="Mark as paid" onSubmit={(values) => updateJob(job, () => values)} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title="Mark as paid"
+      onSubmit={(values) => updateJob(job, () => values)}
+      onClose={onClose}
+    >
       <DateField name="paidOn" label="Paid on" />
     </FormDialog>
   );

@@ -15,9 +15,20 @@ export function SiteFields({ site }) {
     <Stack gap={showsAppointment ? 'md' : 'none'}>
       <TextField name={site} label={label} autoCapitalize="words" />
       {showsAppointment ? (
-        <ZonedTimeFields name={`${site}At`} label={`${label} appointment`} timeZoneName={`${site}TimeZone`} timeZoneLabel={`${label} time zone`} />
+        <ZonedTimeFields
+          name={`${site}At`}
+          label={`${label} appointment`}
+          timeZoneName={`${site}TimeZone`}
+          timeZoneLabel={`${label} time zone`}
+        />
       ) : (
-        <Button label={`Add ${site} appointment`} icon="add" variant="text" onPress={() => setShowsAppointment(true)} style={styles.addButton} />
+        <Button
+          label={`Add ${site} appointment`}
+          icon="add"
+          variant="text"
+          onPress={() => setShowsAppointment(true)}
+          style={styles.addButton}
+        />
       )}
     </Stack>
   );

@@ -20,7 +20,12 @@ export function ZonedTimeFields({ name, label, hint, timeZoneName, timeZoneLabel
   return (
     <>
       <DateTimeField name={name} label={label} hint={hint} timeZone={timeZone} isClearable />
-      <SelectBox label={timeZoneLabel} options={listTimeZoneOptions(region, timeZone)} value={timeZone} onChange={changeTimeZone} />
+      <SelectBox
+        label={timeZoneLabel}
+        options={listTimeZoneOptions(region, timeZone)}
+        value={timeZone}
+        onChange={changeTimeZone}
+      />
     </>
   );
 }

@@ -19,11 +19,12 @@ export function Figure({ label, value, color }) {
 }
 
 export function ProfitFigure({ label = 'Profit', profit, currency }) {
-  return <Figure label={label} value={formatMoney(profit, currency)} color={getProfitColor(profit)} />;
+  return (
+    <Figure label={label} value={formatMoney(profit, currency)} color={getProfitColor(profit)} />
+  );
 }
 
 /** Renders nothing without an `amount`. */
 export function MoneyRow({ label, amount, currency }) {
   return <DetailRow label={label} value={amount && formatMoney(amount, currency)} />;
 }
-

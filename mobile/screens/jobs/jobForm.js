@@ -24,4 +24,3 @@ export const omitUnusedTimeZones = (values) => ({
   pickupTimeZone: values.pickupAt ? values.pickupTimeZone : null,
   dropTimeZone: values.dropAt ? values.dropTimeZone : null,
 });
-

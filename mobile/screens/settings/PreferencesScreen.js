@@ -1,9 +1,4 @@
-import {
-  listTimeZoneOptions,
-  REGION_LABELS,
-  settingsSchema,
-  toOptions,
-} from '@haulworthy/domain';
+import { listTimeZoneOptions, REGION_LABELS, settingsSchema, toOptions } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import {
@@ -42,9 +37,9 @@ export function PreferencesScreen() {
         />
       </Card>
       <Card>
-        <UnitField name="currency"  />
-        <UnitField name="distanceUnit"  />
-        <UnitField name="consumptionUnit"  />
+        <UnitField name="currency" />
+        <UnitField name="distanceUnit" />
+        <UnitField name="consumptionUnit" />
         <UnitField name="fuelUnit" hint="Past records keep the units they were saved in." />
       </Card>
     </FormScreen>

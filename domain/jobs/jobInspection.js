@@ -1,6 +1,6 @@
-import { maxBy, minBy, sumBy } from 'es-toolkit';
-import { coversVehicle } from '../inspections/index.js';
-import { HOUR_MS, MINUTE_MS } from '../values/time.js';
+import { maxBy, minBy } from 'es-toolkit';
+import { coversVehicle } from '../inspections/reports.js';
+import { HOUR_MS } from '../values/time.js';
 
 // The longest duty day, so that the inspection of an earlier shift is not linked.
 const INSPECTION_MAX_AGE_MS = 15 * HOUR_MS;
@@ -27,18 +27,4 @@ export function findJobInspection(job, inspections) {
     maxBy(listPreTrips(start - INSPECTION_MAX_AGE_MS, start), getSigningTime) ??
     minBy(listPreTrips(start, job.closedAt ? Date.parse(job.closedAt) : Infinity), getSigningTime)
   );
-}
-
-/** Returns the whole minutes of `entries` between the start of `job` and its close, or `now`. */
-export function sumJobMinutes(job, entries, now) {
-  if (!job.startedAt) return { dutyMinutes: 0, driveMinutes: 0 };
-  const jobStart = Date.parse(job.startedAt);
-  const jobEnd = Date.parse(job.closedAt ?? now);
-  const getOverlapMs = ({ start, end }) =>
-    Math.max(0, Math.min(end ? Date.parse(end) : jobEnd, jobEnd) - Math.max(Date.parse(start), jobStart));
-  const sumMinutes = (isCounted) => Math.floor(sumBy(entries.filter(isCounted), getOverlapMs) / MINUTE_MS);
-  return {
-    dutyMinutes: sumMinutes(({ status }) => status !== 'rest'),
-    driveMinutes: sumMinutes(({ status }) => status === 'drive'),
-  };
 }
