@@ -25,6 +25,8 @@ export const CLAIM_STATUS_LABELS = {
   refused: 'Refused',
 };
 
+const MAX_FUEL_PRICE = 50;
+
 const defineCurrency = () => defineChoice('Currency', CURRENCIES).required();
 
 const defineDistance = (label) => defineNumber(label, { max: 100_000 });
@@ -38,7 +40,13 @@ const costSheetSchema = object({
   distanceUnit: defineChoice('Distance unit', DISTANCE_UNITS).required(),
   consumption: defineNumber('Consumption', { max: 200 }).positive().required(),
   consumptionUnit: defineChoice('Consumption unit', CONSUMPTION_UNITS).required(),
-  fuelPrice: defineMoney('Fuel price', { maxDecimals: 4, max: 50 }).required(),
+  fuelPrice: defineMoney('Fuel price', { maxDecimals: 4 })
+    .test(
+      'minorUnit',
+      'That looks like pence or cents. Type 1.459, not 145.9.',
+      (price) => !(Number(price) > MAX_FUEL_PRICE),
+    )
+    .required(),
   fuelUnit: defineChoice('Fuel unit', FUEL_UNITS).required(),
   tolls: defineMoney('Tolls'),
   other: defineMoney('Other costs'),
