@@ -1,9 +1,10 @@
 // `vehicles` is always the records of the draft's `vehicleIds`.
-import { isEqual, isNil, minBy, omitBy, pick } from 'es-toolkit';
+import { compact, isEqual, isNil, minBy, omitBy, pick, union } from 'es-toolkit';
 import { HOUR_MS } from '../values/time.js';
 import { isTruck } from '../vehicles/index.js';
 import { CHECKLIST_VERSION, listChecklistItems } from './checklists.js';
 import { isDefectItem, listReportErrors } from './completeness.js';
+import { needsRepairReview } from './defects.js';
 import { parseOdometer } from './odometer.js';
 import { EMBEDDED_VEHICLE_FIELDS } from './schemas.js';
 
@@ -21,6 +22,14 @@ export function updateDraftItem(draft, code, getFields) {
 export const addDraftPhoto = (draft, code, photo) =>
   updateDraftItem(draft, code, ({ photos = [] }) => ({ photos: [...photos, photo] }));
 
+/** Marks the item `code` as a defect of `vehicleId`, and appends `note` to its note. */
+export const addDraftDefectNote = (draft, code, { note, vehicleId }) =>
+  updateDraftItem(draft, code, (item) => ({
+    result: 'defect',
+    vehicleIds: union(item.vehicleIds ?? [], [vehicleId]),
+    note: compact([item.note, note]).join('\n'),
+  }));
+
 /** Returns `draft` for `nextVehicles`, without the answers that were given for another vehicle. */
 export function changeDraftVehicles(draft, vehicles, nextVehicles) {
   const listCoveredIds = (candidates, code) =>
@@ -30,7 +39,13 @@ export function changeDraftVehicles(draft, vehicles, nextVehicles) {
   const items = draft.items.filter(({ code }) =>
     isEqual(listCoveredIds(vehicles, code), listCoveredIds(nextVehicles, code)),
   );
-  return { ...draft, vehicleIds: nextVehicles.map(({ id }) => id), items };
+  const hasSameTruck = vehicles.find(isTruck)?.id === nextVehicles.find(isTruck)?.id;
+  return {
+    ...draft,
+    vehicleIds: nextVehicles.map(({ id }) => id),
+    items,
+    odometerText: hasSameTruck ? draft.odometerText : null,
+  };
 }
 
 /** An expired draft cannot be signed, so that an earlier shift's answers never count as today's. */
@@ -75,12 +90,22 @@ function createUnsignedReport(draft, vehicles) {
   };
 }
 
-/** Returns `{ field, message }` for each reason why `draft` cannot be signed yet. */
-export function listDraftErrors(draft, vehicles) {
+/**
+ * Returns `{ field, message }` for each reason why `draft` cannot be signed yet. `defects` are the
+ * earlier defects of `vehicles`, whose repairs a US driver must review before driving.
+ */
+export function listDraftErrors(draft, vehicles, defects = []) {
+  const reviewErrors = defects
+    .filter((defect) => draft.kind === 'pre' && needsRepairReview(defect))
+    .map(({ vehicleReg }) => ({
+      field: 'vehicles',
+      message: `Review the repair on ${vehicleReg}`,
+    }));
   const parseError = parseOdometer(draft.odometerText).error;
-  return listReportErrors(createUnsignedReport(draft, vehicles)).map((error) =>
+  const reportErrors = listReportErrors(createUnsignedReport(draft, vehicles)).map((error) =>
     error.field === 'odometer' && parseError ? { ...error, message: parseError } : error,
   );
+  return [...reviewErrors, ...reportErrors];
 }
 
 /** Returns the signed report of `draft`. `position` is `{ lat, lng }`, or undefined without GPS. */

@@ -11,6 +11,7 @@ import {
   definePhotos,
   defineText,
 } from '../values/fields.js';
+import { MINUTE_MS } from '../values/time.js';
 import { DISTANCE_UNITS } from '../values/units.js';
 import { defineOdometer, isTruck, vehicleSchema } from '../vehicles/index.js';
 import { CHECKLIST_VERSION, listChecklistItems } from './checklists.js';
@@ -138,6 +139,23 @@ export const repairSchema = object({
   repairedAt: defineInstant('Repair time').required(),
   ...signatureFields,
 });
+
+/** The fields that the repairer enters for `defect`. `getNow()` returns the current instant. */
+export function createRepairFormSchema(defect, getNow) {
+  // The time picker drops seconds.
+  const minTimestamp = Math.floor(Date.parse(defect.at) / MINUTE_MS) * MINUTE_MS;
+  return repairSchema
+    .pick(['outcome', 'description', 'repairerName'])
+    .shape({
+      repairedAt: repairSchema.fields.repairedAt
+        .test(
+          'min',
+          'This is before the defect was reported.',
+          (at) => Date.parse(at) >= minTimestamp,
+        )
+        .test('max', 'This is in the future.', (at) => Date.parse(at) <= Date.parse(getNow())),
+    });
+}
 
 export const repairReviewSchema = object({
   defectId: defineId('Defect').required(),

@@ -1,19 +1,28 @@
-import { getTravellingHeight, normalizeRegistration, UserError } from '@haulworthy/domain';
-import { sortBy } from 'es-toolkit';
+import {
+  getCurrentVehicleField,
+  getTravellingHeight,
+  isTruck,
+  normalizeRegistration,
+  UserError,
+} from '@haulworthy/domain';
+import { compact, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
+import { useCurrentVehicleEntries } from './useCurrentVehicleEntries.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
 
-const getCurrentIdField = (vehicle) =>
-  vehicle.type === 'trailer' ? 'currentTrailerId' : 'currentTruckId';
+const createFieldError = (field, message) =>
+  new UserError(message, { fieldErrors: { [field]: message } });
 
 /** `vehicles` are those in use; `allVehicles` includes the retired ones. */
 export function useVehicles() {
   const { clock } = useAdapters();
   const { records } = useDatabase();
   const { settings, updateSettings } = useSettings();
+  const listCurrentVehicleEntries = useCurrentVehicleEntries();
   const storedVehicles = useRecords('vehicles');
   const allVehicles = useMemo(() => sortBy(storedVehicles, ['reg']), [storedVehicles]);
   const vehicles = useMemo(
@@ -22,33 +31,72 @@ export function useVehicles() {
   );
   const currentTruck = vehicles.find(({ id }) => id === settings.currentTruckId);
   const currentTrailer = vehicles.find(({ id }) => id === settings.currentTrailerId);
+  const currentVehicles = useMemo(
+    () => compact([currentTruck, currentTrailer]),
+    [currentTruck, currentTrailer],
+  );
+
+  const findVehicle = (id) => allVehicles.find((vehicle) => vehicle.id === id);
 
   const findByRegistration = (reg) =>
     allVehicles.find(
       (vehicle) => normalizeRegistration(vehicle.reg) === normalizeRegistration(reg),
     );
 
-  async function saveVehicle(vehicle) {
+  async function saveVehicle(vehicle, { makesCurrent } = {}) {
     const duplicate = findByRegistration(vehicle.reg);
     if (duplicate && duplicate.id !== vehicle.id) {
-      const message = `You already have ${duplicate.reg}.`;
-      throw new UserError(message, { fieldErrors: { reg: message } });
+      const suffix = duplicate.retiredAt ? ', under Retired' : '';
+      throw createFieldError('reg', `You already have ${duplicate.reg}${suffix}.`);
     }
-    return records.save('vehicles', vehicle);
+    const record = vehicle.id
+      ? vehicle
+      : { ...vehicle, id: createUuid(), odometerAt: clock.getNow() };
+    const [savedVehicle] = await records.transact(() => [
+      { collectionName: 'vehicles', record },
+      ...listCurrentVehicleEntries(makesCurrent ? [record] : []),
+    ]);
+    return savedVehicle;
   }
+
+  const makeCurrent = (vehicle) =>
+    updateSettings({ [getCurrentVehicleField(vehicle)]: vehicle.id });
+
+  /** Makes the vehicle `reg` current and returns it. An unknown one is added, and needs `heightM`. */
+  async function swapVehicle({ type, reg, heightM, odometerUnit }) {
+    const vehicle = findByRegistration(reg) ?? { type, reg, odometerUnit };
+    if (isTruck(vehicle) !== isTruck({ type })) {
+      throw createFieldError(
+        'reg',
+        `${vehicle.reg} is a ${isTruck(vehicle) ? 'truck' : 'trailer'}.`,
+      );
+    }
+    if (!heightM && !vehicle.heightM) throw createFieldError('heightM', 'Enter the height.');
+    const fields = { heightM: heightM ?? vehicle.heightM, retiredAt: null };
+    if (vehicle.retiredAt || fields.heightM !== vehicle.heightM) {
+      return saveVehicle({ ...vehicle, ...fields }, { makesCurrent: true });
+    }
+    await makeCurrent(vehicle);
+    return vehicle;
+  }
+
+  const setRetiredAt = ({ id }, retiredAt) => records.update('vehicles', id, () => ({ retiredAt }));
 
   return {
     allVehicles,
     vehicles,
     currentTruck,
     currentTrailer,
-    travellingHeightM: getTravellingHeight([currentTruck, currentTrailer].filter(Boolean)),
-    findVehicle: (id) => allVehicles.find((vehicle) => vehicle.id === id),
+    currentVehicles,
+    travellingHeightM: getTravellingHeight(currentVehicles),
+    findVehicle,
+    findVehicles: (ids) => compact(ids.map(findVehicle)),
     findByRegistration,
     saveVehicle,
-    makeCurrent: (vehicle) => updateSettings({ [getCurrentIdField(vehicle)]: vehicle.id }),
-    handBack: (vehicle) => updateSettings({ [getCurrentIdField(vehicle)]: null }),
-    retireVehicle: ({ id }) =>
-      records.update('vehicles', id, () => ({ retiredAt: clock.getNow() })),
+    swapVehicle,
+    makeCurrent,
+    handBack: (vehicle) => updateSettings({ [getCurrentVehicleField(vehicle)]: null }),
+    retireVehicle: (vehicle) => setRetiredAt(vehicle, clock.getNow()),
+    restoreVehicle: (vehicle) => setRetiredAt(vehicle, null),
   };
 }

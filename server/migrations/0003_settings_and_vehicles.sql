@@ -24,6 +24,7 @@ create table vehicles (
   height_m double precision check (height_m > 0),
   odometer double precision check (odometer >= 0),
   odometer_unit text not null check (odometer_unit in ('mi', 'km')),
+  odometer_at timestamptz,
   retired_at timestamptz,
   primary key (user_id, id)
 );

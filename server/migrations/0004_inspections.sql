@@ -1,6 +1,3 @@
--- Orders a vehicle's own odometer reading among those of its inspections.
-alter table vehicles add column odometer_at timestamptz;
-
 create table inspection_drafts (
   user_id uuid not null references users on delete cascade,
   id uuid not null,

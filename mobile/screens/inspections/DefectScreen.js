@@ -1,0 +1,13 @@
+import { Screen } from '../../components/ui/index.js';
+import { useDefects } from '../../hooks/useDefects.js';
+import { DefectActionButton, hasDefectAction } from './DefectActionButton.js';
+import { DefectCard } from './DefectCard.js';
+
+export function DefectScreen({ route }) {
+  const defect = useDefects().findDefect(route.params.defectId);
+  return (
+    <Screen footer={hasDefectAction(defect) && <DefectActionButton defect={defect} />}>
+      <DefectCard defect={defect} />
+    </Screen>
+  );
+}

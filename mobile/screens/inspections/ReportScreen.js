@@ -1,0 +1,71 @@
+import { CHECKLISTS, formatDate, getRetentionEndDate, listReportDefects } from '@haulworthy/domain';
+import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { Button, EmptyState, QueryState, Screen } from '../../components/ui/index.js';
+import { showToast } from '../../hooks/toast.js';
+import { useDefects } from '../../hooks/useDefects.js';
+import { useInspection, useInspections } from '../../hooks/useInspections.js';
+import { useInspectionSharing } from '../../hooks/useInspectionSharing.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { DefectActionButton, hasDefectAction } from './DefectActionButton.js';
+import { ReportView } from './ReportView.js';
+
+function createDeleteConfirmation(inspection, defects, settings) {
+  const { retentionMonthCount } = CHECKLISTS[inspection.region];
+  const endDate = formatDate(getRetentionEndDate(inspection, settings.timeZone), settings);
+  const defectsNote = defects.length > 0 ? ' Its defects and repairs stay on record.' : '';
+  return {
+    title: 'Delete this report?',
+    message: `The legal retention period is ${retentionMonthCount} months: until ${endDate} for this report. Deleting it cannot be undone.${defectsNote}`,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+}
+
+export function ReportScreen({ navigation, route }) {
+  const confirm = useConfirm();
+  const { settings } = useSettings();
+  const { inspection, query } = useInspection(route.params.inspectionId);
+  const { deleteInspection } = useInspections();
+  const { shareInspection } = useInspectionSharing();
+  const allDefects = useDefects().defects;
+
+  if (!inspection) {
+    return (
+      <Screen>
+        <QueryState query={query} />
+        {query.isSuccess && (
+          <EmptyState icon="trash-outline" title="This report has been deleted" />
+        )}
+      </Screen>
+    );
+  }
+
+  const defects = listReportDefects(inspection, allDefects);
+
+  async function confirmDelete() {
+    if (!(await confirm(createDeleteConfirmation(inspection, defects, settings)))) return;
+    await deleteInspection(inspection);
+    navigation.goBack();
+    showToast('Report deleted');
+  }
+
+  const footer = (
+    <Button
+      label="Share PDF"
+      icon="share-outline"
+      onPress={() => shareInspection({ inspection, defects })}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      <ReportView
+        inspection={inspection}
+        defects={defects}
+        renderDefectAction={(defect) =>
+          hasDefectAction(defect) && <DefectActionButton defect={defect} variant="secondary" />
+        }
+      />
+      <Button label="Delete report" icon="trash-outline" variant="danger" onPress={confirmDelete} />
+    </Screen>
+  );
+}
