@@ -6,6 +6,7 @@ import { createFakeCamera } from './camera.js';
 import { createFakeClock } from './clock.js';
 import { createFakeDocumentPicker } from './documentPicker.js';
 import { FakeDatePicker } from './FakeDatePicker.js';
+import { FakeFileViewer } from './FakeFileViewer.js';
 import { FakeMapView } from './FakeMapView.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeLinks } from './links.js';
@@ -44,6 +45,7 @@ export function createFakeAdapters({ apiUrl, readSampleImage, now, timeZone }) {
     splashScreen: { hide: noop },
     storage: createFakeStorage(),
     DatePicker: FakeDatePicker,
+    FileViewer: FakeFileViewer,
     MapView: FakeMapView,
     SignaturePad: createFakeSignaturePad(readSampleImage),
   };

@@ -22,7 +22,15 @@ export const documentSchema = object({
     .test('hasCopy', 'Add a photo or a file.', (pages, { parent }) =>
       Boolean(parent.file || pages?.length),
     ),
-  file: fileSchema.noUnknown().nullable().default(undefined),
+  file: fileSchema
+    .noUnknown()
+    .nullable()
+    .default(undefined)
+    .test(
+      'isOnlyCopy',
+      'Keep the photos or the file, not both.',
+      (file, { parent }) => !(file && parent.pages?.length),
+    ),
 });
 
 export const listDocumentFileIds = ({ pages, file }) =>

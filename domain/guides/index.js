@@ -1,1 +1,8 @@
-export * from './progress.js';
+export {
+  createGuideProgress,
+  fromStoredAnswers,
+  MAX_GUIDE_ANSWER_LENGTH,
+  toStoredAnswers,
+} from './progress.js';
+export * from './questionnaire.js';
+export * from './quickStart.js';

@@ -7,6 +7,7 @@ import { clock } from './clock.js';
 import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
 import { fileSystem } from './fileSystem.js';
+import { FileViewer } from './FileViewer.js';
 import { haptics } from './haptics.js';
 import { links } from './links.js';
 import { location } from './location.js';
@@ -40,6 +41,7 @@ export const nativeAdapters = {
   sharing,
   splashScreen,
   DatePicker,
+  FileViewer,
   MapView,
   SignaturePad,
 };

@@ -9,13 +9,19 @@ async function clearSharedFiles() {
   if (directory.exists) directory.delete();
 }
 
+/** Copies the file at `uri`, or `content` (text or bytes), to a cached File named `fileName`. */
+export async function createNamedCopy({ fileName, uri, content }) {
+  const file = new File(getShareDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  if (uri) await new File(uri).copy(file, { overwrite: true });
+  else file.write(content);
+  return file;
+}
+
 export const sharing = {
   /** Shares a copy, named `fileName`, of the file at `uri` or of `content` (text or bytes). */
   async shareFile({ fileName, mimeType, uri, content }) {
-    const file = new File(getShareDirectory(), fileName);
-    file.create({ intermediates: true, overwrite: true });
-    if (uri) await new File(uri).copy(file, { overwrite: true });
-    else file.write(content);
+    const file = await createNamedCopy({ fileName, uri, content });
     await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 

@@ -1,7 +1,7 @@
 import { difference, partition, sortBy } from 'es-toolkit';
 
 // iOS holds 64 pending requests.
-const MAX_PENDING_COUNT = 60;
+export const MAX_PENDING_COUNT = 60;
 // iOS rejects, and Android drops, a trigger that has passed by the time that it arrives.
 const MIN_LEAD_MS = 2000;
 

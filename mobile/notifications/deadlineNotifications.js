@@ -1,0 +1,29 @@
+import {
+  formatDate,
+  formatDaysUntilDue,
+  getDeadlineTitle,
+  listDeadlineReminders,
+} from '@haulworthy/domain';
+import { MAX_PENDING_COUNT } from './plan.js';
+
+export function listDeadlineNotifications({ deadlines, vehicles, settings, today }) {
+  const { region, timeZone } = settings;
+  const reminders = listDeadlineReminders(deadlines, {
+    today,
+    timeZone,
+    futureCount: MAX_PENDING_COUNT,
+  });
+  return reminders.map(({ deadline, daysBefore, at, expiresAt }) => {
+    const vehicle = vehicles.find(({ id }) => id === deadline.vehicleId);
+    return {
+      // An edit that keeps the due date keeps the id, so that today's reminder does not repeat.
+      id: `${deadline.id}/${deadline.dueDate}/${daysBefore}`,
+      at,
+      expiresAt,
+      title: [getDeadlineTitle(deadline, region), vehicle?.reg].filter(Boolean).join(' · '),
+      body: `${formatDaysUntilDue(daysBefore)}: ${formatDate(deadline.dueDate, settings)}`,
+      route: 'Deadline',
+      params: { deadlineId: deadline.id },
+    };
+  });
+}
