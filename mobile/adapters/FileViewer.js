@@ -1,9 +1,11 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Dialog } from '../components/modal/Dialog.js';
-import { createNamedCopy, sharing } from './sharing.js';
+import { createNamedCopy } from './sharing.js';
 
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const VIEWER_HEIGHT_FRACTION = 0.7;
 
 /** Shows `file`, `{ uri, fileName, mimeType }`, while mounted. */
@@ -11,16 +13,21 @@ export function FileViewer({ file, onError, onClose }) {
   const { height } = useWindowDimensions();
   const [uri, setUri] = useState();
 
-  // The WebView of iOS renders PDFs and office files, by their extension. Android's does not.
-  const openFile = useEffectEvent(async () => {
-    try {
-      if (Platform.OS === 'ios') return setUri((await createNamedCopy(file)).uri);
-      await sharing.shareFile(file);
-    } catch (error) {
-      onError(error);
+  // The WebView of iOS renders PDFs and office files by their extension. Android needs another app.
+  async function showCopy(copy) {
+    if (Platform.OS === 'ios') {
+      setUri(copy.uri);
+      return;
     }
-    return onClose();
-  });
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: copy.contentUri,
+      type: file.mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+    onClose();
+  }
+
+  const openFile = useEffectEvent(() => createNamedCopy(file).then(showCopy).catch(onError));
   useEffect(() => {
     openFile();
   }, []);
@@ -28,12 +35,14 @@ export function FileViewer({ file, onError, onClose }) {
   if (!uri) return null;
   return (
     <Dialog title={file.fileName} onClose={onClose}>
-      <WebView
-        source={{ uri }}
-        originWhitelist={['file://*']}
-        javaScriptEnabled={false}
-        style={{ height: height * VIEWER_HEIGHT_FRACTION }}
-      />
+      <View style={{ height: height * VIEWER_HEIGHT_FRACTION }}>
+        <WebView
+          aria-label="File contents"
+          source={{ uri }}
+          originWhitelist={['file://*']}
+          javaScriptEnabled={false}
+        />
+      </View>
     </Dialog>
   );
 }

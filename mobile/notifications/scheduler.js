@@ -34,11 +34,11 @@ export function createNotificationScheduler({ notifications, clock, localValues 
 
   const getTriggerTimes = () => localValues.getValue(TRIGGER_TIMES_NAME) ?? {};
 
-  // The system keeps no history: a request was delivered if its time has passed and it is gone.
+  // The system keeps no history: a request that it was given and no longer holds was delivered.
   const getDeliveryTimes = (pendingIds, now) =>
     pickBy(getTriggerTimes(), (at, id) => {
       const ageMs = Date.parse(now) - Date.parse(at);
-      return ageMs >= 0 && ageMs < DELIVERY_RETENTION_MS && !pendingIds.includes(id);
+      return ageMs < DELIVERY_RETENTION_MS && !pendingIds.includes(id);
     });
 
   async function applyPlan() {

@@ -18,6 +18,12 @@ export function DocumentCopy({ document }) {
   );
   const { file } = document;
   const hasImages = !file || file.mimeType.startsWith('image/');
+
+  function reportViewerError() {
+    setViewedFile(undefined);
+    showToast('This phone could not open the file. Try sharing it to another app.', 'danger');
+  }
+
   return (
     <Card>
       {hasImages ? (
@@ -48,7 +54,7 @@ export function DocumentCopy({ document }) {
       {viewedFile && (
         <FileViewer
           file={viewedFile}
-          onError={() => showToast('No app on this phone can open that.', 'danger')}
+          onError={reportViewerError}
           onClose={() => setViewedFile(undefined)}
         />
       )}
