@@ -45,7 +45,7 @@ export const listingSchema = object({
     .label('Photos')
     .max(MAX_LISTING_PHOTO_COUNT)
     .default([])
-    .test('unique', 'A photo is listed twice.', (ids) => uniq(ids).length === ids.length),
+    .test('unique', 'A photo is listed twice.', (ids) => !ids || uniq(ids).length === ids.length),
 });
 
 export const listingFilterSchema = object({

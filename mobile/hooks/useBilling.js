@@ -37,6 +37,10 @@ export function useBilling() {
 
   /** Resolves to whether the user has paid. */
   async function purchasePlan(tier, period) {
+    // If the store's subscription is bound to another account, this fails before any payment.
+    const earlierEntitlement = await billing.currentEntitlement();
+    if (earlierEntitlement) await postReceipt(api, earlierEntitlement.receipt);
+
     const storeEntitlement = await billing
       .purchase(tier, period)
       .catch(rethrowWithMessage(PURCHASE_FAILED_MESSAGE));

@@ -17,6 +17,11 @@ const getThreadKey = (conversationId) => ['thread', conversationId];
 /** Query options that fetch when the screen gains focus, and poll while it has focus. */
 const usePollingOptions = (refetchInterval) => ({ enabled: useIsFocused(), refetchInterval });
 
+function useThreadRefresh(conversationId) {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: getThreadKey(conversationId) });
+}
+
 export function useConversations() {
   const { api } = useDatabase();
   return usePagedQuery(
@@ -44,7 +49,7 @@ export function useThread(conversationId) {
     (cursor) => conversationsApi.getThread(api, conversationId, cursor),
     usePollingOptions(THREAD_POLL_INTERVAL_MS),
   );
-  useAppForeground(query.refetch);
+  useAppForeground(useThreadRefresh(conversationId));
 
   const newestUnreadId = items.find((message) => message.isUnread)?.id;
   useEffect(() => {
@@ -58,9 +63,7 @@ export function useThread(conversationId) {
 
 export function useConversationActions(conversationId) {
   const { api } = useDatabase();
-  const queryClient = useQueryClient();
-  const refreshThread = () =>
-    queryClient.invalidateQueries({ queryKey: getThreadKey(conversationId) });
+  const refreshThread = useThreadRefresh(conversationId);
   const postMessage = useIdempotentPost((message) =>
     conversationsApi.postMessage(api, conversationId, message),
   );

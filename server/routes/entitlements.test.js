@@ -134,3 +134,11 @@ test('sending a receipt again does not undo a revocation', async () => {
   await backend.runAdmin('revoke-tier', user.email, 'pro');
   assert.equal(readBody(await postReceipt(user, receipt)).user.tier, 'free');
 });
+
+test('a paid record that was made while entitled syncs after expiry', async () => {
+  const user = await createUser(backend);
+  await backend.grantTier(user.id, 'pro', getInstantInDays(-1));
+  const snapshot = { vehicleId: randomUUID(), at: getInstantInDays(-2), rpm: 1200 };
+  const pushedSnapshots = await user.pushRecords('obdSnapshots', [snapshot]);
+  assert.deepEqual(await user.pullRecords('obdSnapshots'), pushedSnapshots);
+});

@@ -237,3 +237,18 @@ test('the pages of any filter hold exactly the matching listings, newest first',
   const examples = [[{ region: 'UK_EU' }]];
   await fc.assert(property, { seed: 14, numRuns: 40, examples });
 });
+
+test('no value of a listing field or a filter causes a server error', async () => {
+  const filterNames = ['search', 'maxPricePerWeek', 'verifiedOnly', 'cursor'];
+  const names = [...Object.keys(createListingBody()), 'description', 'photoIds', ...filterNames];
+  const property = fc.asyncProperty(
+    fc.constantFrom(...names),
+    fc.jsonValue({ maxDepth: 2 }),
+    async (name, value) => {
+      const body = createListingBody({ [name]: value });
+      assert.ok((await owner.http.post('/leases', body)).status < 500);
+      assert.ok((await owner.http.get('/leases', { params: body })).status < 500);
+    },
+  );
+  await fc.assert(property, { seed: 14, numRuns: 150 });
+});

@@ -102,6 +102,18 @@ test('a renewal in the store reaches the server without a press', async () => {
   expect(await getEntitlements(user)).toMatchObject([{ expiresAt }]);
 });
 
+test('a subscription that is bound to another account is not upgraded', async () => {
+  const { billing } = await launchAsFreeUser();
+  const otherUser = await createUser(backend);
+  await press('Broker Check');
+  const { receipt } = billing.grantEntitlement('pro', 'month');
+  await otherUser.http.post('/entitlements', { receipt });
+  await press('Fleet');
+  await press('Subscribe to Fleet');
+  await screen.findByText('This subscription belongs to another Haulworthy account.');
+  expect(await billing.currentEntitlement()).toMatchObject({ tier: 'pro' });
+});
+
 test('a Fleet user is not sold Pro', async () => {
   await launchSignedIn(backend, await createUser(backend, { tier: 'fleet' }));
   await press('Settings tab');

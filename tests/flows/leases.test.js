@@ -211,6 +211,18 @@ describe('messages', () => {
     expect(await listBodies(conversationId)).toEqual(['Yes, from 8.', 'Is it free from Monday?']);
   });
 
+  test('earlier messages load on request', async () => {
+    const conversationId = await postRequest(user, await publishListing(backend, otherUser));
+    await putAnswer(otherUser, conversationId, 'accepted');
+    for (let index = 0; index < 20; index += 1) {
+      await postMessage(otherUser, conversationId, `Reply ${index}`);
+    }
+    await openListing();
+    await press('Open conversation');
+    await press('Earlier messages');
+    expect(await screen.findByText('Is it free from Monday?')).toBeOnTheScreen();
+  });
+
   test('the owner declines a request', async () => {
     const conversationId = await openReceivedRequest();
     await press('Decline');

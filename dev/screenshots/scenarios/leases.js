@@ -39,13 +39,11 @@ export async function runScenario({ openPhone, ukDriver }) {
 
   await press('My listings');
   await capture('leases-own-listings');
-  await press('Electric pallet truck');
+  await press('Set of six winter wheels');
   await capture('leases-listing-pending');
   await press('Edit listing');
-  await press('Library');
   await capture('leases-form', { isFullHeight: true });
   await goBack();
-  await press('Discard');
   await goBack();
   await goBack();
 

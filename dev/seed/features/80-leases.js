@@ -75,7 +75,8 @@ async function seedMarket(backend, otherUser, driver) {
   await postListing(driver, {
     ...driverFields,
     kind: 'equipment',
-    title: 'Electric pallet truck',
+    title: 'Set of six winter wheels',
+    photoIds: [await driver.uploadFile(readAsset('tyre.jpg'))],
     pricePerWeek: '35.00',
   });
   await postRequest(otherUser, driverListing, {

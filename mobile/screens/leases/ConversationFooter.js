@@ -2,6 +2,7 @@ import { MAX_CONVERSATION_MESSAGE_LENGTH } from '@haulworthy/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextBox, useDiscardConfirmation } from '../../components/form/index.js';
+import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import { Banner, Button, IconButton, Row } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useConversationActions } from '../../hooks/useConversations.js';
@@ -75,7 +76,12 @@ export function ConversationFooter({ conversation: { id, state, isOwner, otherNa
       </>
     );
   }
-  return <Banner tone="muted" {...STATE_NOTICES[state]} />;
+  return (
+    <>
+      {state === 'requested' && <NotificationPermissionBanner subject="message alerts" />}
+      <Banner tone="muted" {...STATE_NOTICES[state]} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ answer: { flexGrow: 1 } });

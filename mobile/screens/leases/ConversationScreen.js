@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, QueryState, Screen, ScreenFrame } from '../../components/ui/index.js';
+import { Button, QueryState, Screen, ScreenFrame, Stack } from '../../components/ui/index.js';
 import { useThread } from '../../hooks/useConversations.js';
 import { SPACING } from '../../styles/theme.js';
 import { ConversationFooter } from './ConversationFooter.js';
@@ -13,6 +13,7 @@ const SCROLL_ANCHOR = { startRenderingFromBottom: true, autoscrollToBottomThresh
 
 export function ConversationScreen({ route, navigation }) {
   const { query, conversation, messages } = useThread(route.params.conversationId);
+  const listRef = useRef();
   const otherName = conversation?.otherName;
   useEffect(() => {
     if (otherName) navigation.setOptions({ title: otherName });
@@ -33,18 +34,22 @@ export function ConversationScreen({ route, navigation }) {
     <ScreenFrame key={conversation.id} footer={<ConversationFooter conversation={conversation} />}>
       <ConversationHeader conversation={conversation} />
       <QueryState query={query} />
-      <FlashList
-        data={messages}
-        keyExtractor={(message) => message.id}
-        renderItem={({ item }) => (
-          <View style={styles.message}>
-            <MessageBubble message={item} otherName={otherName} />
-          </View>
-        )}
-        ListHeaderComponent={query.hasNextPage ? earlierButton : null}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-      />
+      {/* The keyboard shrinks the list, which would hide the newest messages. */}
+      <Stack fill onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+        <FlashList
+          ref={listRef}
+          data={messages}
+          keyExtractor={(message) => message.id}
+          renderItem={({ item }) => (
+            <View style={styles.message}>
+              <MessageBubble message={item} otherName={otherName} />
+            </View>
+          )}
+          ListHeaderComponent={query.hasNextPage ? earlierButton : null}
+          maintainVisibleContentPosition={SCROLL_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+        />
+      </Stack>
     </ScreenFrame>
   );
 }

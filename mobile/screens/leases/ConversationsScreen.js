@@ -1,7 +1,9 @@
 import { formatDay } from '@haulworthy/domain';
+import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import { AppText, Badge, Card, EmptyState, ListRow, Row } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { useConversations } from '../../hooks/useConversations.js';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 const STATE_BADGES = {
@@ -42,6 +44,7 @@ function ConversationCard({ conversation, onPress }) {
 
 export function ConversationsScreen({ navigation }) {
   const { query, items } = useConversations();
+  const { permission } = useNotificationPermission();
   return (
     <PagedListScreen
       query={query}
@@ -52,6 +55,7 @@ export function ConversationsScreen({ navigation }) {
           onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
         />
       )}
+      header={permission !== 'granted' && <NotificationPermissionBanner subject="message alerts" />}
       empty={
         <EmptyState
           icon="chatbubbles-outline"

@@ -1,5 +1,6 @@
 import { formatDate, LISTING_KIND_LABELS } from '@haulworthy/domain';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import {
   AppText,
   Banner,
@@ -26,7 +27,12 @@ function ReviewBanner({ listing }) {
     );
   }
   if (listing.state !== 'pending') return null;
-  return <Banner message="Only you can see this listing until we have checked it." />;
+  return (
+    <>
+      <Banner message="Only you can see this listing until we have checked it." />
+      <NotificationPermissionBanner subject="alerts about this listing" />
+    </>
+  );
 }
 
 function CloseListingButton({ listingId }) {
