@@ -23,6 +23,7 @@ export function createFakeBluetooth() {
   const bluetooth = {
     status: 'ready',
     dongles,
+    hasNativeModule: () => bluetooth.status !== 'needs_development_build',
     requestPermission: asyncNoop,
     getStatus: async () => bluetooth.status,
 

@@ -33,7 +33,7 @@ export function getSnapshotValues(liveData) {
  * A code that has gone is recorded too, so that the next inspection is not offered it.
  */
 export function findSnapshotTrigger(liveData, snapshots) {
-  const codes = getCurrentValue(liveData, 'codes');
+  const { codes } = getSnapshotValues(liveData);
   if (!codes) return undefined;
   const savedCodes = snapshots.find((snapshot) => snapshot.codes)?.codes ?? [];
   if (difference(codes, savedCodes).length > 0) return 'new_code';

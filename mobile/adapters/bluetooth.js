@@ -7,6 +7,7 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const ANDROID_12_API_LEVEL = 31;
 // The serial services of common dongles. Any other service that can notify and be written follows.
 const SERIAL_SERVICE_UUIDS = ['fff0', 'ffe0', '18f0'].map(fullUUID);
+const SERIAL_WRITE_UUIDS = ['fff2', 'ffe1', '2af1'].map(fullUUID);
 // These standard services can also notify and be written, but carry no serial data.
 const GENERIC_SERVICE_UUIDS = ['1800', '1801'].map(fullUUID);
 
@@ -56,10 +57,7 @@ async function findSerialCharacteristics(deviceId) {
     const writers = characteristics.filter(
       (item) => item.isWritableWithResponse || item.isWritableWithoutResponse,
     );
-    // FFE0 has one characteristic for both directions; the others have two.
-    const isSingleCharacteristic = service.uuid === fullUUID('ffe0');
-    const writer =
-      writers.find((item) => (item === notifier) === isSingleCharacteristic) ?? writers[0];
+    const writer = writers.find(({ uuid }) => SERIAL_WRITE_UUIDS.includes(uuid)) ?? writers[0];
     if (notifier && writer) return { notifier, writer };
   }
   return undefined;
@@ -88,6 +86,8 @@ function openConnection(deviceId, { notifier, writer }, { onData, onDisconnect }
 }
 
 export const bluetooth = {
+  hasNativeModule,
+
   /** On Android this pauses the app for a moment, so call it only after a tap. */
   async requestPermission() {
     const permissions = listAndroidPermissions();

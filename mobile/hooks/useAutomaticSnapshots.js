@@ -9,6 +9,7 @@ export function useAutomaticSnapshots(vehicleId, { liveData, hasFullRound }) {
   const { snapshots, saveSnapshot } = useObdSnapshots(vehicleId);
   const trigger = hasFullRound ? findSnapshotTrigger(liveData, snapshots) : undefined;
   const codesKey = getLiveReading(liveData, 'codes').value?.join();
+  const latestSnapshotId = snapshots[0]?.id;
 
   const { run } = useAction(async () => {
     await saveSnapshot(liveData, trigger);
@@ -17,5 +18,5 @@ export function useAutomaticSnapshots(vehicleId, { liveData, hasFullRound }) {
   const saveDueSnapshot = useEffectEvent(run);
   useEffect(() => {
     if (trigger) saveDueSnapshot();
-  }, [trigger, codesKey]);
+  }, [trigger, codesKey, latestSnapshotId]);
 }

@@ -1,4 +1,5 @@
 import { omit, omitBy } from 'es-toolkit';
+import { useAdapters } from '../context/adapters.js';
 import { useLocalValue } from './useLocalValue.js';
 
 /**
@@ -6,8 +7,11 @@ import { useLocalValue } from './useLocalValue.js';
  * gives a device a different id on each phone.
  */
 export function useDongles() {
+  const { bluetooth } = useAdapters();
   const [donglesByVehicleId = {}, setDongles] = useLocalValue('obdDongles');
   return {
+    /** False in Expo Go. */
+    canUseDongles: bluetooth.hasNativeModule(),
     getDongle: (vehicleId) => donglesByVehicleId[vehicleId],
     findVehicleId: (dongleId) =>
       Object.keys(donglesByVehicleId).find((id) => donglesByVehicleId[id].id === dongleId),

@@ -15,6 +15,9 @@ export const INITIAL_SESSION_STATE = { status: 'connecting', liveData: {}, hasFu
 const SEARCH_PROBLEMS = ['incompatible', 'ignition_off', 'no_j1939'];
 const DONGLE_PROBLEMS = ['not_found', 'connection_lost', ...SEARCH_PROBLEMS];
 
+// Each waits for its timeout, so a whole round of them would take half a minute.
+const MAX_UNANSWERED_J1939_POLLS = 4;
+
 async function runPoll(channel, { commands }, options) {
   let result;
   for (const command of commands) {
@@ -40,25 +43,30 @@ export function startDongleSession({ bluetooth, dongle, onChange, timings = DEFA
     onChange(state);
   }
 
-  /** Resolves to false if the vehicle answered no poll. */
-  async function runRound(channel) {
+  async function pollUntilSilent(channel) {
     const protocol = OBD_PROTOCOLS[state.protocolNumber].family;
-    const timeoutMs = protocol === 'j1939' ? timings.monitorTimeoutMs : timings.commandTimeoutMs;
-    let hasVehicleAnswered = false;
-    for (const poll of listObdPolls(protocol)) {
+    const polls = listObdPolls(protocol);
+    const isJ1939 = protocol === 'j1939';
+    const timeoutMs = isJ1939 ? timings.monitorTimeoutMs : timings.commandTimeoutMs;
+    const maxUnansweredCount = isJ1939 ? MAX_UNANSWERED_J1939_POLLS : polls.length;
+    let unansweredCount = 0;
+    for (let pollIndex = 0; unansweredCount < maxUnansweredCount; pollIndex += 1) {
+      const poll = polls[pollIndex % polls.length];
       const result = await runPoll(channel, poll, { protocol, timeoutMs });
-      hasVehicleAnswered ||= !result.error && !poll.isFromDongle;
-      updateState({ liveData: applyObdResult(state.liveData, poll.names, result) });
+      unansweredCount = result.error || poll.isFromDongle ? unansweredCount + 1 : 0;
+      updateState({
+        liveData: applyObdResult(state.liveData, poll.names, result),
+        hasFullRound: pollIndex + 1 >= polls.length,
+      });
       await delay(timings.pollIntervalMs, { signal });
     }
-    return hasVehicleAnswered;
   }
 
   async function readVehicle(channel) {
     if (!SEARCH_PROBLEMS.includes(state.status)) updateState({ status: 'searching' });
     const protocolNumber = await findProtocol(channel, state.protocolNumber, timings);
     updateState({ status: 'live', protocolNumber });
-    while (await runRound(channel)) updateState({ hasFullRound: true });
+    await pollUntilSilent(channel);
     throw new DongleError('ignition_off');
   }
 

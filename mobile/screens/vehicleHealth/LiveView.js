@@ -13,8 +13,10 @@ import { ReadingsCard } from './ReadingsCard.js';
 import { StatusBanner } from './StatusBanner.js';
 import { VerdictCard } from './VerdictCard.js';
 
+const WRONG_DONGLE_STATUSES = ['incompatible', 'no_j1939'];
+
 /** The page of a vehicle that has a paired dongle. */
-export function LiveView({ vehicle, header }) {
+export function LiveView({ vehicle, header, onPair }) {
   const { settings } = useSettings();
   const { saveSnapshot } = useObdSnapshots(vehicle.id);
   const session = useDongleSession(vehicle.id);
@@ -33,7 +35,9 @@ export function LiveView({ vehicle, header }) {
     showToast('Snapshot saved');
   }
 
-  const footer = (
+  const footer = WRONG_DONGLE_STATUSES.includes(session.status) ? (
+    <Button label="Pair another dongle" icon="bluetooth" onPress={onPair} />
+  ) : (
     <Button
       label="Save snapshot"
       icon="bookmark-outline"

@@ -5,7 +5,7 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { getMetrics } from './metrics.js';
 import { TrendChart } from './TrendChart.js';
 
-const TREND_NAMES = ['coolantC', 'batteryV', 'fuelPct', 'defPct', 'rpm'];
+const TREND_NAMES = ['coolantC', 'batteryV', 'fuelPct', 'defPct'];
 const MAX_POINT_COUNT = 30;
 
 export function TrendCard({ vehicle, snapshots }) {

@@ -13,6 +13,7 @@ import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
 import { HistoryRow } from './HistoryRow.js';
 import { LiveView } from './LiveView.js';
+import { StatusBanner } from './StatusBanner.js';
 
 function TruckPicker({ trucks, truck, onChange }) {
   if (trucks.length === 1) return <ListRow icon="truck" iconColor="text" title={truck.reg} />;
@@ -22,7 +23,7 @@ function TruckPicker({ trucks, truck, onChange }) {
 
 export function VehicleHealthScreen({ navigation }) {
   const { vehicles, currentTruck } = useVehicles();
-  const { getDongle } = useDongles();
+  const { canUseDongles, getDongle } = useDongles();
   const isPro = useEntitlement().hasTier('pro');
   const [selectedId, setSelectedId] = useState(currentTruck?.id);
   const trucks = vehicles.filter(({ type }) => type !== 'trailer');
@@ -43,15 +44,18 @@ export function VehicleHealthScreen({ navigation }) {
   }
 
   const picker = <TruckPicker trucks={trucks} truck={truck} onChange={setSelectedId} />;
-  if (isPro && getDongle(truck.id))
-    return <LiveView key={truck.id} vehicle={truck} header={picker} />;
-
+  const canPair = isPro && canUseDongles;
   const openPairing = () => navigation.navigate('PairDongle', { vehicleId: truck.id });
+  if (canPair && getDongle(truck.id)) {
+    return <LiveView key={truck.id} vehicle={truck} header={picker} onPair={openPairing} />;
+  }
+
   return (
     <Screen
-      footer={isPro && <Button label="Pair a dongle" icon="bluetooth" onPress={openPairing} />}
+      footer={canPair && <Button label="Pair a dongle" icon="bluetooth" onPress={openPairing} />}
     >
       <UpgradeBanner tier="pro" />
+      {!canUseDongles && <StatusBanner status="needs_development_build" />}
       {picker}
       <Card>
         <EmptyState
