@@ -1,4 +1,5 @@
 import { createPushClient } from './clients/expoPush.js';
+import { createFmcsaClient } from './clients/fmcsa/index.js';
 import { createMailer } from './clients/mailer.js';
 import { migrateDatabase } from './database/migrate.js';
 import { connectDatabase } from './database/pool.js';
@@ -20,5 +21,6 @@ export async function createDependencies(config) {
     rateLimiter: createRateLimiter(pool, config.rateLimitMultiplier),
     mailer: config.smtpUrl && createMailer(config),
     pushClient: config.push.url && createPushClient(config.push),
+    fmcsaClient: config.fmcsa.datasetsUrl && createFmcsaClient(config.fmcsa, logger),
   };
 }

@@ -11,6 +11,7 @@ import { queryRows } from '@haulworthy/server/database/queries.js';
 import { createDependencies } from '@haulworthy/server/dependencies.js';
 import { upsertEntitlement } from '@haulworthy/server/repositories/entitlements.js';
 import { startServer } from '@haulworthy/server/server.js';
+import { refreshSnapshots } from '@haulworthy/server/services/carrierSnapshots.js';
 import { TASKS } from '@haulworthy/server/workers/index.js';
 import cors from 'cors';
 import express from 'express';
@@ -23,11 +24,11 @@ import { startPushServer } from './pushServer.js';
 const ADMIN_PATH = fileURLToPath(new URL('../../server/cli/index.js', import.meta.url));
 
 /** Starts the real server and workers, with a local stand-in for each outside service. */
-export async function startBackend(variables, { onMail } = {}) {
+export async function startBackend(variables, { onMail, onPush, fmcsaPort } = {}) {
   const standIns = {
     mailServer: await startMailServer(onMail),
-    fmcsaServer: await startFmcsaServer(),
-    pushServer: await startPushServer(),
+    fmcsaServer: await startFmcsaServer(fmcsaPort),
+    pushServer: await startPushServer(onPush),
   };
   const standInVariables = Object.values(standIns).map((standIn) => standIn.environment);
   const environment = Object.assign(
@@ -42,6 +43,10 @@ export async function startBackend(variables, { onMail } = {}) {
   // Only the browser preview needs CORS.
   const app = express().use(cors({ exposedHeaders: '*' }), createApp(dependencies));
   const server = await startServer(app, dependencies);
+  // A change made with `npm run fmcsa` shows at once, not at the next scheduled check.
+  standIns.fmcsaServer.setCommandListener((dotNumber) =>
+    refreshSnapshots(dependencies, [dotNumber]),
+  );
 
   return {
     ...standIns,

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-/** Serves `handleRequest` on a free loopback port. */
-export async function listenOnLoopback(handleRequest) {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
+/** Serves `handleRequest` on the loopback `port`, by default a free one. */
+export async function listenOnLoopback(handleRequest, port = 0) {
+  const server = createServer(handleRequest).listen(port, '127.0.0.1');
   await once(server, 'listening');
 
   async function stop() {

@@ -1,1 +1,10 @@
+export * from './brokerAssessment.js';
+export * from './brokerOffer.js';
+export * from './carrierStatus.js';
+export { listCarrierFacts } from './facts.js';
 export * from './numbers.js';
+export * from './operatorLicence.js';
+export * from './payScore.js';
+export * from './schemas.js';
+export { mergeCarrierSnapshots, selectCurrentAuthorities } from './snapshots.js';
+export { formatUsPhone, getAgeInDays, normalizeUsPhone, toFmcsaDate } from './values.js';

@@ -59,3 +59,6 @@ export const defineFmcsaNumber = (defaultKind) =>
     .test('format', FORMAT_MESSAGES[defaultKind], (value) =>
       Boolean(parseFmcsaNumber(value ?? '', defaultKind)),
     );
+
+/** Formats a docket, such as "MC123456", for display. */
+export const formatDocket = (docket) => docket.replace(/^[A-Z]+/, '$& ');

@@ -1,5 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useAutoSync } from '../hooks/useAutoSync.js';
+import { useCarrierRefresh } from '../hooks/useCarrierRefresh.js';
 import { useDeadlineReminders } from '../hooks/useDeadlineReminders.js';
 import { useDetentionNotifications } from '../hooks/useDetentionNotifications.js';
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh.js';
@@ -17,6 +18,7 @@ const TASK_HOOKS = [
   useDetentionNotifications,
   useNotificationScheduler,
   usePushRegistration,
+  useCarrierRefresh,
   useEntitlementRefresh,
   usePlacesRefresh,
 ];

@@ -1,6 +1,8 @@
 import { once } from 'es-toolkit';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// The app creates this Android channel at launch.
+const DELIVERY_OPTIONS = { channelId: 'alerts', sound: 'default', priority: 'high' };
 
 // The SDK's error messages quote the response, which can hold push tokens.
 function throwRedactedError(error) {
@@ -24,7 +26,7 @@ export function createPushClient({ url, accessToken }) {
   /** Returns the message's ticket. */
   async function sendMessage({ token, title, body, data }) {
     const expo = await loadExpo();
-    const message = { to: token, title, body, data, sound: 'default', priority: 'high' };
+    const message = { to: token, title, body, data, ...DELIVERY_OPTIONS };
     const [ticket] = await expo.sendPushNotificationsAsync([message]).catch(throwRedactedError);
     return ticket;
   }

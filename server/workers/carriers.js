@@ -1,1 +1,5 @@
-export const carrierTasks = [];
+import { checkWatchedCarriers } from '../services/carrierSnapshots.js';
+
+export const carrierTasks = [
+  { name: 'checkWatchedCarriers', run: checkWatchedCarriers, schedule: '7,37 * * * *' },
+];

@@ -1,0 +1,1 @@
+export const putPushToken = (api, token) => api.put('/account/push-token', { token });
