@@ -1,15 +1,8 @@
-import {
-  COLLECTIONS,
-  DAY_MS,
-  findChangeError,
-  findEditError,
-  toInstant,
-  UserError,
-} from '@haulworthy/domain';
-import { difference } from 'es-toolkit';
+import { DAY_MS, findChangeError, findEditError, toInstant, UserError } from '@haulworthy/domain';
 import { v4 as createUuid } from 'uuid';
-import { listEntryFileIds, toChange, toEntry } from './recordFormat.js';
+import { toChange, toEntry } from './recordFormat.js';
 import { selectRecords } from './selectors.js';
+import { writeEntries } from './writeEntries.js';
 
 function throwIfMessage(message) {
   if (message) throw new UserError(message);
@@ -22,7 +15,7 @@ export function createRecords({ userStorage, partitions, store, files, clock }) 
   const editListeners = new Set();
   const list = (collectionName) => selectRecords(store.getState(), collectionName);
 
-  /** Validates an edit. Returns the entry to write and the files that it no longer refers to. */
+  /** Validates an edit, and returns the entry to write. */
   async function prepareEdit({ collectionName, record }) {
     const identifiedRecord = {
       ...record,
@@ -39,25 +32,12 @@ export function createRecords({ userStorage, partitions, store, files, clock }) 
     if (stored?.deleted || (change.deleted && !stored)) {
       throw new UserError('This record has been deleted.');
     }
-    if (!stored) return { entry: toEntry(change, 'local'), droppedFileIds: [] };
+    if (!stored) return toEntry(change, 'local');
 
-    const storedEntry = { collectionName, record: stored };
-    throwIfMessage(findEditError(toChange(storedEntry), change));
+    throwIfMessage(findEditError(toChange({ collectionName, record: stored }), change));
     // An edit must win over the version that it replaces, also when this phone's clock is behind.
     const timestamp = Math.max(Date.parse(change.updatedAt), Date.parse(stored.updatedAt) + 1);
-    const entry = toEntry({ ...change, updatedAt: toInstant(timestamp) }, 'local');
-    const droppedFileIds = difference(listEntryFileIds(storedEntry), listEntryFileIds(entry));
-    return { entry, droppedFileIds };
-  }
-
-  // Records that are not loaded are synced, so a file of theirs can be fetched again.
-  async function removeUnreferencedFiles(fileIds) {
-    if (fileIds.length === 0) return;
-    const referencedIds = COLLECTIONS.filter(({ getFileIds }) => getFileIds).flatMap(
-      ({ name, getFileIds }) => list(name).flatMap((record) => getFileIds(record)),
-    );
-    // The edit is already stored, so a file that cannot be removed must not fail it.
-    await Promise.allSettled(difference(fileIds, referencedIds).map(files.remove));
+    return toEntry({ ...change, updatedAt: toInstant(timestamp) }, 'local');
   }
 
   /**
@@ -67,11 +47,9 @@ export function createRecords({ userStorage, partitions, store, files, clock }) 
    */
   async function transact(getEntries) {
     const entries = await userStorage.runExclusive(async () => {
-      const edits = [];
-      for (const entry of getEntries()) edits.push(await prepareEdit(entry));
-      const preparedEntries = edits.map((edit) => edit.entry);
-      await partitions.write(preparedEntries);
-      await removeUnreferencedFiles(edits.flatMap((edit) => edit.droppedFileIds));
+      const preparedEntries = [];
+      for (const entry of getEntries()) preparedEntries.push(await prepareEdit(entry));
+      await writeEntries({ partitions, store, files }, preparedEntries);
       return preparedEntries;
     });
     if (entries.length > 0) editListeners.forEach((listener) => listener());

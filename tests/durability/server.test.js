@@ -15,11 +15,11 @@ import { listenOnLoopback } from '../../dev/backend/listen.js';
 import { startProductionProcess } from '../../dev/backend/productionProcess.js';
 import { createHeadlessPhone } from '../support/headlessPhone.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { createVehicle } from './fixtures.js';
 
 const runCommand = async (command, ...commandArguments) =>
   (await promisify(execFile)(command, commandArguments)).stdout;
 const runSql = async (url, sql) => (await runCommand('psql', url, '-Atc', sql)).trim().split('\n');
-const createVehicle = (reg) => ({ type: 'rigid', reg, odometerUnit: 'km' });
 
 /** Returns a new database and files directory, with a function that starts a server on them. */
 async function createInstallation(context) {

@@ -2,6 +2,10 @@ import { getChangeKey, getCollection, listFileIds } from '@haulworthy/domain';
 import { v4 as createUuid } from 'uuid';
 import { toEntry } from '../recordFormat.js';
 
+// Any version of a record that this phone has held can refer to files that only this phone has.
+const toAcknowledgedEntry = (change) =>
+  toEntry(change, listFileIds(change).length > 0 ? 'uploading' : 'synced');
+
 /** Returns the entries for a sent record, given its `result` and the server's winning version. */
 function settleSentEntry({ entry, change, result, winner }) {
   const { collectionName, record } = entry;
@@ -16,8 +20,7 @@ function settleSentEntry({ entry, change, result, winner }) {
     const rejectedRecord = { ...record, syncState: 'rejected', syncMessage: result.message };
     return [{ collectionName, record: rejectedRecord }];
   }
-  if (winner) return [toEntry(winner, 'synced')];
-  return [toEntry(change, listFileIds(change).length > 0 ? 'uploading' : 'synced')];
+  return [toAcknowledgedEntry(winner ?? change)];
 }
 
 /** Returns the entries to write for the server's `response` to `sentChanges`. */
@@ -41,8 +44,7 @@ export async function mergeResponse(partitions, sentChanges, response) {
     // The server decides between an unsent edit and this version when the edit is pushed.
     const hasUnsentEdit = record?.syncState === 'local' || record?.syncState === 'rejected';
     if (hasUnsentEdit || (change.deleted && !record)) continue;
-    // Another phone's edit can still refer to files that only this phone has.
-    entries.push(toEntry(change, record?.syncState === 'uploading' ? 'uploading' : 'synced'));
+    entries.push(record ? toAcknowledgedEntry(change) : toEntry(change, 'synced'));
   }
   return entries;
 }

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { postSync } from '../../api/sync.js';
 import { toChange } from '../recordFormat.js';
 import { selectUnsyncedEntries } from '../selectors.js';
+import { writeEntries } from '../writeEntries.js';
 import { mergeResponse } from './mergeResponse.js';
 
 // Small enough to go up within the request timeout on a weak signal.
@@ -44,7 +45,7 @@ async function exchangePage(context) {
 
   return userStorage.runExclusive(async () => {
     if (response.cursorReset) await requeueAllRecords(context);
-    await partitions.write(await mergeResponse(partitions, changes, response));
+    await writeEntries(context, await mergeResponse(partitions, changes, response));
 
     // The cursor is saved after the records, so a crash between the two only repeats a page.
     const { needsFullPull, syncedAt } = localValues.getValue('syncPosition') ?? {};
