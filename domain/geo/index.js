@@ -1,1 +1,11 @@
-export {};
+export * from './bridges.js';
+export * from './categories.js';
+export * from './duplicates.js';
+export { encodeGazetteer, MIN_TOWN_QUERY_LENGTH } from './gazetteer.js';
+export { formatDistanceAndDirection, getBoundingBox, getDistanceKm } from './geometry.js';
+export { findSuppliers, servesTrucks } from './parts.js';
+export * from './phoneNumbers.js';
+export * from './placeFile.js';
+export { encodePlaceLayer } from './placeLayer.js';
+export * from './reachableParking.js';
+export * from './stopReports.js';
