@@ -7,7 +7,7 @@ export default function createConfig({ config }) {
   const mapsPlugin = ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }];
   return {
     ...config,
-    plugins: [...config.plugins, mapsPlugin],
+    plugins: [...config.plugins, mapsPlugin, './plugins/withBundledPlaces.cjs'],
     extra: {
       apiUrl: API_URL,
       expoProjectId: EXPO_PROJECT_ID,

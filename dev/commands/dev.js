@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { TEST_PASSWORD } from '../backend/apiUser.js';
 import { dropDatabase, ensureDatabase } from '../backend/databases.js';
 import { startBackend } from '../backend/index.js';
+import { importPoiDirectory } from '../backend/places.js';
 import { DEV_API_PORT, EXPO_PORT } from '../entry/ports.js';
 import { seedBackend, TEST_LOGINS } from '../seed/index.js';
 import { runExpo } from './processes.js';
@@ -30,6 +31,8 @@ async function startDevBackend(shouldReset) {
   if (users.length === 0) {
     console.log('Seeding the dev database...');
     await seedBackend(backend);
+  } else if (process.env.POI_DIRECTORY) {
+    await importPoiDirectory(backend, process.env.POI_DIRECTORY);
   }
   return backend;
 }
