@@ -35,7 +35,9 @@ const TYPE_RULES = {
 export const DEADLINE_TYPES = Object.keys(TYPE_RULES);
 
 export const getDeadlineTitle = ({ title, presetCode, type }, region) =>
-  title ?? findDeadlinePreset(presetCode)?.title ?? DEADLINE_TYPE_LABELS[region][type];
+  title ??
+  findDeadlinePreset(presetCode)?.title ??
+  (type === 'other' ? 'Other deadline' : DEADLINE_TYPE_LABELS[region][type]);
 
 /** Returns whose duty a deadline is (driver, vehicle or operator), and if missing it bars driving. */
 export function getDeadlineRules({ presetCode, type, vehicleId }) {

@@ -57,7 +57,7 @@ export const UK_PRESETS = [
     repeatInterval: 'P6W',
     countsFrom: 'completion',
     remindDays: SHORT_NOTICE_DAYS,
-    hint: 'Set the repeat to the interval declared on the operator’s licence.',
+    hint: 'It must repeat at least as often as the operator’s licence says.',
   },
   {
     code: 'vehicle_unit_download',

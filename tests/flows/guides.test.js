@@ -1,6 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { createUser } from '../../dev/backend/apiUser.js';
-import { fill, press } from '../support/actions.js';
+import { QUICK_START_GUIDES } from '../../mobile/content/quickStart/index.js';
+import { SIGNED_IN_ROUTES } from '../../mobile/navigation/routes.js';
+import { fill, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { launchSignedIn } from '../support/phone.js';
 
@@ -28,8 +30,11 @@ async function openQuickStartChecklist(answers) {
 /** Chooses the first option of each single-choice question of the step `stepNumber`. */
 async function answerInsuranceStep(stepNumber) {
   await screen.findByText(new RegExp(`^Step ${stepNumber}`));
-  const groups = screen.getAllByLabelText(/\?$/).filter(({ props }) => props.role === 'radiogroup');
-  for (const group of groups.map(within)) {
+  // An answer can add a question, so the groups are listed again after each.
+  const listGroups = () =>
+    screen.getAllByLabelText(/\?$/).filter(({ props }) => props.role === 'radiogroup');
+  for (let index = 0; index < listGroups().length; index += 1) {
+    const group = within(listGroups()[index]);
     await chooseAnswer(group.getAllByRole('radio')[0].props.accessibilityLabel, group);
   }
 }
@@ -78,6 +83,20 @@ test('a Quick Start step links into the app', async () => {
   await openQuickStartChecklist(['Run my own van', 'Car licence']);
   await press('Open Vault');
   expect(await screen.findByText('Your vault is empty')).toBeOnTheScreen();
+});
+
+test('every Quick Start link into the app names a screen', () => {
+  const steps = Object.values(QUICK_START_GUIDES).flatMap((guide) => Object.values(guide.steps));
+  const linkedNames = steps.map(({ link }) => link?.route).filter(Boolean);
+  expect(SIGNED_IN_ROUTES.map(({ name }) => name)).toEqual(expect.arrayContaining(linkedNames));
+});
+
+test('insuring a van while waiting does not tick the insurance of the lorry', async () => {
+  await openQuickStartChecklist(['Run my own lorry', 'Car licence']);
+  await press('Van courier work');
+  await chooseAnswer('2. Get hire and reward insurance');
+  await goBack();
+  expect(await screen.findByText('0 of 16 steps done')).toBeOnTheScreen();
 });
 
 test('the Insurance Guide does not go on past an unanswered question', async () => {

@@ -17,7 +17,7 @@ async function captureRoadsideGuide({ press, goBack, capture }, suffix) {
   await goBack();
 }
 
-async function captureQuickStart({ press, goBack, capture }) {
+async function captureQuickStart({ press, capture }) {
   await press('Quick Start');
   for (const label of [
     'Run my own lorry',
@@ -39,9 +39,12 @@ async function captureInsuranceGuide({ page, press, waitForText, capture, captur
   await press('Start');
   for (let stepNumber = 1; stepNumber <= 8; stepNumber += 1) {
     await waitForText(`Step ${stepNumber}`);
-    // Answers can add questions, but only text questions, so the groups stay the same.
-    for (const group of await page.getByRole('radiogroup').all())
-      await group.getByRole('radio').first().click();
+    // An answer can add a question, so the groups are counted again after each.
+    const groups = page.getByRole('radiogroup');
+    for (let index = 0; index < (await groups.count()); index += 1) {
+      await groups.nth(index).getByRole('radio').first().click();
+      await groups.nth(index).getByRole('radio', { checked: true }).waitFor();
+    }
     await capture(`insurance-step-${stepNumber}`, FULL_HEIGHT);
     await press(/^(Next|See my result)$/);
   }

@@ -3,7 +3,7 @@ import { useVehicles } from '../../hooks/useVehicles.js';
 import { SelectField } from './SelectField.js';
 
 /** Holds the optional `vehicleId`, which is empty text for none. Hidden without vehicles. */
-export function VehicleField({ label, noneLabel }) {
+export function VehicleField() {
   const vehicleId = useWatch({ name: 'vehicleId' });
   const options = useVehicles()
     .allVehicles.filter(({ id, retiredAt }) => !retiredAt || id === vehicleId)
@@ -12,8 +12,8 @@ export function VehicleField({ label, noneLabel }) {
   return (
     <SelectField
       name="vehicleId"
-      label={label}
-      options={[{ value: '', label: noneLabel }, ...options]}
+      label="For"
+      options={[{ value: '', label: 'Me or my business' }, ...options]}
     />
   );
 }

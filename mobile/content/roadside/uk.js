@@ -84,7 +84,7 @@ export const UK_ROADSIDE_GUIDE = {
           heading: 'Fixed penalties',
           points: [
             'Each is £50 to £300, and some add points. Serious cases go to court.',
-            'One stop can bring fines for up to 5 hours offences from the last 28 days.',
+            'One stop can bring up to five fines for drivers’ hours offences from the last 28 days.',
             'With no UK address you pay a deposit on the spot, up to £1,500.',
           ],
           figures: [['CPC card not carried', '£50']],

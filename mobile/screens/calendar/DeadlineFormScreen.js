@@ -49,9 +49,7 @@ function DeadlineFields({ preset, hasDocument, today }) {
         label="Due date"
         hint={hasDocument ? 'This is also the expiry date in your vault.' : undefined}
       />
-      {!hasDocument && preset?.holder !== 'driver' && (
-        <VehicleField label="For" noneLabel="Me or my business" />
-      )}
+      {!hasDocument && preset?.holder !== 'driver' && <VehicleField />}
       {!preset?.dueMonths && (
         <SelectField
           name="repeatInterval"

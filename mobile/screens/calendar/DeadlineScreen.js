@@ -43,10 +43,12 @@ function DeadlineSummary({ deadline, today }) {
         <Banner tone="danger" title="Renew this before you drive" />
       )}
       <Card>
-        <DetailRow label="Type" value={DEADLINE_TYPE_LABELS[settings.region][deadline.type]} />
+        {deadline.type !== 'other' && (
+          <DetailRow label="Type" value={DEADLINE_TYPE_LABELS[settings.region][deadline.type]} />
+        )}
         <DetailRow label="Vehicle" value={findVehicle(deadline.vehicleId)?.reg} />
         <DetailRow label="Repeats" value={REPEAT_INTERVAL_LABELS[deadline.repeatInterval]} />
-        <DetailRow label="Reminders" value={formatRemindDays(deadline.remindDays)} />
+        <DetailRow label="Remind me before" value={formatRemindDays(deadline.remindDays)} />
       </Card>
     </>
   );

@@ -8,12 +8,10 @@ const OFFERED_DAY_COUNTS = [90, 60, 30, 14, 7, 3, 1, 0];
 
 const sortDescending = (dayCounts) => [...dayCounts].sort((first, second) => second - first);
 
-export function formatRemindDays(remindDays) {
-  const earlierDays = sortDescending(remindDays).filter((dayCount) => dayCount > 0);
-  if (earlierDays.length === 0) return remindDays.length > 0 ? 'On the day' : 'None';
-  const text = `${earlierDays.join(', ')} ${earlierDays[0] === 1 ? 'day' : 'days'} before`;
-  return remindDays.includes(0) ? `${text} and on the day` : text;
-}
+const formatDayCount = (dayCount) => (dayCount === 0 ? 'On the day' : formatCount(dayCount, 'day'));
+
+export const formatRemindDays = (remindDays) =>
+  sortDescending(remindDays).map(formatDayCount).join(' · ') || 'Never';
 
 export function RemindDaysField() {
   const { field, fieldState } = useController({ name: 'remindDays' });
@@ -28,7 +26,7 @@ export function RemindDaysField() {
           <Chip
             key={dayCount}
             role="checkbox"
-            label={dayCount === 0 ? 'On the day' : formatCount(dayCount, 'day')}
+            label={formatDayCount(dayCount)}
             isSelected={field.value.includes(dayCount)}
             onPress={() => field.onChange(sortDescending(xor(field.value, [dayCount])))}
           />

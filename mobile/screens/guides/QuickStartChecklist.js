@@ -17,8 +17,11 @@ export function RouteSummary({ route }) {
   );
 }
 
-export function QuickStartChecklist({ steps, progress }) {
-  const isTicked = ({ code }) => progress.tickedCodes.includes(code);
+export function QuickStartChecklist({ route, progress }) {
+  const { steps } = route;
+  // Routes share ticks only within a goal: insuring a van does not insure a lorry.
+  const getTickCode = (step) => `${route.goal ?? route.code}/${step.code}`;
+  const isTicked = (step) => progress.tickedCodes.includes(getTickCode(step));
   const tickedCount = steps.filter(isTicked).length;
   return (
     <Card title={`${tickedCount} of ${steps.length} steps done`}>
@@ -29,7 +32,7 @@ export function QuickStartChecklist({ steps, progress }) {
             label={`${index + 1}. ${step.title}`}
             hint={step.detail}
             isChecked={isTicked(step)}
-            onChange={() => progress.toggleTick(step.code)}
+            onChange={() => progress.toggleTick(getTickCode(step))}
           />
           {step.link && (
             <View style={styles.link}>

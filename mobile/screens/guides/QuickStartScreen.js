@@ -69,7 +69,7 @@ export function QuickStartScreen({ navigation }) {
           onPress={() => navigation.navigate('InterimRoute')}
         />
       )}
-      <QuickStartChecklist steps={plan.route.steps} progress={progress} />
+      <QuickStartChecklist route={plan.route} progress={progress} />
       <Button
         label="Change my answers"
         variant="secondary"
@@ -87,7 +87,7 @@ export function InterimRouteScreen() {
   return (
     <Screen>
       <RouteSummary route={route} />
-      <QuickStartChecklist steps={route.steps} progress={progress} />
+      <QuickStartChecklist route={route} progress={progress} />
       <GuideSources guide={guide} />
     </Screen>
   );

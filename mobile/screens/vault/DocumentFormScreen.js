@@ -43,9 +43,7 @@ function TypeFields() {
         error={fieldState.error?.message}
         onChange={changeType}
       />
-      {type && (type.holder !== 'driver' || type.code === 'other') && (
-        <VehicleField label="For" noneLabel="Me or my business" />
-      )}
+      {type && (type.holder !== 'driver' || type.code === 'other') && <VehicleField />}
     </>
   );
 }
