@@ -9,13 +9,18 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 
-/** Returns a pool, or throws a one-line error with the address tried, without its password. */
-export async function connectDatabase(connectionString, logger) {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
+export function createPool(options, logger) {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, ...options });
   // Without these listeners, a lost connection would end the process.
   const logConnectionError = (error) => logger.warn({ error }, 'Lost a PostgreSQL connection');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Returns a pool, or throws a one-line error with the address tried, without its password. */
+export async function connectDatabase(connectionString, logger) {
+  const pool = createPool({ connectionString, types }, logger);
   try {
     await pool.query('select 1');
     return pool;

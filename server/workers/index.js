@@ -1,4 +1,5 @@
 import { parseCronItems, run } from 'graphile-worker';
+import { createPool } from '../database/pool.js';
 import { createWorkerLogger } from '../logger.js';
 import { accountTasks } from './accounts.js';
 import { carrierTasks } from './carriers.js';
@@ -9,15 +10,16 @@ import { stopReportTasks } from './stopReports.js';
 // pattern in UTC; the task then runs once at each time, however many processes there are.
 export const TASKS = [...accountTasks, ...carrierTasks, ...pushTasks, ...stopReportTasks];
 
-export function startWorkers(dependencies) {
+export async function startWorkers(dependencies) {
+  const { config, logger } = dependencies;
+  // The queue has its own pool, because it needs the default type parsers.
+  const pgPool = createPool({ connectionString: config.databaseUrl, max: 4 }, logger);
   const scheduledTasks = TASKS.filter((task) => task.schedule);
-  return run({
-    // The queue has its own pool, because it needs the default type parsers.
-    connectionString: dependencies.config.databaseUrl,
-    maxPoolSize: 4,
+  const runner = await run({
+    pgPool,
     concurrency: 3,
     noHandleSignals: true,
-    logger: createWorkerLogger(dependencies.logger),
+    logger: createWorkerLogger(logger),
     taskList: Object.fromEntries(
       TASKS.map((task) => [task.name, (payload) => task.run(dependencies, payload)]),
     ),
@@ -25,4 +27,11 @@ export function startWorkers(dependencies) {
       scheduledTasks.map((task) => ({ task: task.name, match: task.schedule })),
     ),
   });
+
+  async function stop() {
+    await runner.stop();
+    await pgPool.end();
+  }
+
+  return { stop };
 }
