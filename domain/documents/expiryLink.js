@@ -1,5 +1,6 @@
 // Keeps a document's expiry and its deadline in step. Each function returns the entries of one
 // transaction. Both records are always written, so that a sync conflict resolves alike for both.
+import { sortBy } from 'es-toolkit';
 import { findDeadlinePreset } from '../deadlines/presets.js';
 import { DEFAULT_REMIND_DAYS } from '../deadlines/schema.js';
 import { findDocumentType } from './types.js';
@@ -8,7 +9,12 @@ const toDocumentEntry = (record) => ({ collectionName: 'documents', record });
 const toDeadlineEntry = (record) => ({ collectionName: 'deadlines', record });
 const toTombstone = ({ id }) => ({ id, deleted: true });
 
-const listLinkedDeadlines = ({ id }, deadlines) => deadlines.filter(({ docId }) => docId === id);
+// The order makes every phone keep the same one of two deadlines.
+const listLinkedDeadlines = ({ id }, deadlines) =>
+  sortBy(
+    deadlines.filter(({ docId }) => docId === id),
+    ['id'],
+  );
 
 function createExpiryDeadline(document, deadlines) {
   const { label, presetCode } = findDocumentType(document.type);
@@ -68,3 +74,15 @@ export const planDeadlineDelete = (deadline, documents) => [
   toDeadlineEntry(toTombstone(deadline)),
   ...planExpiryChange(deadline.docId, undefined, documents),
 ];
+
+/**
+ * Two phones without signal can leave an expiry with no deadline, or with two. Returns the deadline
+ * entries that repair the first such document, or none. Call it after a complete pull.
+ */
+export function planExpiryRepair(documents, deadlines) {
+  const document = documents.find((candidate) => {
+    const dueDates = listLinkedDeadlines(candidate, deadlines).map(({ dueDate }) => dueDate);
+    return dueDates.length > 1 || dueDates[0] !== candidate.expiry;
+  });
+  return document ? planDocumentSave(document, deadlines).slice(1) : [];
+}

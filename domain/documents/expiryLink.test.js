@@ -7,6 +7,7 @@ import {
   planDeadlineSave,
   planDocumentDelete,
   planDocumentSave,
+  planExpiryRepair,
 } from './index.js';
 
 const CERTIFICATE = {
@@ -38,6 +39,20 @@ test('a document links to the deadline that the user keeps for the same thing', 
 test('a document does not link to the deadline of another vehicle', () => {
   const entries = planDocumentSave({ ...CERTIFICATE, vehicleId: 'trailer' }, [MOT]);
   assert.equal(getDeadlineRecord(entries).id, undefined);
+});
+
+const LINKED_MOT = { ...MOT, docId: CERTIFICATE.id, dueDate: CERTIFICATE.expiry };
+
+test('documents that are in step need no repair', () => {
+  assert.deepEqual(
+    planExpiryRepair([CERTIFICATE, { id: 'undated', type: 'cdl' }], [LINKED_MOT]),
+    [],
+  );
+});
+
+test('a repair deletes the second deadline of a document', () => {
+  const entries = planExpiryRepair([CERTIFICATE], [{ ...LINKED_MOT, id: 'second' }, LINKED_MOT]);
+  assert.deepEqual(entries.at(-1).record, { id: 'second', deleted: true });
 });
 
 test('after any edits, each expiry has exactly one deadline, on the same date', () => {

@@ -24,7 +24,7 @@ function renderAnswers({ title, questions }, answers) {
         </tr>`,
     );
   return html`<h3>${title}</h3>
-    <table style="table-layout: fixed">
+    <table class="unbroken" style="table-layout: fixed">
       ${rows}
     </table>`;
 }
@@ -51,7 +51,7 @@ export function renderInsuranceChecklist({
       ),
     )}
     <h2>Details for the quote</h2>
-    ${steps.map((step) => renderAnswers(step, answers))}
+    ${steps.filter((step) => !step.isPrivate).map((step) => renderAnswers(step, answers))}
     <div class="unbroken">
       <h2>Checklist</h2>
       ${checklist.map(({ code, text }) => html`<p>${tickedCodes.includes(code) ? '☑' : '☐'} ${text}</p>`)}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readAsset } from '../../dev/assets/index.js';
 import { createUser } from '../../dev/backend/apiUser.js';
 import { goBack, pickDate, press, selectOption } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
@@ -53,6 +54,18 @@ const waitForRecords = (user, collectionName, expectedRecords) =>
 test('an expiry creates a deadline', async () => {
   const { user } = await addCpcCard();
   await waitForRecords(user, 'deadlines', [{ presetCode: 'driver_cpc', dueDate: '2027-03-01' }]);
+});
+
+test('an expiry whose deadline was lost in a sync conflict gets a new one', async () => {
+  const user = await createUser(backend);
+  const page = {
+    fileId: await user.uploadFile(readAsset('paperwork.jpg')),
+    source: 'camera',
+    at: NOW,
+  };
+  await user.pushRecords('documents', [{ type: 'passport', expiry: '2026-11-20', pages: [page] }]);
+  await launchSignedIn(backend, user, { now: NOW });
+  expect(await screen.findByText('Due in 10 days')).toBeOnTheScreen();
 });
 
 test('renewing the deadline moves the expiry', async () => {

@@ -29,6 +29,7 @@ export const VEHICLE_QUESTIONS = [
     'Which vehicles need insuring?',
     'Year, make, model and value of each.',
   ),
+  createTextQuestion('start_date', 'When should the insurance start?'),
 ];
 
 export const DRIVERS_STEP = {
@@ -71,7 +72,9 @@ export const HISTORY_STEP = {
 
 export const RISKS_STEP = {
   title: 'If things go wrong',
-  intro: 'Optional insurance is worth buying only for a loss that you could not pay yourself.',
+  intro:
+    'Optional insurance is worth buying only for a loss that you could not pay yourself. Insurers do not see these answers.',
+  isPrivate: true,
   questions: [
     createYesNoQuestion('has_savings', 'Could you manage 3 months without working?'),
     createYesNoQuestion(
@@ -80,7 +83,6 @@ export const RISKS_STEP = {
       IS_OPERATOR,
     ),
     createYesNoQuestion('has_legal_help', 'Do you get legal help from a union or association?'),
-    createTextQuestion('start_date', 'When should the insurance start?'),
   ],
 };
 

@@ -124,7 +124,7 @@ export const UK_COVERS = [
     name: 'Breakdown and replacement vehicle',
     need: 'optional',
     when: { can_pay_recovery: ['no'] },
-    reason: 'You could not pay for recovery and a hire vehicle at short notice.',
+    reason: 'It pays for recovery, and for a hire vehicle so that you keep earning.',
   },
   {
     code: 'income',

@@ -147,7 +147,7 @@ export const US_COVERS = [
     name: 'Towing and rental reimbursement',
     need: 'optional',
     when: { can_pay_recovery: ['no'] },
-    reason: 'You could not pay for a tow and a rental at short notice.',
+    reason: 'It pays for the tow, and for a rental so that you keep earning.',
   },
   {
     code: 'income',
