@@ -11,6 +11,8 @@ import {
 import { fill, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { launchSignedIn } from '../support/phone.js';
+import { registerPushToken } from '../support/push.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const backend = setUpFlowBackend();
 
@@ -220,6 +222,16 @@ describe('messages', () => {
     await openListing();
     await press('Open conversation');
     await press('Earlier messages');
+    expect(await screen.findByText('Is it free from Monday?')).toBeOnTheScreen();
+  });
+
+  test('a tap on the push for a request opens its conversation', async () => {
+    const pushToken = await registerPushToken(user);
+    await postRequest(otherUser, await publishListing(backend, user));
+    const push = await waitUntil(
+      async () => (await backend.call('pushServer.listMessages', pushToken))[0],
+    );
+    phone.adapters.notifications.tap(push);
     expect(await screen.findByText('Is it free from Monday?')).toBeOnTheScreen();
   });
 

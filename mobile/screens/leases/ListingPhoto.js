@@ -18,11 +18,18 @@ const KIND_ICONS = {
 export function ListingPhoto({ listing, photoId, style }) {
   const { colors } = useTheme();
   const source = useListingPhotoSource(listing.id, photoId);
+  // A cached copy of the user's own photo would outlive the account.
+  const cachePolicy = listing.isOwn ? 'memory' : 'disk';
   return (
     <View style={[styles.frame, { backgroundColor: colors.mutedSurface }, style]}>
       <Icon name={KIND_ICONS[listing.kind]} size={36} color="muted" />
       {source && (
-        <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          cachePolicy={cachePolicy}
+          recyclingKey={source.uri}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
