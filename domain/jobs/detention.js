@@ -23,6 +23,7 @@ function calculateDetentionTimes({ arriveAt, departAt, freeHours, appointmentAt 
     freeStartAt: toInstant(freeStart),
     freeEndAt: toInstant(freeEnd),
     elapsedMs: departure - arrival,
+    earlyMs: Math.min(freeStart, departure) - arrival,
     billableMs: Math.max(0, departure - freeEnd),
   };
 }

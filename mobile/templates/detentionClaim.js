@@ -43,6 +43,10 @@ function renderCalculation(session, claim) {
   const charge = `${billableTime} × ${formatAmount(session.ratePerHour)} an hour = ${formatAmount(claim.uncappedAmount)}`;
   return renderFacts([
     ['Time on site', formatDuration(claim.elapsedMs / MINUTE_MS)],
+    [
+      'Before the appointment',
+      claim.earlyMs > 0 && `${formatDuration(claim.earlyMs / MINUTE_MS)}, not charged`,
+    ],
     ['Free time', formatDuration(Math.round(session.freeHours * 60))],
     ['Time after free time', billableTime],
     ['Charge', claim.claimAmount && charge],

@@ -42,3 +42,10 @@ test('no text that a user typed becomes markup', () => {
   assert.doesNotMatch(markup, /<script>/);
   assert.equal(markup.match(/&lt;script&gt;/g).length, 10);
 });
+
+test('the calculation accounts for an early arrival', () => {
+  assert.match(
+    renderText({ appointmentAt: '2027-01-05T15:00:00.000Z' }),
+    /site 3 h 30 min Before the appointment 1 h, not charged Free time 2 h Time after free time 30 min/,
+  );
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildJob } from '../../dev/seed/jobRecords.js';
 import { fill, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
@@ -57,4 +57,14 @@ test('costs saved without a rate keep the rate of the job', async () => {
   await press('Save to job');
   await press('Dallas, TX to Tulsa, OK');
   expect(await screen.findByLabelText('Expected profit: $580.77')).toBeOnTheScreen();
+});
+
+test('the calculator opens with the fuel price in its route params', async () => {
+  const { phone } = await launchDriver(backend);
+  const params = { fuelPrice: '1.459', fuelUnit: 'l', currency: 'GBP' };
+  await act(async () =>
+    phone.adapters.notifications.tap({ data: { route: 'LoadCalculator', params } }),
+  );
+  expect(await screen.findByLabelText('Fuel price')).toHaveDisplayValue('1.459');
+  expect(screen.getByText('£/L')).toBeOnTheScreen();
 });

@@ -77,9 +77,9 @@ describe('after two offline phones each start a job', () => {
   async function startOnTwoPhones() {
     const { user, phone } = await launchDriver(backend);
     phone.goOffline();
-    await user.pushRecords('jobs', [buildJob({ startedAt: '2027-01-05T13:00:00.000Z' })]);
     await press('Start a job');
     await startJob('Waco', 'Austin');
+    await user.pushRecords('jobs', [buildJob({ startedAt: '2027-01-05T13:00:00.000Z' })]);
     await phone.goOnline();
     await phone.waitUntilSynced();
   }
@@ -141,6 +141,39 @@ test('an appointment is stored in the time zone of its site', async () => {
   await screen.findByText('Jan 5, 2027, 6:00 PM Mountain time');
   await phone.waitUntilSynced();
   expect(await user.pullRecords('jobs')).toMatchObject([{ dropAt: '2027-01-06T01:00:00.000Z' }]);
+});
+
+test('closing a job offers to rate its broker', async () => {
+  await openActiveJob({ ...PRICED_FIELDS, brokerMc: '900101' });
+  await closeJob();
+  expect(await findControl('Rate broker')).toBeOnTheScreen();
+});
+
+test('a photo of the delivery note uploads with the job', async () => {
+  const { user, phone } = await openActiveJob();
+  await press('Delivery note');
+  await press('Take photo');
+  await findControl('View photo 1');
+  await phone.waitUntilSynced();
+  const [{ deliveryNotePhotos }] = await user.pullRecords('jobs');
+  expect((await user.http.get(`/files/${deliveryNotePhotos[0].fileId}`)).status).toBe(200);
+});
+
+test('the cost sheet of a job can be corrected', async () => {
+  await openActiveJob(PRICED_FIELDS);
+  await press('Cost sheet');
+  await fill('Tolls', '');
+  await press('Save');
+  expect(await screen.findByLabelText('Expected profit: $1,630.77')).toBeOnTheScreen();
+});
+
+test('the closing time cannot be moved into the future', async () => {
+  await openActiveJob(PRICED_FIELDS);
+  await closeJob();
+  await press('Edit job');
+  await pickDate('Closed date', '2027-02-01');
+  await press('Save');
+  expect(await screen.findByText('That time is in the future.')).toBeOnTheScreen();
 });
 
 test('a cancelled job shows its fee less its actual costs', async () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS, toInstant } from '@haulworthy/domain';
+import { createUser } from '../../backend/apiUser.js';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -14,6 +15,9 @@ async function captureCalculator({ press, fill, goBack, waitForText, capture }) 
     Tolls: '50',
   };
   for (const [label, text] of Object.entries(inputs)) await fill(label, text);
+  await press('Units');
+  await capture('calculator-units');
+  await press('Done');
   await press('Running costs');
   await fill('Fixed costs a month', '4200');
   await fill('Distance a month', '9000');
@@ -87,6 +91,9 @@ async function captureJobs({ press, goBack, capture }) {
   await goBack();
   await press('Active');
   await capture('job-active', FULL_HEIGHT);
+  await press('Rate confirmation');
+  await capture('job-photos');
+  await goBack();
   await press('Cost sheet');
   await capture('job-cost-sheet');
   await goBack();
@@ -100,7 +107,21 @@ async function captureJobs({ press, goBack, capture }) {
   await capture('job-payment');
 }
 
-export async function runScenario({ openPhone, usDriver, now }) {
+async function captureEmptyScreens({ signIn, press, goBack, capture }, user) {
+  await signIn(user);
+  await press('Detention');
+  await capture('detention-empty');
+  await goBack();
+  await press('Money Owed');
+  await capture('job-money-owed-empty');
+  await goBack();
+  await press('Jobs tab');
+  await capture('jobs-empty');
+  await press('Start a job');
+  await capture('job-new-uk', FULL_HEIGHT);
+}
+
+export async function runScenario({ backend, openPhone, usDriver, now }) {
   const phone = await openPhone({ now });
   await phone.signIn(usDriver);
   // Other scenarios share this driver, so these edits stay on this phone.
@@ -108,4 +129,5 @@ export async function runScenario({ openPhone, usDriver, now }) {
   await captureCalculator(phone);
   await captureDetention(phone, now);
   await captureJobs(phone);
+  await captureEmptyScreens(await openPhone(), await createUser(backend, { tier: 'pro' }));
 }

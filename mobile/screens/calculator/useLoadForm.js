@@ -1,5 +1,5 @@
 import { loadSchema } from '@haulworthy/domain';
-import { noop, pick } from 'es-toolkit';
+import { isEqual, noop, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../components/form/index.js';
@@ -33,13 +33,13 @@ export function useLoadForm(initialValues) {
     [values],
   );
 
+  // Values that came with the form, such as those of an old cost sheet, are not remembered.
   const rememberFuelValues = useEffectEvent(({ consumption, consumptionUnit, fuelPrice }) => {
-    const priceUnit = getPriceUnit(load);
-    if (fuelValues[consumptionUnit] === consumption && fuelValues[priceUnit] === fuelPrice) return;
+    const nextFuelValues = { ...fuelValues };
+    if (consumption !== initialValues?.consumption) nextFuelValues[consumptionUnit] = consumption;
+    if (fuelPrice !== initialValues?.fuelPrice) nextFuelValues[getPriceUnit(load)] = fuelPrice;
     // A failed write only means that the next calculation starts with older values.
-    setFuelValues({ ...fuelValues, [consumptionUnit]: consumption, [priceUnit]: fuelPrice }).catch(
-      noop,
-    );
+    if (!isEqual(nextFuelValues, fuelValues)) setFuelValues(nextFuelValues).catch(noop);
   });
   useEffect(() => {
     if (load) rememberFuelValues(load);

@@ -16,9 +16,10 @@ export function DetentionSessionScreen({ navigation, route }) {
   if (!session) return <MissingRecordScreen subject="detention" />;
   // A claim that has gone to the broker keeps its figures until it is a draft again.
   const isEditable = hasPro && session.claimStatus === 'draft';
+  const needsRate = isEditable && !session.ratePerHour;
   const openTerms = () => navigation.navigate('DetentionTerms', { sessionId });
   return (
-    <Screen footer={<MainSessionAction session={session} job={job} />}>
+    <Screen footer={<MainSessionAction session={session} job={job} needsRate={needsRate} />}>
       <UpgradeBanner tier="pro" />
       {session.departAt ? (
         <ClaimCard session={session} />
@@ -36,7 +37,7 @@ export function DetentionSessionScreen({ navigation, route }) {
           )}
         </Card>
       )}
-      {isEditable && !session.ratePerHour && (
+      {needsRate && (
         <Banner
           tone="warning"
           title="Add the hourly rate"

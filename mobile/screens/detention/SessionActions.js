@@ -7,7 +7,7 @@ import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { CorrectStopDialog } from './CorrectStopDialog.js';
 import { describeSession } from './describeSession.js';
 
-export function MainSessionAction({ session, job }) {
+export function MainSessionAction({ session, job, needsRate }) {
   const confirm = useConfirm();
   const { stopDetention, setClaimStatus } = useDetentionSessions();
   const { shareClaim } = useClaimSharing(session, job);
@@ -26,7 +26,12 @@ export function MainSessionAction({ session, job }) {
   }
 
   return session.departAt ? (
-    <Button label="Share claim PDF" icon="share-outline" onPress={shareAndConfirm} />
+    <Button
+      label="Share claim PDF"
+      icon="share-outline"
+      disabled={needsRate}
+      onPress={shareAndConfirm}
+    />
   ) : (
     <Button label="Stop detention" icon="stop" onPress={() => stopDetention(session)} />
   );

@@ -2,6 +2,7 @@ import { defineInstant } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { DateTimeField, FormScreen, useSchemaForm } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
+import { useAdapters } from '../../context/adapters.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { CancellationFields, cancellationSchema } from './CancelJobDialog.js';
@@ -9,11 +10,18 @@ import { JobFields } from './JobFields.js';
 import { getEmptyJobValues, jobFormSchema, omitUnusedTimeZones } from './jobForm.js';
 import { MissingRecordScreen } from './MissingRecordScreen.js';
 
-const startedJobSchema = jobFormSchema.shape({ startedAt: defineInstant('Start time') });
+const definePastInstant = (label) =>
+  defineInstant(label).test(
+    'past',
+    'That time is in the future.',
+    (instant, { options }) => !(Date.parse(instant) > Date.parse(options.context.clock.getNow())),
+  );
+
+const startedJobSchema = jobFormSchema.shape({ startedAt: definePastInstant('Start time') });
 const closedJobSchema = startedJobSchema
   .concat(cancellationSchema)
   .shape({
-    closedAt: defineInstant('Closing time').test(
+    closedAt: definePastInstant('Closing time').test(
       'order',
       'The job cannot close before it started.',
       (closedAt, { parent }) => !(Date.parse(closedAt) < Date.parse(parent.startedAt)),
@@ -22,12 +30,14 @@ const closedJobSchema = startedJobSchema
 const STATE_SCHEMAS = { planned: jobFormSchema, active: startedJobSchema, closed: closedJobSchema };
 
 function EditJobForm({ job }) {
+  const { clock } = useAdapters();
   const { settings } = useSettings();
   const { updateJob } = useJobs();
   const schema = STATE_SCHEMAS[job.state];
   const form = useSchemaForm(
     schema,
     pick({ ...getEmptyJobValues(settings), ...job }, Object.keys(schema.fields)),
+    { context: { clock } },
   );
   return (
     <FormScreen

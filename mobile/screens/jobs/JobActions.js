@@ -56,10 +56,16 @@ export function SecondaryJobActions({ job }) {
     <>
       <Button
         label="Edit job"
-        icon="create-outline"
         variant="secondary"
         onPress={() => navigation.navigate('EditJob', { jobId: job.id })}
       />
+      {job.brokerMc ? (
+        <Button
+          label="Check this broker"
+          variant="secondary"
+          onPress={() => navigation.navigate('BrokerCheck', { mc: job.brokerMc })}
+        />
+      ) : null}
       {job.state !== 'closed' && (
         <Button label="Cancel job" variant="secondary" onPress={() => setIsCancelling(true)} />
       )}

@@ -20,18 +20,23 @@ export function JobCard() {
       </Card>
     );
   }
+  const openJob = () => navigation.navigate('Job', { jobId: job.id });
   return (
     <Card>
       <ListRow
         icon="cube-outline"
         title={formatJobRoute(job)}
         subtitle={[activeJob ? 'Active job' : 'Next job', job.ref].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        onPress={openJob}
       />
       {activeJob ? (
         <DetentionControl job={job} />
       ) : (
-        <Button label="Start this job" variant="secondary" onPress={() => startJob(job)} />
+        <Button
+          label="Start this job"
+          variant="secondary"
+          onPress={() => startJob(job).then(openJob)}
+        />
       )}
     </Card>
   );

@@ -19,13 +19,14 @@ function formatJobDay(job, settings) {
 function JobAmount({ job }) {
   const { profit, costs } = calculateJobProfit(job);
   if (!profit) return null;
+  const profitLabel = job.state === 'closed' ? 'profit' : 'expected';
   return (
     <View>
       <AppText variant="label" align="right" color={costs ? getProfitColor(profit) : 'text'}>
         {formatMoney(profit, job.currency)}
       </AppText>
       <AppText variant="caption" align="right" color="muted">
-        {costs ? 'profit' : 'before costs'}
+        {costs ? profitLabel : 'before costs'}
       </AppText>
     </View>
   );

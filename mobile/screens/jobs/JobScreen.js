@@ -5,6 +5,7 @@ import { useJob } from '../../hooks/useJobs.js';
 import { useJobTimeline } from '../../hooks/useJobTimeline.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
+import { RateBrokerPrompt } from '../carriers/RateBrokerPrompt.js';
 import { DetentionControl } from '../detention/DetentionControl.js';
 import { MainJobAction, SecondaryJobActions } from './JobActions.js';
 import { JobSummary } from './JobSummary.js';
@@ -38,6 +39,7 @@ function JobDetails({ job }) {
           <DetentionControl job={job} />
         </Card>
       )}
+      <RateBrokerPrompt job={job} />
       <JobTimeline
         job={job}
         inspection={inspection}

@@ -24,7 +24,7 @@ export function JobSummary({ job, vehicle, sessions, onDutyMinutes, settings }) 
   return (
     <Card>
       <Stack gap="xs">
-        <AppText variant="title" role="heading">
+        <AppText variant="heading" role="heading">
           {formatJobRoute(job)}
         </AppText>
         {details ? (

@@ -1,5 +1,6 @@
 import {
   calculateLoadProfit,
+  formatCount,
   formatDateTime,
   formatDuration,
   formatMoney,
@@ -11,7 +12,18 @@ import { useNavigation } from '@react-navigation/native';
 import { TimelineItem } from '../../components/TimelineItem.js';
 import { Card, Stack } from '../../components/ui/index.js';
 import { describeSession } from '../detention/describeSession.js';
-import { JobPhotosItem } from './JobPhotosItem.js';
+
+function PhotosItem({ photos = [], ...props }) {
+  const hasPhotos = photos.length > 0;
+  return (
+    <TimelineItem
+      icon="document-text-outline"
+      tone={hasPhotos ? 'primary' : 'muted'}
+      subtitle={hasPhotos ? formatCount(photos.length, 'photo') : 'Add a photo'}
+      {...props}
+    />
+  );
+}
 
 function InspectionItem({ job, inspection, settings }) {
   const navigation = useNavigation();
@@ -84,7 +96,11 @@ export function JobTimeline({ job, inspection, minutes, sessions, settings }) {
   return (
     <Card>
       <Stack gap="none">
-        <JobPhotosItem job={job} field="rateConfirmationPhotos" title="Rate confirmation" />
+        <PhotosItem
+          title="Rate confirmation"
+          photos={job.rateConfirmationPhotos}
+          onPress={() => navigation.navigate('RateConfirmation', { jobId: job.id })}
+        />
         {!job.isCancelled && (
           <TimelineItem
             icon="calculator-outline"
@@ -114,7 +130,11 @@ export function JobTimeline({ job, inspection, minutes, sessions, settings }) {
           />
         ) : null}
         <SiteItems site="drop" {...siteProps} />
-        <JobPhotosItem job={job} field="deliveryNotePhotos" title="Delivery note" />
+        <PhotosItem
+          title="Delivery note"
+          photos={job.deliveryNotePhotos}
+          onPress={() => navigation.navigate('DeliveryNote', { jobId: job.id })}
+        />
         <TimelineItem
           icon="checkmark"
           tone={job.closedAt ? 'success' : 'muted'}
