@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { isNil, sortBy } from 'es-toolkit';
+import { isNil, minBy, sortBy } from 'es-toolkit';
 import { HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js';
 import { roundAmount, sumByCurrency, toQuantity } from './amounts.js';
 
@@ -62,8 +62,12 @@ export function calculateSessionClaim(session, now = session.arriveAt) {
   return session.ratePerHour ? calculateDetentionClaim(terms) : calculateDetentionTimes(terms);
 }
 
+/** If two offline phones each started a clock for `job`, this is the one started first. */
 export const findRunningSession = (sessions, job) =>
-  sessions.find((session) => session.jobId === job.id && !session.departAt);
+  minBy(
+    sessions.filter((session) => session.jobId === job.id && !session.departAt),
+    (session) => Date.parse(session.arriveAt),
+  );
 
 /** True for a stopped session with time to charge, whose claim has not been sent. */
 export const isClaimUnsent = (session) =>

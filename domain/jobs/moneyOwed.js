@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
-import { DAY_MS, toPlainDate } from '../values/time.js';
+import { getAgeInDays } from '../carriers/values.js';
+import { toPlainDate } from '../values/time.js';
 import { sumByCurrency } from './amounts.js';
 import { calculateSessionClaim } from './detention.js';
 import { getJobRevenue, isJobUnpaid } from './jobProfit.js';
@@ -53,12 +54,11 @@ function groupByBroker(receivables) {
 
 /** Returns `{ id, brokerName, brokerMc, totals, receivables }` for each broker, oldest debt first. */
 export function listBrokerDebts(receivables, { now, timeZone }) {
-  const getDayNumber = (instant) => Date.parse(toPlainDate(instant, timeZone)) / DAY_MS;
-  const today = getDayNumber(now);
+  const today = toPlainDate(now, timeZone);
   const agedReceivables = sortBy(receivables, [({ owedSince }) => Date.parse(owedSince)]).map(
     (receivable) => ({
       ...receivable,
-      ageDays: Math.max(0, today - getDayNumber(receivable.owedSince)),
+      ageDays: Math.max(0, getAgeInDays(toPlainDate(receivable.owedSince, timeZone), today)),
     }),
   );
   return groupByBroker(agedReceivables).map(([id, brokerReceivables]) => ({

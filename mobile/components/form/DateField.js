@@ -103,23 +103,25 @@ export function DateTimeField({ name, label, hint, timeZone, isClearable }) {
   const setLocalTime = (text) => onChange(toInstant(toDateTime(text, format.timeZone).toMillis()));
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row wrap>
-        <PickerButton
-          label={`${label} date`}
-          mode="date"
-          text={value ? formatDate(value, format) : undefined}
-          pickerValue={date}
-          error={error}
-          onPick={(pickedDate) => setLocalTime(`${pickedDate}T${time}`)}
-        />
-        <PickerButton
-          label={`${label} time`}
-          mode="time"
-          text={value ? formatTime(value, format) : undefined}
-          pickerValue={time}
-          error={error}
-          onPick={(pickedTime) => setLocalTime(`${date}T${pickedTime}`)}
-        />
+      <Row>
+        <Row wrap style={styles.pickers}>
+          <PickerButton
+            label={`${label} date`}
+            mode="date"
+            text={value ? formatDate(value, format) : undefined}
+            pickerValue={date}
+            error={error}
+            onPick={(pickedDate) => setLocalTime(`${pickedDate}T${time}`)}
+          />
+          <PickerButton
+            label={`${label} time`}
+            mode="time"
+            text={value ? formatTime(value, format) : undefined}
+            pickerValue={time}
+            error={error}
+            onPick={(pickedTime) => setLocalTime(`${date}T${pickedTime}`)}
+          />
+        </Row>
         {isClearable && value ? <ClearButton label={label} onChange={onChange} /> : null}
       </Row>
     </Field>
@@ -127,5 +129,6 @@ export function DateTimeField({ name, label, hint, timeZone, isClearable }) {
 }
 
 const styles = StyleSheet.create({
+  pickers: { flex: 1 },
   button: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

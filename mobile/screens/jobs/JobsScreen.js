@@ -19,7 +19,9 @@ export function JobsScreen({ navigation }) {
   const { settings } = useSettings();
   const { jobs, activeJob } = useJobs();
   const { sessions } = useDetentionSessions();
-  useRecordRange('jobs', { enabled: jobs.length < RECENT_JOB_COUNT });
+  const needsOlderJobs = jobs.length < RECENT_JOB_COUNT;
+  useRecordRange('jobs', { enabled: needsOlderJobs });
+  useRecordRange('detentionSessions', { enabled: needsOlderJobs });
   const listedJobs = useMemo(
     () =>
       [
