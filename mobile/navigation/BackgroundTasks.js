@@ -4,6 +4,7 @@ import { useCarrierRefresh } from '../hooks/useCarrierRefresh.js';
 import { useDeadlineReminders } from '../hooks/useDeadlineReminders.js';
 import { useDetentionNotifications } from '../hooks/useDetentionNotifications.js';
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh.js';
+import { useFleetRefresh } from '../hooks/useFleetRefresh.js';
 import { useHoursNotifications } from '../hooks/useHoursNotifications.js';
 import { useNotificationScheduler } from '../hooks/useNotificationScheduler.js';
 import { usePhotoRecovery } from '../hooks/usePhotoRecovery.js';
@@ -21,6 +22,7 @@ const TASK_HOOKS = [
   useCarrierRefresh,
   useEntitlementRefresh,
   usePlacesRefresh,
+  useFleetRefresh,
 ];
 
 function BackgroundTask({ useTask }) {

@@ -1,10 +1,12 @@
 import { program } from 'commander';
 import { addEntitlementCommands } from './entitlements.js';
+import { addFuelPriceCommands } from './fuelPrices.js';
 import { addLeaseCommands } from './leases.js';
 import { addPoiCommands } from './pois.js';
 
 program.name('npm run admin --').description('Operator commands. They read DATABASE_URL.');
 addEntitlementCommands(program);
+addFuelPriceCommands(program);
 addLeaseCommands(program);
 addPoiCommands(program);
 

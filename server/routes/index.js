@@ -4,6 +4,12 @@ import { createCarriersRouter } from './carriers.js';
 import { createConversationsRouter } from './conversations.js';
 import { createEntitlementsRouter } from './entitlements.js';
 import { createFilesRouter } from './files.js';
+import { createFleetDashboardRouter } from './fleetDashboard.js';
+import { createFleetsRouter } from './fleets.js';
+import { createFleetVehiclesRouter } from './fleetVehicles.js';
+import { createFuelPricesRouter } from './fuelPrices.js';
+import { createInvoicesRouter } from './invoices.js';
+import { createLaneRatesRouter } from './laneRates.js';
 import { createLeasesRouter } from './leases.js';
 import { createPoisRouter } from './pois.js';
 import { createPushTokensRouter } from './pushTokens.js';
@@ -23,4 +29,10 @@ export const USER_ROUTER_FACTORIES = [
   createPoisRouter,
   createPushTokensRouter,
   createStopReportsRouter,
+  createFleetsRouter,
+  createFleetVehiclesRouter,
+  createFleetDashboardRouter,
+  createInvoicesRouter,
+  createLaneRatesRouter,
+  createFuelPricesRouter,
 ];

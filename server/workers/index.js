@@ -3,12 +3,19 @@ import { createPool } from '../database/pool.js';
 import { createWorkerLogger } from '../logger.js';
 import { accountTasks } from './accounts.js';
 import { carrierTasks } from './carriers.js';
+import { fleetTasks } from './fleets.js';
 import { pushTasks } from './push.js';
 import { stopReportTasks } from './stopReports.js';
 
 // A task is `{ name, run(dependencies, payload), schedule }`. `schedule` is an optional cron
 // pattern in UTC; the task then runs once at each time, however many processes there are.
-export const TASKS = [...accountTasks, ...carrierTasks, ...pushTasks, ...stopReportTasks];
+export const TASKS = [
+  ...accountTasks,
+  ...carrierTasks,
+  ...fleetTasks,
+  ...pushTasks,
+  ...stopReportTasks,
+];
 
 export async function startWorkers(dependencies) {
   const { config, logger } = dependencies;

@@ -33,6 +33,8 @@ export const TILE_GROUPS = [
       { label: 'Quick Start', icon: 'flag-outline', route: 'QuickStart' },
       { label: 'Insurance Guide', icon: 'umbrella-outline', route: 'InsuranceGuide' },
       { label: 'Lease & Hire', icon: 'key-outline', route: 'Leases' },
+      { label: 'Fleet Dashboard', icon: 'people-outline', route: 'FleetDashboard', tier: 'fleet' },
+      { label: 'Pro Hub', icon: 'stats-chart-outline', route: 'ProHub', tier: 'fleet' },
     ],
   },
 ];
