@@ -7,7 +7,7 @@ export const isDefectItem = (item) => item.result === 'defect';
 
 function findItemError(checklistItem, item) {
   const isAllowed = item?.result !== 'not_applicable' || checklistItem.allowsNotApplicable;
-  if (!item?.result || !isAllowed) return 'not checked yet';
+  if (!item?.result || !isAllowed) return 'not checked';
   if (!isDefectItem(item)) return undefined;
 
   const isCovered = (vehicleId) => checklistItem.vehicles.some(({ id }) => id === vehicleId);

@@ -4,8 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
-import { useCurrentVehicleEntries } from './useCurrentVehicleEntries.js';
-import { useInspections } from './useInspections.js';
+import { useDriverName, useInspections } from './useInspections.js';
 import { useNow } from './useNow.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
@@ -22,9 +21,10 @@ export function useInspectionDrafts() {
 /** Returns an unsaved draft for `vehicleIds`, which default to the current truck and trailer. */
 function useBlankDraft({ vehicleIds: requestedIds, kind = 'pre' }) {
   const { clock } = useAdapters();
-  const { region, name, company } = useSettings().settings;
+  const { region, company } = useSettings().settings;
   const { currentVehicles } = useVehicles();
   const { inspections } = useInspections();
+  const driverName = useDriverName();
   const [createdAt] = useState(clock.getNow);
   return useMemo(() => {
     const vehicleIds = requestedIds ?? currentVehicles.map(({ id }) => id);
@@ -36,10 +36,10 @@ function useBlankDraft({ vehicleIds: requestedIds, kind = 'pre' }) {
       startedAt: createdAt,
       vehicleIds,
       items: [],
-      driverName: name ?? inspections[0]?.driverName,
+      driverName,
       operator: previous?.operator ?? company,
     };
-  }, [requestedIds, currentVehicles, inspections, region, kind, createdAt, name, company]);
+  }, [requestedIds, currentVehicles, inspections, region, kind, createdAt, driverName, company]);
 }
 
 /**
@@ -49,7 +49,6 @@ function useBlankDraft({ vehicleIds: requestedIds, kind = 'pre' }) {
 export function useInspectionDraft({ draftId, vehicleIds, kind }) {
   const { records } = useDatabase();
   const transactSigned = useSignedTransaction();
-  const listCurrentVehicleEntries = useCurrentVehicleEntries();
   const { findVehicles } = useVehicles();
   const { drafts, activeDraft } = useInspectionDrafts();
   const blankDraft = useBlankDraft({ vehicleIds, kind });
@@ -60,6 +59,8 @@ export function useInspectionDraft({ draftId, vehicleIds, kind }) {
     return match?.id ?? createUuid();
   });
   const storedDraft = drafts.find((draft) => draft.id === id);
+  const [wasStored, setWasStored] = useState(false);
+  if (storedDraft && !wasStored) setWasStored(true);
 
   /** `getFields` gets the draft after all earlier edits, so edits in quick succession all apply. */
   const updateDraft = useCallback(
@@ -84,12 +85,14 @@ export function useInspectionDraft({ draftId, vehicleIds, kind }) {
         signatureFileId,
         now: at,
       });
+      // Another phone can delete the draft while the driver is signing.
+      const hasDraft = records.list('inspectionDrafts').some((stored) => stored.id === id);
       return [
         ...createDefects(inspection).map((record) => ({ collectionName: 'defects', record })),
         { collectionName: 'inspections', record: inspection },
-        // A pre-trip is for the vehicles that the driver is about to drive.
-        ...listCurrentVehicleEntries(draft.kind === 'pre' ? vehicles : []),
-        { collectionName: 'inspectionDrafts', record: { id, deleted: true } },
+        ...(hasDraft
+          ? [{ collectionName: 'inspectionDrafts', record: { id, deleted: true } }]
+          : []),
       ];
     });
     return inspectionId;
@@ -99,6 +102,7 @@ export function useInspectionDraft({ draftId, vehicleIds, kind }) {
     draftId: id,
     draft: storedDraft ?? blankDraft,
     isStored: Boolean(storedDraft),
+    isDeleted: wasStored && !storedDraft,
     updateDraft,
     signDraft,
     discardDraft: () => records.remove('inspectionDrafts', id),

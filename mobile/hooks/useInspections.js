@@ -25,6 +25,13 @@ export function useInspections() {
   return { inspections, deleteInspection };
 }
 
+/** Returns the name in the settings, or else the one on the latest report, or undefined. */
+export function useDriverName() {
+  const { name } = useSettings().settings;
+  const { inspections } = useInspections();
+  return name ?? inspections[0]?.driverName;
+}
+
 /** Finds a report of any age. `query` is the state of loading the older months. */
 export function useInspection(inspectionId) {
   const inspection = useInspections().inspections.find(({ id }) => id === inspectionId);

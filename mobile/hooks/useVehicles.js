@@ -3,6 +3,7 @@ import {
   getTravellingHeight,
   isTruck,
   normalizeRegistration,
+  SINGLETON_ID,
   UserError,
 } from '@haulworthy/domain';
 import { compact, sortBy } from 'es-toolkit';
@@ -10,7 +11,6 @@ import { useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
-import { useCurrentVehicleEntries } from './useCurrentVehicleEntries.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
 
@@ -22,7 +22,6 @@ export function useVehicles() {
   const { clock } = useAdapters();
   const { records } = useDatabase();
   const { settings, updateSettings } = useSettings();
-  const listCurrentVehicleEntries = useCurrentVehicleEntries();
   const storedVehicles = useRecords('vehicles');
   const allVehicles = useMemo(() => sortBy(storedVehicles, ['reg']), [storedVehicles]);
   const vehicles = useMemo(
@@ -43,6 +42,16 @@ export function useVehicles() {
       (vehicle) => normalizeRegistration(vehicle.reg) === normalizeRegistration(reg),
     );
 
+  function createCurrentVehicleEntry(vehicle) {
+    const [latestSettings = settings] = records.list('settings');
+    const record = {
+      ...latestSettings,
+      id: SINGLETON_ID,
+      [getCurrentVehicleField(vehicle)]: vehicle.id,
+    };
+    return { collectionName: 'settings', record };
+  }
+
   async function saveVehicle(vehicle, { makesCurrent } = {}) {
     const duplicate = findByRegistration(vehicle.reg);
     if (duplicate && duplicate.id !== vehicle.id) {
@@ -54,7 +63,7 @@ export function useVehicles() {
       : { ...vehicle, id: createUuid(), odometerAt: clock.getNow() };
     const [savedVehicle] = await records.transact(() => [
       { collectionName: 'vehicles', record },
-      ...listCurrentVehicleEntries(makesCurrent ? [record] : []),
+      ...(makesCurrent ? [createCurrentVehicleEntry(record)] : []),
     ]);
     return savedVehicle;
   }

@@ -72,7 +72,7 @@ function listRepairFacts({ repair }, context) {
   const declaration = REPAIR_DECLARATIONS[repair.outcome];
   return [
     [REPAIR_OUTCOME_LABELS[repair.outcome], renderLines(repair.description)],
-    ['Rectified', formatDateTime(repair.repairedAt, context.settings)],
+    ['Completed', formatDateTime(repair.repairedAt, context.settings)],
     [
       'Repair certified by',
       renderSignature(repair, { name: repair.repairerName, declaration, ...context }),

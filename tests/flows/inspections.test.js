@@ -107,7 +107,7 @@ test.each([
     await openCompleteDraft({ odometerText });
     await press('Sign');
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    await press('It is correct');
+    await press('Keep this reading');
     expect(await screen.findByText('Sam Okafor, sign below')).toBeOnTheScreen();
   },
 );
@@ -140,6 +140,37 @@ test('picking a vehicle shows its open defects and that it is off the road', asy
   await selectOption('Truck', 'RG70 XYZ');
   expect(await screen.findByText('RG70 XYZ is off the road')).toBeOnTheScreen();
   expect(screen.getByText('Heavy play')).toBeOnTheScreen();
+});
+
+test('a vehicle picked for a pre-trip becomes the current one', async () => {
+  await openChecklist();
+  await press('Change');
+  await selectOption('Truck', 'RG70 XYZ');
+  await screen.findByText('Swapped to RG70 XYZ');
+  await goBack();
+  expect(await screen.findByText(/^Rigid · /)).toBeOnTheScreen();
+});
+
+test('changing a vehicle asks before it clears answers', async () => {
+  await openCompleteDraft();
+  await press('Change');
+  await selectOption('Trailer', 'None');
+  await screen.findByText(/^This clears 12 answers/);
+  await press('Cancel');
+  expect(await findControl('Sign')).toBeEnabled();
+});
+
+test('a draft that another phone discards during the signature is still signed', async () => {
+  const phone = await openCompleteDraft();
+  await press('Sign');
+  await press('Draw signature');
+  await phone.waitUntilSynced();
+  const [{ id }] = await driver.pullRecords('inspectionDrafts');
+  await driver.sync([{ collection: 'inspectionDrafts', id, updatedAt: NOW, deleted: true }]);
+  await phone.returnToForeground();
+  await screen.findByText('Start walkaround', { includeHiddenElements: true });
+  await press('Sign and save');
+  expect(await screen.findByText('No defects')).toBeOnTheScreen();
 });
 
 test('a cleared signature cannot be saved', async () => {

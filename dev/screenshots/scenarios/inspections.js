@@ -1,3 +1,4 @@
+import { DAY_MS, toInstant } from '@haulworthy/domain';
 import { createUser } from '../../backend/apiUser.js';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -96,13 +97,31 @@ async function captureInspection(phone) {
   await capture('inspection-details');
   await press('Sign');
   await capture('inspection-odometer');
-  await press('It is correct');
+  await press('Keep this reading');
   await signForm(phone, 'inspection-signature');
   await waitForText('Share PDF');
   await capture('report-signed');
   await goBack();
   await press('Home tab');
-  await capture('vehicles-home-off-road');
+  await capture('vehicles-home-off-road', FULL_HEIGHT);
+}
+
+async function captureFaultCodes({ press, goBack, capture }) {
+  await press('Start DVIR');
+  await capture('inspection-fault-codes');
+  await press(/ as a defect$/);
+  await capture('inspection-fault-item');
+  await press('Service brakes');
+  await goBack();
+}
+
+async function captureExpiredDraft({ page, press, capture }) {
+  await page.evaluate(
+    (now) => window.previewAdapters.clock.setNow(now),
+    toInstant(Date.now() + DAY_MS),
+  );
+  await press('Unfinished DVIR');
+  await capture('inspection-expired');
 }
 
 async function captureFirstDvir(phone) {
@@ -137,12 +156,14 @@ async function captureFirstDvir(phone) {
 }
 
 export async function runScenario({ openPhone, backend, ukDriver, usDriver }) {
+  // Offline edits leave the seed unchanged for the other scenarios.
+  const disconnectPhone = ({ page }) => page.route(`${backend.url}/**`, (route) => route.abort());
+
   const ukPhone = await openPhone();
   await ukPhone.signIn(ukDriver);
   await captureVehicles(ukPhone);
   await captureReports(ukPhone);
-  // Offline edits leave the seed unchanged for the other scenarios.
-  await ukPhone.page.route(`${backend.url}/**`, (route) => route.abort());
+  await disconnectPhone(ukPhone);
   await captureInspection(ukPhone);
   await captureSwap(ukPhone);
 
@@ -150,6 +171,10 @@ export async function runScenario({ openPhone, backend, ukDriver, usDriver }) {
   await usPhone.signIn(usDriver);
   await usPhone.press('Reports tab');
   await captureRectifiedReport(usPhone, 'report-us');
+  await usPhone.goBack();
+  await disconnectPhone(usPhone);
+  await captureFaultCodes(usPhone);
+  await captureExpiredDraft(usPhone);
 
   const newPhone = await openPhone();
   await newPhone.signIn(await createUser(backend, { region: 'US' }));

@@ -37,7 +37,7 @@ const DEFECTS = {
       repairDescription: 'Fitted a new 385/65 R22.5 and torqued the wheel nuts.',
     },
     {
-      workdayIndex: -2,
+      workdayIndex: -1,
       code: 'uk_lights_indicators',
       vehicle: 'trailer',
       image: 'lamp.jpg',

@@ -23,7 +23,7 @@ export function DefectCard({ defect, getApiPath, children }) {
             Repair certificate
           </AppText>
           <AppText>{repair.description}</AppText>
-          <DetailRow label="Rectified" value={formatDateTime(repair.repairedAt, settings)} />
+          <DetailRow label="Completed" value={formatDateTime(repair.repairedAt, settings)} />
           <SignatureImage
             fileId={repair.signatureFileId}
             signerName={repair.repairerName}

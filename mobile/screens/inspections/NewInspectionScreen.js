@@ -38,7 +38,7 @@ function ExpiredDraft({ draft, isStored, updateDraft, discardDraft }) {
 }
 
 function InspectionSteps({ navigation, params }) {
-  const { signDraft, ...editor } = useInspectionDraft(params);
+  const { signDraft, isDeleted, ...editor } = useInspectionDraft(params);
   const { findVehicles } = useVehicles();
   const { position, refreshPosition } = useReportPosition();
   const [completedDraft, setCompletedDraft] = useState();
@@ -59,6 +59,13 @@ function InspectionSteps({ navigation, params }) {
         onDone={(inspectionId) => navigation.replace('Report', { inspectionId })}
         onBack={() => setCompletedDraft(undefined)}
       />
+    );
+  }
+  if (isDeleted) {
+    return (
+      <Screen>
+        <EmptyState icon="clipboard-outline" title="This draft has been signed or discarded" />
+      </Screen>
     );
   }
   if (isDraftExpired(editor.draft, now)) return <ExpiredDraft {...editor} />;

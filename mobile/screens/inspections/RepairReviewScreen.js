@@ -4,7 +4,7 @@ import { FormScreen, TextField, useSchemaForm } from '../../components/form/inde
 import { SignatureForm } from '../../components/form/SignatureForm.js';
 import { Card } from '../../components/ui/index.js';
 import { useDefects } from '../../hooks/useDefects.js';
-import { useSettings } from '../../hooks/useSettings.js';
+import { useDriverName } from '../../hooks/useInspections.js';
 import { DefectCard } from './DefectCard.js';
 
 const formSchema = repairReviewSchema.pick(['driverName']);
@@ -12,11 +12,11 @@ const formSchema = repairReviewSchema.pick(['driverName']);
 /** The third signature of a US report: the next driver's, before driving. */
 export function RepairReviewScreen({ navigation, route }) {
   const { defectId } = route.params;
-  const { settings } = useSettings();
+  const driverName = useDriverName() ?? '';
   const { findDefect, signRepairReview } = useDefects();
   const defect = findDefect(defectId);
   const [review, setReview] = useState();
-  const form = useSchemaForm(formSchema, { driverName: settings.name ?? '' });
+  const form = useSchemaForm(formSchema, { driverName });
 
   if (review) {
     return (

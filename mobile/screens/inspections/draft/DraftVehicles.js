@@ -10,8 +10,9 @@ import { useNavigation } from '@react-navigation/native';
 import { compact, partition, union } from 'es-toolkit';
 import { useState } from 'react';
 import { SelectBox } from '../../../components/form/index.js';
-import { useConfirm } from '../../../components/modal/ConfirmProvider.js';
-import { Button, Card, Chips, ListRow } from '../../../components/ui/index.js';
+import { Banner, Button, Card, Chips, ListRow } from '../../../components/ui/index.js';
+import { showToast } from '../../../hooks/toast.js';
+import { useAction } from '../../../hooks/useAction.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { useVehicles } from '../../../hooks/useVehicles.js';
 import { formatTravellingHeight, getVehicleIcon } from '../../vehicles/describeVehicle.js';
@@ -52,38 +53,67 @@ function VehiclePickers({ selectedVehicles, onChange }) {
   );
 }
 
+// This is not a dialog, because iOS cannot present one while the dropdown's own is closing.
+function ChangeConfirmation({ clearedCount, onConfirm, onCancel }) {
+  return (
+    <>
+      <Banner
+        tone="warning"
+        message={`This clears ${formatCount(clearedCount, 'answer')}, with any notes and photos.`}
+      />
+      <Button label="Change vehicle" variant="danger" onPress={onConfirm} />
+      <Button label="Cancel" variant="text" onPress={onCancel} />
+    </>
+  );
+}
+
+function VehicleEditor({ draft, vehicles, onEdit }) {
+  const { makeCurrent } = useVehicles();
+  const [pendingVehicles, setPendingVehicles] = useState();
+
+  const countClearedItems = (nextVehicles) =>
+    draft.items.length - changeDraftVehicles(draft, vehicles, nextVehicles).items.length;
+
+  const { run: applyChange } = useAction(async (nextVehicles) => {
+    await onEdit((stored) => changeDraftVehicles(stored, vehicles, nextVehicles));
+    setPendingVehicles(undefined);
+    // A pre-trip is for the vehicle that the driver is about to drive.
+    const pickedVehicle = nextVehicles.find(({ id }) => !draft.vehicleIds.includes(id));
+    if (draft.kind !== 'pre' || !pickedVehicle) return;
+    await makeCurrent(pickedVehicle);
+    showToast(`Swapped to ${pickedVehicle.reg}`);
+  });
+
+  const requestChange = (nextVehicles) =>
+    countClearedItems(nextVehicles) > 0
+      ? setPendingVehicles(nextVehicles)
+      : applyChange(nextVehicles);
+
+  if (!pendingVehicles)
+    return <VehiclePickers selectedVehicles={vehicles} onChange={requestChange} />;
+  return (
+    <ChangeConfirmation
+      clearedCount={countClearedItems(pendingVehicles)}
+      onConfirm={() => applyChange(pendingVehicles)}
+      onCancel={() => setPendingVehicles(undefined)}
+    />
+  );
+}
+
 /** Shows and changes what the draft covers: its `vehicles` and its kind. */
 export function DraftVehicles({ draft, vehicles, onEdit }) {
-  const confirm = useConfirm();
   const { region } = useSettings().settings;
-  const [isPicking, setIsPicking] = useState(vehicles.length === 0);
-
-  async function changeVehicles(nextVehicles) {
-    const getNextDraft = (stored) => changeDraftVehicles(stored, vehicles, nextVehicles);
-    const clearedCount = draft.items.length - getNextDraft(draft).items.length;
-    const isConfirmed =
-      clearedCount === 0 ||
-      (await confirm({
-        title: 'Change vehicle?',
-        message: `This clears ${formatCount(clearedCount, 'answer')}, with any notes and photos.`,
-        confirmLabel: 'Change vehicle',
-        isDestructive: true,
-      }));
-    // The dropdown shows the picked option even when `value` is unchanged, so a refusal closes it.
-    if (isConfirmed) await onEdit(getNextDraft);
-    else setIsPicking(false);
-  }
-
+  const [isEditing, setIsEditing] = useState(vehicles.length === 0);
   return (
     <Card>
-      {isPicking || vehicles.length === 0 ? (
-        <VehiclePickers selectedVehicles={vehicles} onChange={changeVehicles} />
+      {isEditing || vehicles.length === 0 ? (
+        <VehicleEditor draft={draft} vehicles={vehicles} onEdit={onEdit} />
       ) : (
         <ListRow
           icon={getVehicleIcon(vehicles[0])}
           title={formatRegistrations(vehicles)}
           subtitle={formatTravellingHeight(vehicles, region)}
-          trailing={<Button label="Change" variant="text" onPress={() => setIsPicking(true)} />}
+          trailing={<Button label="Change" variant="text" onPress={() => setIsEditing(true)} />}
         />
       )}
       <Chips

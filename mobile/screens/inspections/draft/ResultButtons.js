@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '../../../components/ui/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../styles/theme.js';
 
-// OK is last and widest, so that it is at the same position in every item.
+// OK is last and has a fixed width, so that it is at the same position in every item.
 const RESULTS = [
   { value: 'not_applicable', tone: 'muted', icon: 'remove-circle', flexGrow: 0 },
   { value: 'defect', tone: 'danger', icon: 'alert-circle', flexGrow: 1 },

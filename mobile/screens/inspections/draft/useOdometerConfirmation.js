@@ -15,8 +15,9 @@ export function useOdometerConfirmation(lastReading) {
     return confirm({
       title: 'Check the odometer',
       message: `${formatOdometer({ ...lastReading, odometer })} is ${ANOMALY_TEXTS[anomaly]} the last reading, ${formatOdometer(lastReading)}.`,
-      confirmLabel: 'It is correct',
+      confirmLabel: 'Keep this reading',
       cancelLabel: 'Change it',
+      isDestructive: true,
     });
   };
 }
