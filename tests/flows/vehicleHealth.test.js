@@ -1,8 +1,10 @@
+import { SINGLETON_ID } from '@haulworthy/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createUser } from '../../dev/backend/apiUser.js';
 import { goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { launchSignedIn } from '../support/phone.js';
+import { encodeTestPlaceFile } from '../support/places.js';
 
 const backend = setUpFlowBackend();
 
@@ -19,6 +21,9 @@ async function signInProDriver({ regs = ['T-100'], snapshots = [] } = {}) {
     'obdSnapshots',
     snapshots.map((snapshot) => ({ ...snapshot, vehicleId: truck.id })),
   );
+  await user.pushRecords('settings', [
+    { ...user.settings, id: SINGLETON_ID, currentTruckId: truck.id },
+  ]);
   const phone = await launchSignedIn(backend, user);
   const { bluetooth } = phone.adapters;
   return { user, truck, phone, bluetooth, dongle: bluetooth.dongles.truck };
@@ -113,6 +118,34 @@ test('pairing a dongle with a second truck takes it from the first', async () =>
   await press(/Paired with T-100/);
   await press('T-100');
   expect(await screen.findByRole('button', { name: 'Pair a dongle' })).toBeOnTheScreen();
+});
+
+test('a truck that is not the current one connects only on request', async () => {
+  const { dongle } = await signInProDriver({ regs: ['T-100', 'T-200'] });
+  await press('Vehicle Health');
+  await press('T-200');
+  await press('Pair a dongle');
+  await press('Demo truck OBD');
+  await screen.findByLabelText('RPM: 650');
+  await goBack();
+
+  await press('Vehicle Health');
+  await press('T-200');
+  await screen.findByText('This is not your current truck');
+  expect(dongle.isConnected).toBe(false);
+  await press('Connect');
+  expect(await screen.findByLabelText('RPM: 650')).toBeOnTheScreen();
+});
+
+test('a fault opens the parts finder with its part', async () => {
+  const { phone } = await signInProDriver();
+  phone.adapters.bundledPlaces.files.US = {
+    builtAt: '2027-01-01T00:00:00.000Z',
+    bytes: encodeTestPlaceFile({}),
+  };
+  await pairDongle();
+  await press('Find parts for SPN 3226 FMI 2');
+  expect(await screen.findByDisplayValue('outlet NOx sensor')).toBeOnTheScreen();
 });
 
 test('each obstacle to pairing has its own message', async () => {
