@@ -23,8 +23,8 @@ const REGISTERS = [
   },
   {
     title: 'EU national registers',
-    subtitle: 'Find your country’s, from the European Commission',
-    url: 'https://transport.ec.europa.eu/transport-modes/road/rules-governing-access-profession/european-register-road-transport-undertakings-erru_en',
+    subtitle: 'Each country keeps its own',
+    url: 'https://ec.europa.eu/transport/modes/road/rules-governing-access-profession/european-register-road-transport-undertakings-erru_en',
   },
 ];
 
