@@ -42,6 +42,7 @@ function createCalendar(getDayStart) {
     getWeekIndex,
     getDay,
     getWeek,
+    getDate: (timestamp) => toDate(getDayIndex(timestamp)),
     listDays: (start, end) => range(getDayIndex(start), getDayIndex(end) + 1).map(getDay),
     listWeeks: (start, end) => range(getWeekIndex(start), getWeekIndex(end) + 1).map(getWeek),
   };

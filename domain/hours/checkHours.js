@@ -22,10 +22,12 @@ export function checkLog(log) {
     reports.get(family).findings.filter(({ at }) => log.getFamilyAt(at) === family),
   );
   return {
-    infringements: sortBy(findings, ['at']).map((finding) => toInfringement(finding, log.gaps)),
+    infringements: sortBy(findings, ['at']).map((finding) => toInfringement(log, finding)),
     remainingTimes: toRemainingTimes(log, reports.get(log.getFamilyAt(log.now))),
     gaps: log.gaps.map(toInstantSpan),
-    conflicts: log.segments.filter(isConflict).map(toInstantSpan),
+    conflicts: log.segments
+      .filter(isConflict)
+      .map((segment) => ({ ...toInstantSpan(segment), date: log.calendar.getDate(segment.start) })),
   };
 }
 

@@ -4,15 +4,6 @@ import { formatDuration, HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js
 import { RULES } from './catalogue.js';
 import { hasOverlap } from './spans.js';
 
-export const OFFICIAL_BAND_LABELS = {
-  MI: 'EU category: minor',
-  SI: 'EU category: serious',
-  VSI: 'EU category: very serious',
-  MSI: 'EU category: most serious',
-  nominal: 'FMCSA category: nominal',
-  egregious: 'FMCSA category: egregious',
-};
-
 // Directive 2006/22/EC, Annex III.
 const BANDS_BY_GRAVITY = ['MSI', 'VSI', 'SI'];
 
@@ -44,7 +35,7 @@ function gradeFinding({ rule, excessMs, officialBand = null }) {
   return { officialBand, isSerious: isGrave || rule === 'eu_break' };
 }
 
-export function toInfringement(finding, gaps) {
+export function toInfringement(log, finding) {
   const { rule, at, start, end, excessMs, explanation, isProvisional = false } = finding;
   const { officialBand, isSerious } = gradeFinding(finding);
   return {
@@ -53,6 +44,7 @@ export function toInfringement(finding, gaps) {
     title: RULES[rule].title,
     citation: RULES[rule].citation,
     at: toInstant(at),
+    date: log.calendar.getDate(at),
     from: toInstant(start),
     to: toInstant(end),
     excessMinutes: Math.ceil(excessMs / MINUTE_MS),
@@ -60,6 +52,6 @@ export function toInfringement(finding, gaps) {
     officialBand,
     explanation,
     isProvisional,
-    isUnconfirmed: hasOverlap(gaps, start, end),
+    isUnconfirmed: hasOverlap(log.gaps, start, end),
   };
 }

@@ -1,5 +1,4 @@
 export { checkHours } from './checkHours.js';
-export { OFFICIAL_BAND_LABELS } from './findings.js';
 export {
   CORRECTION_REASONS,
   getReplacedDriveMinutes,
@@ -10,15 +9,17 @@ export {
 } from './log/corrections.js';
 export { formatHoursCsv } from './log/csv.js';
 export { attachDayRecords } from './log/days.js';
+export * from './log/descriptions.js';
 export { formatClockDuration } from './log/durations.js';
 export {
+  findCurrentEntry,
   listDutyCorrections,
   listEffectiveEntries,
   overlapsSpan,
   sumDutyMinutes,
 } from './log/entries.js';
 export { listHoursNotifications, listRestProgress } from './log/notifications.js';
-export { getCurrentRules } from './log/rules.js';
+export * from './log/rules.js';
 export { createSetupFormSchema, listOpeningDates, toOpeningBalance } from './log/setup.js';
 export * from './log/statusChanges.js';
 export * from './log/summary.js';

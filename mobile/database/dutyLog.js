@@ -1,4 +1,10 @@
-import { getCurrentRules, listEffectiveEntries, summarizeHours } from '@haulworthy/domain';
+import {
+  findCurrentEntry,
+  getCurrentRules,
+  listEffectiveEntries,
+  planRuleStorage,
+  summarizeHours,
+} from '@haulworthy/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 import { selectRecords } from './selectors.js';
@@ -11,6 +17,8 @@ export const selectDutyEntries = createSelector(
   [selectCollection('dutyEntries'), selectCollection('dutyRevisions')],
   listEffectiveEntries,
 );
+
+export const selectCurrentEntry = createSelector([selectDutyEntries], findCurrentEntry);
 
 /** `selectDutyLog(state, region, timeZone)` returns the same object until one of its parts changes. */
 export const selectDutyLog = createSelector(
@@ -45,6 +53,7 @@ export const applyDutyPlan = ({ records, store }, { settings, now }, plan) =>
     const storedEntries = records.list('dutyEntries');
     const entries = selectDutyEntries(store.getState());
     const edits = plan({ storedEntries, entries, now, createId: createUuid });
-    const rules = getCurrentRules({ ruleChanges: records.list('ruleChanges'), settings, now });
-    return rules.id ? edits : [{ collectionName: 'ruleChanges', record: rules }, ...edits];
+    const ruleChanges = records.list('ruleChanges');
+    const rules = getCurrentRules({ ruleChanges, settings, now });
+    return [...planRuleStorage({ rules, ruleChanges, entries }, edits), ...edits];
   });

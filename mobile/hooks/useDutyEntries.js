@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import { selectDutyEntries } from '../database/dutyLog.js';
+import { selectCurrentEntry, selectDutyEntries } from '../database/dutyLog.js';
 
 /** `entries` are the loaded entries as they stand after corrections, oldest first. */
 export function useDutyEntries() {
-  return { entries: useSelector(selectDutyEntries) };
+  return { entries: useSelector(selectDutyEntries), currentEntry: useSelector(selectCurrentEntry) };
 }

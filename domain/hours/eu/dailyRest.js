@@ -1,4 +1,5 @@
 import { formatRested, getShortfallBand } from '../findings.js';
+import { getCurrentRestMs } from '../remainingTimes.js';
 import {
   REDUCED_DAILY_REST_MS,
   REGULAR_DAILY_REST_MS,
@@ -75,9 +76,9 @@ function getLimit(log, shifts) {
   };
 }
 
-function listRestOptions({ rest, firstPart, requiredRestMs }) {
+function listRestOptions(log, { rest, firstPart, requiredRestMs }) {
   const createOption = (kind, label, requiredMs, benefit, restores = RULES_RESTORED_DAILY) => {
-    const outstandingMs = requiredMs - (rest?.restMs ?? 0);
+    const outstandingMs = requiredMs - (rest?.restMs ?? getCurrentRestMs(log));
     return { kind, label, requiredMs, outstandingMs, restores, benefit };
   };
   const regularMs = getRegularRestMs(firstPart);
@@ -112,7 +113,7 @@ export function checkDailyRest(log, shifts) {
   return {
     findings: shifts.map((shift) => findShortfall(log, shift)).filter(Boolean),
     limits: [getLimit(log, shifts)],
-    restOptions: listRestOptions(restingShift),
+    restOptions: listRestOptions(log, restingShift),
     allowances: { reducedRestsLeft: currentShift.reducedRestsLeft },
   };
 }

@@ -1,4 +1,4 @@
-import { isEqual, keyBy, maxBy, sumBy, uniq } from 'es-toolkit';
+import { isEqual, keyBy, maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../../values/time.js';
 import { toDate } from '../calendar.js';
 import { getOverlap, listOverlapping } from '../spans.js';
@@ -69,7 +69,7 @@ const changesDay = ({ before, after }, day) =>
 
 /** Adds to each of `days` its towns, its `corrections`, and the `sheet` that was signed last. */
 export function attachDayRecords(days, { corrections, dutyLocations, dailySheets }) {
-  const locations = keyBy(dutyLocations, (record) => record.entryId);
+  const locations = keyBy(sortBy(dutyLocations, ['at']), (record) => record.entryId);
   const addLocation = (entry) => ({
     ...entry,
     details: { location: locations[entry.id]?.location, ...entry.details },

@@ -45,9 +45,8 @@ export function checkBreaks(log, shifts) {
 
   const period = listDrivingPeriods(shift).at(-1);
   const stoppedAt = period?.end ?? shift.since;
-  const outstandingMs = BREAK_MS - (log.now - stoppedAt);
-  const { driveMs, since } =
-    period && outstandingMs > 0 ? period : { driveMs: 0, since: stoppedAt };
+  const outstandingMs = period ? BREAK_MS - (log.now - stoppedAt) : 0;
+  const { driveMs, since } = outstandingMs > 0 ? period : { driveMs: 0, since: stoppedAt };
   const restOption = {
     kind: 'break',
     label: 'Break',

@@ -1,0 +1,28 @@
+import { formatDuration } from '@haulworthy/domain';
+import { AppText, Badge, Row, Stack } from '../ui/index.js';
+import { getRemainingTone } from './LimitGauge.js';
+
+/** The answer to "how long may I still drive?", and the limit that decides it. */
+export function DriveTimeLeft({ remainingTimes: { driveMinutes, isUnconfirmed, limits } }) {
+  const tone = getRemainingTone(driveMinutes);
+  const duration = formatDuration(driveMinutes);
+  const reason = `${driveMinutes === 0 ? 'Limit reached' : 'First limit'}: ${limits[0].label.toLowerCase()}`;
+  return (
+    <Stack
+      gap="none"
+      accessible
+      aria-label={`Drive time left: ${duration}${isUnconfirmed ? ', unconfirmed' : ''}. ${reason}`}
+    >
+      <Row spread wrap>
+        <AppText variant="heading">Drive time left</AppText>
+        {isUnconfirmed && <Badge tone="warning" label="Unconfirmed" />}
+      </Row>
+      <AppText variant="display" color={tone === 'success' ? 'text' : tone}>
+        {duration}
+      </AppText>
+      <AppText variant="caption" color={tone === 'success' ? 'muted' : tone}>
+        {reason}
+      </AppText>
+    </Stack>
+  );
+}

@@ -1,0 +1,96 @@
+import { formatCount, formatDate, formatDay, formatDuration, toDateTime } from '@haulworthy/domain';
+import { useState } from 'react';
+import { DayGraph } from '../../components/hours/DayGraph.js';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  QueryState,
+  Row,
+  Screen,
+  Stack,
+} from '../../components/ui/index.js';
+import { useDutyDays } from '../../hooks/useDutyDays.js';
+import { useHours } from '../../hooks/useHours.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { Totals } from './Totals.js';
+
+function DayCard({ day, onPress }) {
+  const { settings } = useSettings();
+  const { entries, infringements, corrections, unloggedMinutes, isUs } = day;
+  const badges = [
+    infringements.length > 0 && {
+      tone: 'danger',
+      label: formatCount(infringements.length, isUs ? 'violation' : 'infringement'),
+    },
+    unloggedMinutes >= 1 && {
+      tone: 'warning',
+      label: `${formatDuration(unloggedMinutes)} not logged`,
+    },
+    isUs && entries.length > 0 && !day.isCertified && { tone: 'warning', label: 'Not signed' },
+    corrections.length > 0 && { icon: 'create-outline', label: 'Corrected' },
+  ].filter(Boolean);
+  return (
+    <Card title={formatDay(day.date, settings)} onPress={onPress}>
+      {entries.length > 0 ? (
+        <DayGraph day={day} />
+      ) : (
+        <AppText color="muted">Nothing logged</AppText>
+      )}
+      {badges.length > 0 && (
+        <Row wrap>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function HistoryScreen({ navigation }) {
+  const { settings } = useSettings();
+  const { today } = useHours();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const monday = toDateTime(today.date, 'UTC').startOf('week').minus({ weeks: weeksAgo });
+  const week = { from: monday.toISODate(), to: monday.endOf('week').toISODate() };
+  const { days = [], totals, query } = useDutyDays(week);
+  const shareWeek = () => navigation.navigate('ShareHours', { ...week, to: days.at(-1)?.date });
+  return (
+    <Screen footer={<Button label="Share this week" icon="share-outline" onPress={shareWeek} />}>
+      <Card>
+        <Row>
+          <IconButton
+            icon="chevron-back"
+            label="Previous week"
+            onPress={() => setWeeksAgo(weeksAgo + 1)}
+          />
+          <Stack fill>
+            <AppText variant="heading" role="heading" align="center">
+              Week of {formatDate(week.from, settings)}
+            </AppText>
+          </Stack>
+          <IconButton
+            icon="chevron-forward"
+            label="Next week"
+            disabled={weeksAgo === 0}
+            onPress={() => setWeeksAgo(weeksAgo - 1)}
+          />
+        </Row>
+        {days.length > 0 && (
+          <Totals totals={totals} ruleSet={days.at(-1).ruleSet} period="in the week" />
+        )}
+      </Card>
+      <QueryState query={query} />
+      {[...days].reverse().map((day) => (
+        <DayCard
+          key={day.date}
+          day={day}
+          onPress={() => navigation.navigate('DutyDay', { date: day.date })}
+        />
+      ))}
+    </Screen>
+  );
+}

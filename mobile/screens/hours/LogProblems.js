@@ -1,0 +1,103 @@
+import {
+  DAY_MS,
+  DUTY_STATUS_LABELS,
+  formatCount,
+  formatDuration,
+  formatEntryTimes,
+  formatInfringementGrade,
+  formatInfringementHeading,
+  MINUTE_MS,
+} from '@haulworthy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { getInfringementTone } from '../../components/hours/InfringementRow.js';
+import { AppText, Banner, Button, Card, ListRow, Row, Stack } from '../../components/ui/index.js';
+import { useDutyActions } from '../../hooks/useDutyActions.js';
+import { useHours } from '../../hooks/useHours.js';
+import { useSettings } from '../../hooks/useSettings.js';
+
+const MAX_GAP_COUNT = 10;
+const FILL_STATUSES = ['rest', 'other'];
+
+function GapRow({ gap }) {
+  const navigation = useNavigation();
+  const { settings } = useSettings();
+  const { fillGap } = useDutyActions();
+  const minutes = Math.ceil((Date.parse(gap.end) - Date.parse(gap.start)) / MINUTE_MS);
+  return (
+    <Stack gap="xs">
+      <ListRow
+        icon="warning"
+        iconColor="warning"
+        title={`${formatDuration(minutes)} not logged`}
+        subtitle={formatEntryTimes(gap, undefined, settings)}
+        onPress={() => navigation.navigate('DutyEntry', gap)}
+      />
+      <Row wrap>
+        {FILL_STATUSES.map((status) => (
+          <Button
+            key={status}
+            label={`It was ${DUTY_STATUS_LABELS[status].toLowerCase()}`}
+            variant="secondary"
+            style={styles.fillButton}
+            onPress={() => fillGap(gap, status)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+/** What needs the driver's attention before the remaining times can be trusted. */
+export function LogProblems() {
+  const navigation = useNavigation();
+  const { settings } = useSettings();
+  const { needsSetup, gaps, conflicts, infringements, now } = useHours();
+  const latest = infringements.at(-1);
+  const conflict = conflicts.at(-1);
+  return (
+    <>
+      {latest && Date.parse(now) - Date.parse(latest.at) < DAY_MS && (
+        <Banner
+          tone={getInfringementTone(latest)}
+          title={formatInfringementHeading(latest)}
+          message={formatInfringementGrade(latest)}
+          onPress={() => navigation.navigate('Infringement', { id: latest.id, date: latest.date })}
+        />
+      )}
+      {needsSetup && (
+        <Banner
+          tone="warning"
+          title="Set up your hours"
+          message="Add your rules and recent days to confirm your week."
+          onPress={() => navigation.navigate('HoursSetup')}
+        />
+      )}
+      {conflict && (
+        <Banner
+          tone="warning"
+          title="Two entries overlap"
+          message={`${formatEntryTimes(conflict, undefined, settings)}. Driving and work count until you correct one.`}
+          onPress={() => navigation.navigate('DutyDay', { date: conflict.date })}
+        />
+      )}
+      {gaps.length > 0 && (
+        <Card title="Unlogged time">
+          {gaps
+            .slice(-MAX_GAP_COUNT)
+            .reverse()
+            .map((gap) => (
+              <GapRow key={gap.start} gap={gap} />
+            ))}
+          {gaps.length > MAX_GAP_COUNT && (
+            <AppText color="muted">
+              {formatCount(gaps.length - MAX_GAP_COUNT, 'earlier gap')} will follow.
+            </AppText>
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fillButton: { flexGrow: 1 } });
