@@ -24,7 +24,12 @@ const getZoneConverter = memoize((timeZone) => {
     const offset = readWeekOffset(weekCount);
     return offset === readWeekOffset(weekCount + 1) ? offset : readOffset(timestamp);
   }
-  return memoize((wallTime) => wallTime - getOffset(wallTime - getOffset(wallTime - DAY_MS)));
+
+  // A time that a clock change skips moves forward, and a repeated one means its first occurrence.
+  return memoize((wallTime) => {
+    const estimate = wallTime - getOffset(wallTime - getOffset(wallTime - DAY_MS));
+    return wallTime - getOffset(estimate);
+  });
 });
 
 function createCalendar(getDayStart) {

@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sortBy, sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { DateTime, Settings } from 'luxon';
+import { addMinutes, buildLog, MONDAY_MORNING } from '../../tests/support/hours.js';
+import { getCollection } from '../sync/collections.js';
+import { createLocalCalendar, toDayIndex } from './calendar.js';
+import { checkHours } from './checkHours.js';
+import { toHoursInput } from './log/summary.js';
+
+const OPTIONS = { seed: 395, numRuns: Number(process.env.RUN_COUNT ?? 200) };
+const TIME_ZONES = ['Europe/London', 'Europe/Athens', 'America/Chicago'];
+
+const defineStep = (kinds, minMinutes, maxMinutes) =>
+  fc
+    .tuple(fc.constantFrom(...kinds), fc.integer({ min: minMinutes, max: maxMinutes }))
+    .map(([kind, minutes]) => `${kind} 0:${minutes}`);
+
+const defineSteps = (step, minLength, maxLength) =>
+  fc.array(step, { minLength, maxLength, size: 'max' }).map((steps) => steps.join(', '));
+
+const joinSteps = (...parts) => fc.tuple(...parts).map((steps) => steps.filter(Boolean).join(', '));
+
+const REST_KINDS = ['rest', 'rest', 'rest:sleeper', 'rest:ferry', 'gap'];
+const shiftStep = fc.oneof(
+  { weight: 5, arbitrary: defineStep(['drive'], 5, 260) },
+  { weight: 2, arbitrary: defineStep(['other', 'available'], 5, 180) },
+  { weight: 3, arbitrary: defineStep(REST_KINDS, 10, 70) },
+  { weight: 1, arbitrary: defineStep(REST_KINDS, 110, 540) },
+);
+const workday = joinSteps(defineSteps(shiftStep, 3, 8), defineStep(REST_KINDS, 500, 900));
+const workweek = joinSteps(defineSteps(workday, 4, 6), defineStep(['rest'], 12 * 60, 60 * 60));
+
+const defineInput = (minWeekCount, maxWeekCount) =>
+  fc
+    .record({
+      ruleSet: fc.constantFrom('eu_561', 'eu_561', 'gb_domestic', 'us_70_8', 'us_60_7'),
+      timeZone: fc.constantFrom(...TIME_ZONES),
+      multiManning: fc.constantFrom(false, false, true),
+      startMinute: fc.noBias(fc.nat(365 * 24 * 60)),
+      steps: joinSteps(
+        defineStep(['other'], 5, 30),
+        defineSteps(workweek, minWeekCount, maxWeekCount),
+        defineSteps(workday, 0, 6),
+        defineSteps(shiftStep, 0, 6),
+      ),
+    })
+    .map(({ steps, startMinute, ...options }) => ({
+      ...options,
+      ...buildLog(steps, addMinutes(MONDAY_MORNING, startMinute)),
+    }));
+
+const shortInput = defineInput(0, 2);
+
+test('splitting an entry changes nothing', () => {
+  const property = fc.property(shortInput, fc.nat(), fc.nat(100), (input, number, percent) => {
+    const entry = input.entries[number % input.entries.length];
+    const middle = addMinutes(
+      entry.start,
+      ((Date.parse(entry.end) - Date.parse(entry.start)) / 60_000 / 100) * percent,
+    );
+    const parts = [
+      { ...entry, end: middle },
+      { ...entry, id: 'second-part', start: middle },
+    ];
+    const entries = input.entries.flatMap((other) => (other === entry ? parts : other));
+    assert.deepEqual(checkHours({ ...input, entries }), checkHours(input));
+  });
+  fc.assert(property, OPTIONS);
+});
+
+test('the order of overlapping entries changes nothing', () => {
+  const property = fc.property(
+    shortInput,
+    workday,
+    fc.func(fc.nat()),
+    (input, steps, getSortKey) => {
+      const otherPhoneEntries = buildLog(steps, input.entries[0].start).entries.map((entry) => ({
+        ...entry,
+        id: `other-${entry.id}`,
+      }));
+      const entries = [...input.entries, ...otherPhoneEntries];
+      const shuffledEntries = sortBy(entries, [({ id }) => getSortKey(id)]);
+      assert.deepEqual(
+        checkHours({ ...input, entries: shuffledEntries }),
+        checkHours({ ...input, entries }),
+      );
+    },
+  );
+  fc.assert(property, OPTIONS);
+});
+
+/** Sums the excess, under the rules that limit driving, after `minutes` more of driving. */
+function sumExcessAfterDriving(input, minutes) {
+  const now = addMinutes(input.now, minutes);
+  const entries = [...input.entries, { id: 'more', status: 'drive', start: input.now }];
+  const { infringements } = checkHours({ ...input, entries, now });
+  // These are judged when a shift or a week ends, whether or not the driver is then driving.
+  const isJudgedLater = ({ rule, explanation }) =>
+    ['wt_break_total', 'eu_weekly_rest_compensation'].includes(rule) ||
+    explanation.startsWith('Any two weeks');
+  return sumBy(
+    infringements.filter(
+      (infringement) => !isJudgedLater(infringement) && !infringement.isProvisional,
+    ),
+    ({ excessMinutes }) => excessMinutes,
+  );
+}
+
+test('driving exactly the time left adds no infringement', () => {
+  const property = fc.property(shortInput, (input) => {
+    const { driveMinutes } = checkHours(input).remainingTimes;
+    assert.ok(sumExcessAfterDriving(input, driveMinutes) <= sumExcessAfterDriving(input, 0));
+  });
+  fc.assert(property, OPTIONS);
+});
+
+test('driving one minute more than the time left adds one', () => {
+  const property = fc.property(shortInput, (input) => {
+    const { driveMinutes } = checkHours(input).remainingTimes;
+    fc.pre(driveMinutes > 0);
+    const listInfringementsAfter = (minutes) =>
+      checkHours({
+        ...input,
+        entries: [...input.entries, { id: 'more', status: 'drive', start: input.now }],
+        now: addMinutes(input.now, minutes),
+      }).infringements.map(({ id, isProvisional }) => `${id}/${isProvisional}`);
+    const atLimit = listInfringementsAfter(driveMinutes);
+    assert.ok(listInfringementsAfter(driveMinutes + 1).some((key) => !atLimit.includes(key)));
+  });
+  fc.assert(property, OPTIONS);
+});
+
+test('the months loaded at start-up give the same remaining times as the whole log', () => {
+  const { startupMonthCount } = getCollection('dutyEntries');
+  const property = fc.property(defineInput(45, 55), ({ ruleSet, timeZone, entries, now }) => {
+    const firstMonth = DateTime.fromISO(now, { zone: 'utc' })
+      .minus({ months: startupMonthCount - 1 })
+      .toFormat('yyyy-MM');
+    const ruleChanges = [{ id: 'rules', effectiveFrom: entries[0].start, ruleSet, timeZone }];
+    const dutyLog = {
+      entries: entries.filter(({ start }) => start >= firstMonth),
+      ruleChanges,
+      settings: { region: ruleSet.startsWith('us_') ? 'US' : 'UK_EU', timeZone },
+    };
+    assert.deepEqual(
+      checkHours(toHoursInput(dutyLog, now)).remainingTimes,
+      checkHours({ ruleChanges, entries, now }).remainingTimes,
+    );
+  });
+  fc.assert(property, { ...OPTIONS, numRuns: OPTIONS.numRuns / 10 });
+});
+
+test('the time zone of the phone changes nothing', (context) => {
+  context.after(() => {
+    Settings.defaultZone = 'system';
+  });
+  const checkOnPhoneIn = (timeZone, input) => {
+    process.env.TZ = timeZone;
+    Settings.defaultZone = timeZone;
+    return checkHours(input);
+  };
+  for (const input of fc.sample(shortInput, { ...OPTIONS, numRuns: 20 })) {
+    assert.deepEqual(checkOnPhoneIn('Pacific/Auckland', input), checkOnPhoneIn('UTC', input));
+  }
+});
+
+test('each day starts where luxon says, also around a clock change', () => {
+  for (const timeZone of TIME_ZONES) {
+    for (const dayStartHour of [0, 1, 2, 3, 12]) {
+      const calendar = createLocalCalendar(() => ({ timeZone, dayStartHour }));
+      for (const date of [
+        '2027-03-14',
+        '2027-03-15',
+        '2027-03-28',
+        '2027-07-01',
+        '2027-10-31',
+        '2027-11-07',
+      ]) {
+        const expected = DateTime.fromISO(`${date}T${String(dayStartHour).padStart(2, '0')}`, {
+          zone: timeZone,
+        });
+        const start = DateTime.fromMillis(calendar.getDay(toDayIndex(date)).start, {
+          zone: timeZone,
+        });
+        assert.equal(
+          start.toISO({ includeOffset: false }),
+          expected.toISO({ includeOffset: false }),
+        );
+      }
+    }
+  }
+});
