@@ -8,7 +8,7 @@ export {
   planShiftDeclaration,
 } from './log/corrections.js';
 export { formatHoursCsv } from './log/csv.js';
-export { attachDayRecords } from './log/days.js';
+export { attachDayRecords, formatUsDutyStatus } from './log/days.js';
 export * from './log/descriptions.js';
 export { formatClockDuration } from './log/durations.js';
 export {

@@ -9,7 +9,7 @@ import { createLocalCalendar, toDayIndex } from './calendar.js';
 import { checkHours } from './checkHours.js';
 import { toHoursInput } from './log/summary.js';
 
-const OPTIONS = { seed: 395, numRuns: Number(process.env.RUN_COUNT ?? 200) };
+const OPTIONS = { seed: 395, numRuns: 200 };
 const TIME_ZONES = ['Europe/London', 'Europe/Athens', 'America/Chicago'];
 
 const defineStep = (kinds, minMinutes, maxMinutes) =>

@@ -43,7 +43,8 @@ export function sumActivities(activities, start, end) {
     const activity = activities[index];
     if (activity.start >= end) break;
     if (activity.status === 'rest') continue;
-    const overlapMs = getOverlap(activity, start, end);
+    const isInside = activity.start >= start && activity.end <= end;
+    const overlapMs = isInside ? activity.end - activity.start : getOverlap(activity, start, end);
     dutyMs += overlapMs;
     if (activity.status !== 'available') workMs += overlapMs;
     if (activity.status === 'drive') driveMs += overlapMs;

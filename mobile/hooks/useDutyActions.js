@@ -7,9 +7,11 @@ import {
   planStatusChange,
   planStatusUndo,
 } from '@haulworthy/domain';
+import { noop } from 'es-toolkit';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { applyDutyPlan, selectDutyEntries } from '../database/dutyLog.js';
+import { useDutyLocations } from './useDutyLocations.js';
 import { useSettings } from './useSettings.js';
 
 /** Every way to change the duty log. A `choice` is `{ status, statusQualifier }`. */
@@ -17,6 +19,7 @@ export function useDutyActions() {
   const { clock, haptics } = useAdapters();
   const database = useDatabase();
   const { settings } = useSettings();
+  const { locateEntry } = useDutyLocations();
 
   const applyPlan = (plan, ...planArguments) =>
     applyDutyPlan(database, { settings, now: clock.getNow() }, (state) =>
@@ -24,8 +27,11 @@ export function useDutyActions() {
     );
 
   async function changeStatus(choice) {
-    await applyPlan(planStatusChange, choice);
+    const storedRecords = await applyPlan(planStatusChange, choice);
     haptics.playTap();
+    const entry = storedRecords.find(({ status, end }) => status && !end);
+    // The tap does not wait for a position. A missing town is asked for when the day is signed.
+    if (entry && settings.region === 'US') locateEntry(entry).catch(noop);
   }
 
   return {

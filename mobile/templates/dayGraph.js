@@ -34,7 +34,8 @@ const TOP = 20;
 
 function formatHour(hour, isUs) {
   if (!isUs) return String(hour).padStart(2, '0');
-  return { 0: 'Midnight', 12: 'Noon' }[hour] ?? String(hour % 12);
+  // "Midnight" is as wide as three hours' labels.
+  return { 23: '', 0: 'Midnight', 1: '', 12: 'Noon' }[hour] ?? String(hour % 12);
 }
 
 /** A day with a clock change has 23 or 25 hours, so its hours are read from the time zone. */

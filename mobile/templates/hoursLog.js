@@ -11,6 +11,7 @@ import {
   formatInfringementHeading,
   formatTime,
   formatTimeZone,
+  formatUsDutyStatus,
   HOURS_DISCLAIMER,
   LOG_CERTIFICATION,
   RULE_SETS,
@@ -39,7 +40,7 @@ function renderEntries(day, format) {
     (entry) =>
       html`<tr>
         <td style="white-space: nowrap">${formatEntryTimes(entry, day, format)}</td>
-        <td>${formatDutyStatus(entry)}</td>
+        <td>${day.isUs ? formatUsDutyStatus(entry) : formatDutyStatus(entry)}</td>
         <td>${formatDutyRemarks(entry)}</td>
       </tr>`,
   );

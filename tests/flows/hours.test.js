@@ -5,6 +5,7 @@ import { setUpFlowBackend } from '../support/flowBackend.js';
 import { buildLog, getInstantAfter } from '../support/hours.js';
 import { tapStatus } from '../support/hoursActions.js';
 import { launchSignedIn } from '../support/phone.js';
+import { encodeTestPlaceFile } from '../support/places.js';
 
 const backend = setUpFlowBackend();
 
@@ -188,4 +189,19 @@ test('a signed US day is shared as a certified daily sheet', async () => {
   ]) {
     expect(text).toContain(expected);
   }
+});
+
+test('a US status change records the nearest town', async () => {
+  const { phone } = await openHours('drive 2', 'US');
+  const position = { lat: 31.55, lng: -97.15 };
+  const towns = [{ name: 'Waco', area: { name: 'Texas', code: 'TX' }, population: 1, ...position }];
+  phone.adapters.bundledPlaces.files.US = {
+    builtAt: '2027-01-01T00:00:00.000Z',
+    bytes: encodeTestPlaceFile({ towns }),
+  };
+  phone.adapters.location.result = { position };
+  await tapStatus('Rest');
+  await phone.advanceMinutes(5);
+  await press(/Today’s log/);
+  expect(await screen.findByText('Waco, TX')).toBeOnTheScreen();
 });

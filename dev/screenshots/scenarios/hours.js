@@ -31,14 +31,14 @@ async function captureUkDriver({ press, goBack, capture, capturePdf }) {
   await capturePdf('hours-log-uk');
 }
 
-async function captureUsDriver({ press, fill, goBack, setOffline, capture, capturePdf }) {
+async function captureUsDriver({ press, fill, goBack, page, capture, capturePdf }) {
   await press('Hours tab');
   await press('Share log');
   await press('Share PDF');
   await capturePdf('hours-log-us');
   await goBack();
-  // Offline, these changes stay out of the seed that the other scenarios show.
-  await setOffline(true);
+  // Unsynced, these changes stay out of the seed that the other scenarios show.
+  await page.route('**/sync', (route) => route.abort());
   await press('Today’s log');
   await capture('hours-day', FULL_HEIGHT);
   await press('Sign this log');

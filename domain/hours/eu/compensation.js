@@ -51,13 +51,16 @@ function isSurplus(ledger, credit) {
   );
 }
 
-function createDebt(ledger, credit) {
-  const { firstWeek, lastWeek } = credit;
-  const laterCredit = { ...credit, firstWeek: lastWeek };
-  const mayCountLater = lastWeek > firstWeek && !addsFailure(ledger, credit, [laterCredit]);
-  const due = UTC_CALENDAR.getWeek((mayCountLater ? lastWeek : firstWeek) + DUE_WEEK_COUNT).end;
-  return { credit, due, owedMs: REGULAR_WEEKLY_REST_MS - credit.restMs, isConsecutive: false };
-}
+const getDue = (weekIndex) => UTC_CALENDAR.getWeek(weekIndex + DUE_WEEK_COUNT).end;
+
+/** `latestDue` is later than `due` for a rest that could be counted in the later of two weeks. */
+const createDebt = (credit) => ({
+  credit,
+  due: getDue(credit.firstWeek),
+  latestDue: getDue(credit.lastWeek),
+  owedMs: REGULAR_WEEKLY_REST_MS - credit.restMs,
+  isConsecutive: false,
+});
 
 /** After reduced rests in two weeks in a row, abroad, both are due with the next weekly rest. */
 function markConsecutiveDebts({ log, credits, surplusCredits }, debts) {
@@ -70,8 +73,9 @@ function markConsecutiveDebts({ log, credits, surplusCredits }, debts) {
     );
     for (const debt of [first, second]) {
       debt.isConsecutive = true;
-      if (next && log.getRulesAt(second.credit.end).isInternational)
-        debt.due = Math.min(debt.due, next.rest.end);
+      if (!next || !log.getRulesAt(second.credit.end).isInternational) continue;
+      debt.due = Math.min(debt.due, next.rest.end);
+      debt.latestDue = Math.min(debt.latestDue, next.rest.end);
     }
   }
 }
@@ -87,14 +91,12 @@ function listDebts(ledger) {
     'restMs',
   ])) {
     // The time beyond 45 h is a second weekly rest only where a pair of weeks needs one.
-    const isUnneeded = credit.rest.isRegularWeekly
-      ? !addsFailure(ledger, credit, [])
-      : isSurplus(ledger, credit);
+    const isUnneeded =
+      isSurplus(ledger, credit) ||
+      (credit.rest.isRegularWeekly && !addsFailure(ledger, credit, []));
     if (isUnneeded) surplusCredits.add(credit);
   }
-  const debts = reducedCredits
-    .filter((credit) => !surplusCredits.has(credit))
-    .map((credit) => createDebt(ledger, credit));
+  const debts = reducedCredits.filter((credit) => !surplusCredits.has(credit)).map(createDebt);
   markConsecutiveDebts(ledger, debts);
   return debts;
 }
@@ -111,7 +113,7 @@ function getSpareMs(ledger, rest) {
 }
 
 /** Pays `debt` from a later rest if one can, and returns whether it is paid. */
-function payDebt(ledger, debts, { credit, due, owedMs }) {
+function payFromRest(ledger, { credit, due, owedMs }) {
   const latestStart = due - owedMs;
   const rests = listOverlapping(ledger.rests, credit.end, latestStart + 1);
   const findPayer = () => rests.find((rest) => getSpareMs(ledger, rest) >= owedMs);
@@ -124,18 +126,32 @@ function payDebt(ledger, debts, { credit, due, owedMs }) {
     if (spareCredit) ledger.surplusCredits.add(spareCredit);
     payer = spareCredit && findPayer();
   }
-  if (payer) {
-    ledger.paidByRest.set(payer, (ledger.paidByRest.get(payer) ?? 0) + owedMs);
-    return true;
-  }
+  if (payer) ledger.paidByRest.set(payer, (ledger.paidByRest.get(payer) ?? 0) + owedMs);
+  return Boolean(payer);
+}
 
-  // A later reduced rest can give up its time beyond 24 h, and then owes that time itself.
+/** A later reduced rest can give up its time beyond 24 h, and then owes that time itself. */
+function moveToLaterDebt(debts, { credit, due, owedMs }) {
   const maxOwedMs = REGULAR_WEEKLY_REST_MS - REDUCED_WEEKLY_REST_MS;
-  const laterDebt =
-    due <= ledger.log.now &&
-    debts.find((other) => other.owedMs + owedMs <= maxOwedMs && rests.includes(other.credit.rest));
+  const laterDebt = debts.find(
+    (other) =>
+      other.credit.start >= credit.end &&
+      other.credit.start + owedMs <= due &&
+      other.owedMs + owedMs <= maxOwedMs,
+  );
   if (laterDebt) laterDebt.owedMs += owedMs;
   return Boolean(laterDebt);
+}
+
+function payDebt(ledger, debts, debt) {
+  if (payFromRest(ledger, debt)) return true;
+  const { credit, latestDue } = debt;
+  const laterCredit = { ...credit, firstWeek: credit.lastWeek };
+  if (latestDue > debt.due && !addsFailure(ledger, credit, [laterCredit])) {
+    debt.due = latestDue;
+    if (payFromRest(ledger, debt)) return true;
+  }
+  return debt.due <= ledger.log.now && moveToLaterDebt(debts, debt);
 }
 
 const createFinding = ({ credit, due, owedMs, isConsecutive }) => ({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../values/time.js';
 import { formatRested, getShortfallBand } from '../findings.js';
 import { getCurrentRestMs } from '../remainingTimes.js';
 import {
@@ -6,7 +7,9 @@ import {
   SPLIT_REST_FIRST_PART_MS,
   REDUCED_WEEKLY_REST_MS,
 } from './restLengths.js';
+import { hasOverlap } from '../spans.js';
 import { getRegularRestMs } from './shiftEnd.js';
+import { listShifts } from './shifts.js';
 
 const RULE = 'eu_daily_rest';
 const REGULAR_BANDS = { SI: 10, VSI: 8.5 };
@@ -55,6 +58,23 @@ function findShortfall(log, shift) {
     officialBand: getShortfallBand(insideMs, bands),
     explanation: explainShortfall(shift, insideMs),
   };
+}
+
+const listShortfalls = (log, shifts) =>
+  shifts.map((shift) => findShortfall(log, shift)).filter(Boolean);
+
+/** While a ferry rest is interrupted, a shortfall is provisional if resting again would clear it. */
+function listFindings(log, shifts) {
+  const findings = listShortfalls(log, shifts);
+  const isAfterFerry = hasOverlap(log.listQualifiedSpans('ferry'), log.now - DAY_MS, log.now);
+  if (!isAfterFerry || getCurrentRestMs(log) > 0) return findings;
+  const activities = [...log.activities, { status: 'rest', start: log.now, end: log.now }];
+  const lastingFindings = listShortfalls(log, listShifts({ ...log, activities }));
+  return findings.map((finding) => {
+    if (lastingFindings.some(({ start }) => start === finding.start)) return finding;
+    const explanation = `${finding.explanation} Finish your ferry rest now, and this clears.`;
+    return { ...finding, isProvisional: true, explanation };
+  });
 }
 
 function getLimit(log, shifts) {
@@ -111,7 +131,7 @@ export function checkDailyRest(log, shifts) {
   const currentShift = shifts.at(-1);
   const restingShift = shifts.at(-2)?.rest.isOngoing ? shifts.at(-2) : currentShift;
   return {
-    findings: shifts.map((shift) => findShortfall(log, shift)).filter(Boolean),
+    findings: listFindings(log, shifts),
     limits: [getLimit(log, shifts)],
     restOptions: listRestOptions(log, restingShift),
     allowances: { reducedRestsLeft: currentShift.reducedRestsLeft },

@@ -87,3 +87,8 @@ test('driving on and off a ferry counts for the week and not for the day', () =>
   assert.equal(getLimit('eu_daily_driving', steps).remainingMinutes, 9 * 60);
   assert.equal(getLimit('eu_weekly_driving', steps).remainingMinutes, 50 * 60);
 });
+
+test('a shortfall while driving off a ferry is provisional', () => {
+  const steps = 'other 11, rest 2, drive 0:20, rest:ferry 7, drive 0:20';
+  assert.equal(listInfringements('eu_daily_rest', steps)[0].isProvisional, true);
+});

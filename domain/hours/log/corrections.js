@@ -5,7 +5,7 @@ import { MINUTE_MS, toInstant } from '../../values/time.js';
 import { UserError } from '../../values/userError.js';
 import { overlapsSpan, sumDutyMinutes } from './entries.js';
 
-export const CORRECTION_REASONS = ['Forgot to tap', 'Tapped the wrong status', 'Phone was off'];
+export const CORRECTION_REASONS = ['Forgot to tap', 'Wrong status', 'Phone was off'];
 
 export const isBefore = (first, second) => Date.parse(first) < Date.parse(second);
 

@@ -2,7 +2,7 @@ import { isEqual, keyBy, maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../../values/time.js';
 import { toDate } from '../calendar.js';
 import { getOverlap, listOverlapping } from '../spans.js';
-import { RULE_SETS } from '../vocabulary.js';
+import { QUALIFIERS, RULE_SETS } from '../vocabulary.js';
 import { overlapsSpan, sumSegmentMinutes } from './entries.js';
 
 const EU_ROW_LABELS = { drive: 'Drive', other: 'Work', available: 'Available', rest: 'Rest' };
@@ -19,6 +19,13 @@ function getUsRow({ status, statusQualifier }) {
   return status === 'available' ? 'other' : status;
 }
 
+/** Names the status of `entry` as the US grid does. */
+export function formatUsDutyStatus(entry) {
+  const row = getUsRow(entry);
+  const qualifier = row !== 'sleeper' && QUALIFIERS[entry.statusQualifier];
+  return qualifier ? `${US_ROW_LABELS[row]}: ${qualifier.label.toLowerCase()}` : US_ROW_LABELS[row];
+}
+
 /** `rows` and `lines` are the day's graph. A line's minutes count from the start of the day. */
 export function describeDay(log, { infringements }, dayIndex) {
   const { start, end } = log.calendar.getDay(dayIndex);
@@ -27,8 +34,8 @@ export function describeDay(log, { infringements }, dayIndex) {
   const segments = listOverlapping(log.segments, start, end);
   const lines = segments.map((segment) => ({
     row: isUs ? getUsRow(segment.entry) : segment.entry.status,
-    startMinute: Math.round((Math.max(segment.start, start) - start) / MINUTE_MS),
-    endMinute: Math.round((Math.min(segment.end, end) - start) / MINUTE_MS),
+    startMinute: Math.floor((Math.max(segment.start, start) - start) / MINUTE_MS),
+    endMinute: Math.floor((Math.min(segment.end, end) - start) / MINUTE_MS),
   }));
   const rows = Object.entries(isUs ? US_ROW_LABELS : EU_ROW_LABELS).map(([key, label]) => {
     const minutes = sumBy(lines, (line) =>

@@ -7,11 +7,28 @@ import { describeDay } from './days.js';
 import { findCurrentEntry, listEffectiveEntries, sumSegmentMinutes } from './entries.js';
 import { getCurrentRules } from './rules.js';
 
-// The longest reference period, of 26 weeks, and the weeks that decide its first weekly rests.
-const LOOKBACK_MS = 30 * 7 * DAY_MS;
+/** How many days of infringements `summarizeHours` returns. */
+export const RECENT_INFRINGEMENT_DAY_COUNT = 28;
 
-/** Returns the instant from which entries bear on the rules at `instant` (or a plain date). */
-export const getHoursLookbackStart = (instant) => toInstant(Date.parse(instant) - LOOKBACK_MS);
+/** The 48-hour average looks back furthest: 18 weeks at most, or 26 by agreement. */
+function getLookbackWeekCount({ ruleSet, agreedPeriodStart }) {
+  if (ruleSet !== 'eu_561') return 2;
+  return agreedPeriodStart ? 26 : 18;
+}
+
+function listRuleChanges({ ruleChanges, settings }, now) {
+  const rules = getCurrentRules({ ruleChanges, settings, now });
+  return rules.id ? ruleChanges : [...ruleChanges, rules];
+}
+
+/**
+ * Returns the instant from which entries bear on the results at `instant` (or a plain date), so
+ * that a check skips the past before it. Without `ruleChanges`, that is the longest case: 30 weeks.
+ */
+export function getHoursLookbackStart(instant, ruleChanges) {
+  const weekCount = ruleChanges ? Math.max(...ruleChanges.map(getLookbackWeekCount)) : 26;
+  return toInstant(Date.parse(instant) - (weekCount * 7 + RECENT_INFRINGEMENT_DAY_COUNT) * DAY_MS);
+}
 
 /** Builds a duty log from the records of one driver. */
 export const createDutyLog = ({
@@ -28,26 +45,28 @@ export const createDutyLog = ({
 });
 
 /** Returns the argument of `checkHours` for judging the time from `from` until `now`. */
-export function toHoursInput({ entries, ruleChanges, openingBalance, settings }, now, from = now) {
-  const lookbackStart = getHoursLookbackStart(from);
-  const rules = getCurrentRules({ ruleChanges, settings, now });
-  const isBalanceExpired = openingBalance?.logStart < lookbackStart;
+export function toHoursInput(dutyLog, now, from = now) {
+  const { entries, openingBalance } = dutyLog;
+  const ruleChanges = listRuleChanges(dutyLog, now);
+  const lookbackStart = getHoursLookbackStart(from, ruleChanges);
   return {
     entries: entries.filter(({ end }) => !end || end > lookbackStart),
-    ruleChanges: rules.id ? ruleChanges : [...ruleChanges, rules],
-    openingBalance: isBalanceExpired ? {} : openingBalance,
+    ruleChanges,
+    openingBalance: openingBalance?.logStart < lookbackStart ? undefined : openingBalance,
     now,
   };
 }
 
-/** Returns the result of `checkHours`, with the current entry and rules and the latest totals. */
+/** Returns the recent result of `checkHours`, with the current entry, rules and totals. */
 export function summarizeHours(dutyLog, now) {
   const input = toHoursInput(dutyLog, now);
   const log = parseLog(input);
   const result = checkLog(log);
+  const recentStart = toInstant(log.now - RECENT_INFRINGEMENT_DAY_COUNT * DAY_MS);
   const week = log.calendar.getWeek(log.calendar.getWeekIndex(log.now));
   return {
     ...result,
+    infringements: result.infringements.filter(({ at }) => at >= recentStart),
     now,
     rules: log.getRulesAt(log.now),
     currentEntry: findCurrentEntry(input.entries),

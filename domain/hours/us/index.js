@@ -7,6 +7,7 @@ import { listShifts } from './shifts.js';
 /** 49 CFR Part 395, for property carriers. Only driving beyond a limit is a violation. */
 export function checkUsRules(log) {
   const shifts = listShifts(log);
-  const reports = [checkShiftLimits(log, shifts), checkBreaks(log, shifts), checkCycle(log)];
-  return mergeReports(reports, shifts.at(-1).start);
+  const shiftReport = checkShiftLimits(log, shifts);
+  const reports = [shiftReport, checkBreaks(log, shifts), checkCycle(log)];
+  return mergeReports(reports, shiftReport.calculationPoint);
 }

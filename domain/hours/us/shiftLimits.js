@@ -58,10 +58,8 @@ function listOpenShiftFindings(context, now) {
   });
 }
 
-/** Any later reset pairs with 7 h in the sleeper berth, so those already pause the window. */
-function listLimits(context, now) {
-  const stretch = choosePairing(context, createFutureReset(now, 0)).at(-1);
-  const since = stretch.previous?.pair.first.start ?? context.shift.since;
+function listLimits(shift, stretch) {
+  const since = stretch.previous?.pair.first.start ?? shift.since;
   const createLimit = (rule, counts, { limitMs, totalMs }) => {
     return { rule, counts, limitMs, remainingMs: limitMs - totalMs, since };
   };
@@ -124,9 +122,12 @@ export function checkShiftLimits(log, shifts) {
       closedStretches.push(stretch);
   }
   const context = { shift: shifts.at(-1), adverseSpans };
+  // Any later reset pairs with 7 h in the sleeper berth, so those already pause the window.
+  const currentStretch = choosePairing(context, createFutureReset(log.now, 0)).at(-1);
   return {
+    calculationPoint: currentStretch.point,
     findings: [...listFindings(closedStretches), ...listOpenShiftFindings(context, log.now)],
-    limits: listLimits(context, log.now),
+    limits: listLimits(context.shift, currentStretch),
     restOptions: listRestOptions(log, context.shift),
   };
 }

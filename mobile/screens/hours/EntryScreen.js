@@ -82,6 +82,7 @@ export function EntryScreen({ navigation, route }) {
         />
         <TextField
           name="details.note"
+          multiline
           label="Note"
           hint="Optional. For example, why you could not stop in time."
         />

@@ -1,5 +1,5 @@
 import { DUTY_STATUS_LABELS, DUTY_STATUSES } from '@haulworthy/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDutyActions } from '../../hooks/useDutyActions.js';
@@ -7,8 +7,12 @@ import { useDutyEntries } from '../../hooks/useDutyEntries.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 export function StatusButtons() {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%';
   const { currentEntry } = useDutyEntries();
   const { run } = useAction(useDutyActions().changeStatus);
   return (
@@ -26,11 +30,11 @@ export function StatusButtons() {
             onPress={() => run({ status, statusQualifier })}
             style={[
               styles.button,
-              { backgroundColor: isCurrent ? colors.primary : colors.primarySurface },
+              { flexBasis, backgroundColor: isCurrent ? colors.primary : colors.primarySurface },
             ]}
           >
             <Icon name={STATUS_ICONS[status]} size={26} color={color} />
-            <AppText variant="badge" color={color}>
+            <AppText variant="badge" align="center" color={color}>
               {DUTY_STATUS_LABELS[status]}
             </AppText>
           </Touchable>
@@ -49,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
   },
 });
