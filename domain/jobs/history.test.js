@@ -73,3 +73,8 @@ test('the CSV keeps a leading = from becoming a formula', () => {
   const row = exportRow(buildClosedJob({ ref: '=1', brokerName: '=2', pickup: '=3', drop: '=4' }));
   assert.deepEqual([row.Reference, row.Broker, row.Pickup, row.Drop], ["'=1", "'=2", "'=3", "'=4"]);
 });
+
+test('the CSV has the figures of the cost sheet', () => {
+  const row = exportRow(buildClosedJob());
+  assert.deepEqual([row.Fuel, row['Total costs'], row.Profit], ['369.23', '419.23', '1580.77']);
+});

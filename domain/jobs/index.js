@@ -5,7 +5,11 @@ export * from './jobInspection.js';
 export * from './jobProfit.js';
 export * from './jobsCsv.js';
 export * from './jobStates.js';
-export * from './loadProfit.js';
+export {
+  calculateLoadProfit,
+  calculateProfitAfterRunningCosts,
+  convertLoadToJobFields,
+} from './loadProfit.js';
 export * from './moneyOwed.js';
 export * from './newSession.js';
 export * from './schemas.js';

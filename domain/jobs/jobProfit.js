@@ -1,12 +1,17 @@
 import Big from 'big.js';
 import { divideAmount, roundAmount } from './amounts.js';
-import { calculateLoadProfit } from './loadProfit.js';
+import { calculateTripCosts } from './loadProfit.js';
 
 /** Returns what the broker pays for `job`, or undefined if the job is unpriced. */
 export const getJobRevenue = (job) => (job.isCancelled ? job.cancellationFee : job.rate);
 
 export const isJobUnpaid = (job) =>
   job.state === 'closed' && !job.paidOn && Number(getJobRevenue(job)) > 0;
+
+function calculateJobCosts(job) {
+  if (job.isCancelled) return Big(job.cancellationCosts ?? 0);
+  return job.costSheet && calculateTripCosts(job.costSheet).totalCost;
+}
 
 /**
  * Returns `{ revenue, costs, profit }` in `job.currency`. An unpriced job has no `revenue` or
@@ -15,12 +20,12 @@ export const isJobUnpaid = (job) =>
  */
 export function calculateJobProfit(job) {
   const revenue = getJobRevenue(job);
-  if (job.costSheet && !job.isCancelled) {
-    const { totalCost, profit } = calculateLoadProfit({ ...job.costSheet, rate: revenue });
-    return { revenue, costs: totalCost, profit };
-  }
-  const costs = job.isCancelled ? (job.cancellationCosts ?? '0.00') : undefined;
-  return { revenue, costs, profit: revenue && roundAmount(Big(revenue).minus(costs ?? 0)) };
+  const costs = calculateJobCosts(job);
+  return {
+    revenue,
+    costs: costs && roundAmount(costs),
+    profit: revenue && roundAmount(Big(revenue).minus(costs ?? 0)),
+  };
 }
 
 /** Returns undefined without a profit, or with less than a minute on duty. */

@@ -1,9 +1,10 @@
 import { groupBy } from 'es-toolkit';
 import { formatCsv } from '../values/csv.js';
 import { toPlainDate } from '../values/time.js';
+import { roundAmount } from './amounts.js';
 import { sumPaidClaims } from './detention.js';
 import { calculateJobProfit } from './jobProfit.js';
-import { calculateLoadProfit } from './loadProfit.js';
+import { calculateTripCosts } from './loadProfit.js';
 import { formatCurrencyTotals } from './text.js';
 
 const COLUMN_HEADERS = {
@@ -47,7 +48,7 @@ export function formatJobsCsv({ jobs, sessions, vehicles, timeZone }) {
       closedOn: toPlainDate(job.closedAt, timeZone),
       vehicleReg: vehicles.find(({ id }) => id === job.vehicleId)?.reg,
       outcome: job.isCancelled ? 'Cancelled' : 'Delivered',
-      fuelCost: costSheet && calculateLoadProfit(costSheet).fuelCost,
+      fuelCost: costSheet && roundAmount(calculateTripCosts(costSheet).fuelCost),
       paidClaims: formatPaidClaims(job, sessionsByJobId[job.id] ?? []),
     };
     return Object.keys(COLUMN_HEADERS).map((field) => values[field]);

@@ -39,7 +39,7 @@ function calculateFuelCost(load, totalDist) {
 }
 
 /** Returns unrounded Big values. */
-function calculateTripCosts(load) {
+export function calculateTripCosts(load) {
   const loadedDist = toQuantity('loadedDist', load.loadedDist);
   const totalDist = loadedDist.plus(toQuantity('deadheadDist', load.deadheadDist ?? 0));
   const fuelCost = calculateFuelCost(load, totalDist);
