@@ -1,12 +1,12 @@
 import { memoize, uniq } from 'es-toolkit';
-import { toDateTime, toInstant } from '../values/time.js';
+import { DAY_MS, toDateTime, toInstant } from '../values/time.js';
 import { countDaysUntil } from './status.js';
 
-const REMINDER_HOUR = 8;
+const REMINDER_TIME = '08:00';
 
 /**
  * Lists the reminders of `today` and the soonest `futureCount` after it, in order of time. Each is
- * `{ deadline, daysBefore, at, expiresAt }`: its morning and the end of its day in `timeZone`.
+ * `{ deadline, daysBefore, at }`. Those of today also have `expiresAt`, the end of the day.
  */
 export function listDeadlineReminders(deadlines, { today, timeZone, futureCount }) {
   const reminders = deadlines
@@ -24,14 +24,16 @@ export function listDeadlineReminders(deadlines, { today, timeZone, futureCount 
   const todayCount = reminders.filter(({ dayOffset }) => dayOffset === 0).length;
 
   // Time zone conversion is the costly part, so it runs last, and once for each day.
-  const getTimes = memoize((dayOffset) => {
-    const day = toDateTime(today, timeZone).plus({ days: dayOffset });
-    return {
-      at: toInstant(day.set({ hour: REMINDER_HOUR }).toMillis()),
-      expiresAt: toInstant(day.endOf('day').toMillis()),
-    };
+  const getMorning = memoize((dayOffset) => {
+    const date = toInstant(Date.parse(today) + dayOffset * DAY_MS).slice(0, 10);
+    return toInstant(toDateTime(`${date}T${REMINDER_TIME}`, timeZone).toMillis());
   });
+  const endOfToday = toInstant(toDateTime(today, timeZone).endOf('day').toMillis());
   return reminders
     .slice(0, todayCount + futureCount)
-    .map(({ dayOffset, ...reminder }) => ({ ...reminder, ...getTimes(dayOffset) }));
+    .map(({ dayOffset, ...reminder }) => ({
+      ...reminder,
+      at: getMorning(dayOffset),
+      expiresAt: dayOffset === 0 ? endOfToday : undefined,
+    }));
 }

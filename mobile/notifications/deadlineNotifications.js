@@ -13,6 +13,8 @@ export function listDeadlineNotifications({ deadlines, vehicles, settings, today
     timeZone,
     futureCount: MAX_PENDING_COUNT,
   });
+  // A plain date reads the same in every zone, and UTC needs no conversion.
+  const dateFormat = { region, timeZone: 'UTC' };
   return reminders.map(({ deadline, daysBefore, at, expiresAt }) => {
     const vehicle = vehicles.find(({ id }) => id === deadline.vehicleId);
     return {
@@ -21,7 +23,7 @@ export function listDeadlineNotifications({ deadlines, vehicles, settings, today
       at,
       expiresAt,
       title: [getDeadlineTitle(deadline, region), vehicle?.reg].filter(Boolean).join(' · '),
-      body: `${formatDaysUntilDue(daysBefore)}: ${formatDate(deadline.dueDate, settings)}`,
+      body: `${formatDaysUntilDue(daysBefore)}: ${formatDate(deadline.dueDate, dateFormat)}`,
       route: 'Deadline',
       params: { deadlineId: deadline.id },
     };
