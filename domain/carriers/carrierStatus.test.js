@@ -25,7 +25,7 @@ const PROBLEMS = [
   [
     withLiability({ cancellationDate: '2027-04-01' }),
     'Liability insurance cancels Apr 1, 2027',
-    '$1,000,000 on file, cancels Apr 1, 2027',
+    'Cancels Apr 1, 2027',
   ],
   [{ outOfServiceOrders: [ORDER] }, 'Out of service', 'Issued Mar 1, 2027'],
   [{ registration: { status: 'inactive' } }, 'USDOT number is inactive', 'Inactive'],

@@ -79,24 +79,26 @@ function getCoverageState(coverage, label) {
   // Only the liability amount is known to every source.
   const value = kind === 'liability' ? `${formatDollars(amount)} on file` : 'On file';
   if (!cancellationDate) return { tone: 'success', value };
-  const cancellation = `cancels ${formatFmcsaDate(cancellationDate)}`;
+  const dateText = formatFmcsaDate(cancellationDate);
   const message = 'Ask your insurer to file a replacement with FMCSA before that day.';
-  return createProblem('warning', `${value}, ${cancellation}`, `${label} ${cancellation}`, message);
+  return createProblem('warning', `Cancels ${dateText}`, `${label} cancels ${dateText}`, message);
 }
 
 export function describeCoverage(coverage, { docket, asOf }) {
   const { kind, amount, requiredAmount, insurer } = coverage;
   const label = COVERAGE_LABELS[kind];
+  const state = getCoverageState(coverage, label);
+  const amountText = amount && formatDollars(amount);
   return {
     key: `${docket}/${kind}`,
     label,
     detail: joinDetails([
-      kind !== 'liability' && amount && `${formatDollars(amount)} filed`,
+      amount && !state.value.includes(amountText) && `${amountText} filed`,
       requiredAmount && `${formatDollars(requiredAmount)} required`,
       insurer,
     ]),
     asOf,
-    ...getCoverageState(coverage, label),
+    ...state,
   };
 }
 

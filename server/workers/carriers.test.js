@@ -13,7 +13,7 @@ const isQueueEmpty = async () =>
   (await backend.query('select from graphile_worker.jobs')).length === 0;
 
 test('a change that two server processes see at once gives one alert', async (context) => {
-  const otherProcess = await startProductionProcess(backend.environment);
+  const otherProcess = await startProductionProcess({ ...backend.environment, LOG_LEVEL: 'info' });
   context.after(() => otherProcess.stop());
   const { dotNumber } = backend.fmcsaServer.putFirm({ dotNumber: createDotNumber() });
   const user = await createWatcher(backend, dotNumber);
