@@ -97,6 +97,16 @@ const DVIR_ITEMS = [
   ]),
 ];
 
+// 396.11 requires every safety defect to be listed, and its items cover no engine, body or frame.
+const DVIR_OTHER_ITEM = {
+  code: 'us_other_defect',
+  label: 'Other defect',
+  passCondition: 'Anything else that affects safety or could cause a breakdown',
+  vehicleTypes: ALL,
+  allowsNotApplicable: false,
+  section: 'Anything else',
+};
+
 export const CHECKLISTS = {
   UK_EU: {
     title: 'Daily walkaround check and defect report',
@@ -104,6 +114,7 @@ export const CHECKLISTS = {
     retentionMonthCount: 15,
     requiresRepairReview: false,
     items: DVSA_ITEMS,
+    faultItemCode: 'uk_dashboard_warnings',
   },
   US: {
     title: 'Driver vehicle inspection report',
@@ -111,14 +122,26 @@ export const CHECKLISTS = {
     retentionMonthCount: 3,
     requiresRepairReview: true,
     items: DVIR_ITEMS,
+    otherItem: DVIR_OTHER_ITEM,
+    faultItemCode: DVIR_OTHER_ITEM.code,
   },
 };
 
-/** Returns the items of `region` that apply to `vehicles`, each with the `vehicles` it covers. */
-export const listChecklistItems = (region, vehicles) =>
-  CHECKLISTS[region].items
+export const isDefectItem = (item) => item.result === 'defect';
+
+/**
+ * Returns the items of `region` that apply to `vehicles`, each with the `vehicles` it covers. The
+ * region's `otherItem` is among them only when `answers` has a defect for it.
+ */
+export function listChecklistItems(region, vehicles, answers = []) {
+  const { items, otherItem } = CHECKLISTS[region];
+  const hasOtherDefect = answers.some(
+    (answer) => answer.code === otherItem?.code && isDefectItem(answer),
+  );
+  return (hasOtherDefect ? [...items, otherItem] : items)
     .map((item) => ({
       ...item,
       vehicles: vehicles.filter(({ type }) => item.vehicleTypes.includes(type)),
     }))
     .filter((item) => item.vehicles.length > 0);
+}

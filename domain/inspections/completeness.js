@@ -1,9 +1,7 @@
 // What a report needs before it is signed. The Sign button and the server apply the same rules.
 import { REGION_TERMS } from '../accounts/regions.js';
 import { isTruck } from '../vehicles/index.js';
-import { listChecklistItems } from './checklists.js';
-
-export const isDefectItem = (item) => item.result === 'defect';
+import { isDefectItem, listChecklistItems } from './checklists.js';
 
 function findItemError(checklistItem, item) {
   const isAllowed = item?.result !== 'not_applicable' || checklistItem.allowsNotApplicable;
@@ -18,7 +16,7 @@ function findItemError(checklistItem, item) {
 }
 
 function listItemErrors({ region, vehicles, items }) {
-  return listChecklistItems(region, vehicles).flatMap((checklistItem) => {
+  return listChecklistItems(region, vehicles, items).flatMap((checklistItem) => {
     const item = items.find(({ code }) => code === checklistItem.code);
     const error = findItemError(checklistItem, item);
     return error

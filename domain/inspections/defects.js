@@ -1,6 +1,5 @@
 import { keyBy, orderBy } from 'es-toolkit';
-import { CHECKLISTS } from './checklists.js';
-import { isDefectItem } from './completeness.js';
+import { CHECKLISTS, isDefectItem } from './checklists.js';
 
 const sortNewestFirst = (records) => orderBy(records, [({ at }) => Date.parse(at)], ['desc']);
 

@@ -2,8 +2,8 @@
 import { compact, isEqual, isNil, minBy, omitBy, pick, union } from 'es-toolkit';
 import { HOUR_MS } from '../values/time.js';
 import { isTruck } from '../vehicles/index.js';
-import { CHECKLIST_VERSION, listChecklistItems } from './checklists.js';
-import { isDefectItem, listReportErrors } from './completeness.js';
+import { CHECKLIST_VERSION, isDefectItem, listChecklistItems } from './checklists.js';
+import { listReportErrors } from './completeness.js';
 import { needsRepairReview } from './defects.js';
 import { parseOdometer } from './odometer.js';
 import { EMBEDDED_VEHICLE_FIELDS } from './schemas.js';
@@ -33,12 +33,13 @@ export const addDraftDefectNote = (draft, code, { note, vehicleId }) =>
 /** Returns `draft` for `nextVehicles`, without the answers that were given for another vehicle. */
 export function changeDraftVehicles(draft, vehicles, nextVehicles) {
   const listCoveredIds = (candidates, code) =>
-    listChecklistItems(draft.region, candidates)
+    listChecklistItems(draft.region, candidates, draft.items)
       .find((item) => item.code === code)
       ?.vehicles.map(({ id }) => id);
-  const items = draft.items.filter(({ code }) =>
-    isEqual(listCoveredIds(vehicles, code), listCoveredIds(nextVehicles, code)),
-  );
+  const items = draft.items.filter(({ code }) => {
+    const coveredIds = listCoveredIds(nextVehicles, code);
+    return coveredIds && isEqual(coveredIds, listCoveredIds(vehicles, code));
+  });
   const hasSameTruck = vehicles.find(isTruck)?.id === nextVehicles.find(isTruck)?.id;
   return {
     ...draft,
@@ -71,7 +72,7 @@ const embedVehicle = (vehicle) => omitBy(pick(vehicle, ['id', ...EMBEDDED_VEHICL
 
 function createUnsignedReport(draft, vehicles) {
   const truck = vehicles.find(isTruck);
-  const items = listChecklistItems(draft.region, vehicles).map((checklistItem) =>
+  const items = listChecklistItems(draft.region, vehicles, draft.items).map((checklistItem) =>
     createReportItem(checklistItem, findDraftItem(draft, checklistItem.code)),
   );
   return {

@@ -72,6 +72,17 @@ test('a defect changed to OK leaves no note or photo in the report', () => {
   assert.deepEqual(items[4], { code: 'uk_horn', label: 'Horn', result: 'ok' });
 });
 
+test('an other defect that was changed to OK is not in the report', () => {
+  const { items } = createDraft({ region: 'US' });
+  const inspection = buildInspection({
+    region: 'US',
+    vehicles: COMBINATION,
+    at: NOW,
+    items: [...items, { code: 'us_other_defect', result: 'ok' }],
+  });
+  assert.equal(inspection.items.length, 12);
+});
+
 test('a report does not start after its end when the clock was set back', () => {
   const inspection = buildInspection({
     vehicles: COMBINATION,

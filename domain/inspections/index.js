@@ -1,5 +1,4 @@
-export { CHECKLISTS, listChecklistItems } from './checklists.js';
-export { isDefectItem } from './completeness.js';
+export { CHECKLISTS, isDefectItem, listChecklistItems } from './checklists.js';
 export * from './defects.js';
 export * from './drafts.js';
 export * from './facts.js';

@@ -89,7 +89,7 @@ function findInspectionError(inspection) {
   }
   const [error] = listReportErrors(inspection);
   if (error) return `${error.message}.`;
-  if (items.length > listChecklistItems(region, vehicles).length) {
+  if (items.length > listChecklistItems(region, vehicles, items).length) {
     return 'Items must hold each item of the checklist once, and no other.';
   }
   if (Number.isFinite(odometer) && !odometerUnit) return 'Odometer unit is required.';

@@ -226,6 +226,21 @@ test('a discarded draft is not offered again', async () => {
   expect(await screen.findByText('Start walkaround')).toBeOnTheScreen();
 });
 
+test('a US driver reports a defect that no item of the DVIR covers', async () => {
+  const usDriver = await createDriver(backend, { region: 'US' });
+  await pushDraft(usDriver);
+  await launchSignedIn(backend, usDriver, { now: NOW });
+  await press('Continue DVIR');
+  await press('Report something else');
+  await press('AB12 CDE');
+  await fill('What is wrong?', 'Coolant leak');
+  await press('Take photo');
+  await press('Not safe to drive');
+  await signForm();
+  expect(await screen.findByText('Other defect · AB12 CDE')).toBeOnTheScreen();
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
 describe('with a snapshot from the dongle', () => {
   beforeEach(() =>
     driver.pushRecords('obdSnapshots', [
@@ -248,7 +263,6 @@ describe('with a snapshot from the dongle', () => {
   test('its fault code becomes the note of a defect', async () => {
     await openChecklist();
     await press('Add SPN 100 FMI 1 as a defect');
-    await press('Dashboard warnings');
     expect(await screen.findByDisplayValue(/\(SPN 100 FMI 1\)$/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Dashboard warnings: Defect')).toBeChecked();
   });

@@ -110,8 +110,8 @@ async function captureFaultCodes({ press, goBack, capture }) {
   await press('Start DVIR');
   await capture('inspection-fault-codes');
   await press(/ as a defect$/);
-  await capture('inspection-fault-item');
-  await press('Service brakes');
+  await press('Safe to drive');
+  await capture('inspection-other-defect');
   await goBack();
 }
 

@@ -69,9 +69,13 @@ const DEFECTS = {
 
 const addMinutes = (instant, minutes) => toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
+// `truck.odometer` is the reading at the start of the current workday.
 function getOdometerText({ truck, workdays }, workdayIndex) {
-  const drivenMiles = sumBy(workdays.slice(0, workdayIndex), ({ lane }) => 2 * lane.miles);
-  return convertDistance(drivenMiles, 'mi', truck.odometerUnit).plus(truck.odometer).toFixed(0);
+  const drivenMiles = sumBy(workdays.slice(workdayIndex, -1), ({ lane }) => 2 * lane.miles);
+  return convertDistance(drivenMiles, 'mi', truck.odometerUnit)
+    .neg()
+    .plus(truck.odometer)
+    .toFixed(0);
 }
 
 async function createDefectAnswer(driver, { code, vehicle, image, note, isSafeToDrive }, stamp) {

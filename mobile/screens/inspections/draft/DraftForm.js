@@ -1,13 +1,15 @@
 import {
+  CHECKLISTS,
   findDraftItem,
   getErrorMessage,
   isTruck,
   listChecklistItems,
   listDraftErrors,
   summarizeDefects,
+  updateDraftItem,
 } from '@haulworthy/domain';
 import { useCallback, useRef, useState } from 'react';
-import { AppText, Screen, Stack } from '../../../components/ui/index.js';
+import { AppText, Button, Screen, Stack } from '../../../components/ui/index.js';
 import { showToast } from '../../../hooks/toast.js';
 import { useDefects } from '../../../hooks/useDefects.js';
 import { useLatestOdometer } from '../../../hooks/useInspections.js';
@@ -35,7 +37,10 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
   const offsetsRef = useRef(new Map());
   const [markedField, setMarkedField] = useState();
 
-  const checklistItems = listChecklistItems(draft.region, vehicles);
+  const checklistItems = listChecklistItems(draft.region, vehicles, draft.items);
+  const { otherItem } = CHECKLISTS[draft.region];
+  const offersOtherDefect =
+    otherItem && vehicles.length > 0 && !checklistItems.some(({ code }) => code === otherItem.code);
   const { openDefects } = summarizeDefects(defects);
   const errors = listDraftErrors(draft, vehicles, defects);
   const getError = (field) =>
@@ -47,6 +52,9 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
       updateDraft(getFields).catch((error) => showToast(getErrorMessage(error), 'danger')),
     [updateDraft],
   );
+
+  const addOtherDefect = () =>
+    editDraft((stored) => updateDraftItem(stored, otherItem.code, () => ({ result: 'defect' })));
 
   const saveOffset = (name, event) => offsetsRef.current.set(name, event.nativeEvent.layout.y);
 
@@ -65,7 +73,7 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
 
   const footer = (
     <SignFooter
-      answeredCount={draft.items.length}
+      answeredCount={checklistItems.filter(({ code }) => findDraftItem(draft, code)).length}
       itemCount={checklistItems.length}
       error={errors[0]}
       onShowError={() => showField(errors[0].field)}
@@ -77,14 +85,7 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
       <Stack onLayout={(event) => saveOffset('vehicles', event)}>
         <DraftVehicles draft={draft} vehicles={vehicles} onEdit={editDraft} />
         <OutstandingDefects defects={defects} />
-        {truck && (
-          <FaultSuggestions
-            draft={draft}
-            truck={truck}
-            checklistItems={checklistItems}
-            onEdit={editDraft}
-          />
-        )}
+        {truck && <FaultSuggestions draft={draft} truck={truck} onEdit={editDraft} />}
       </Stack>
       {checklistItems.map(({ section, ...checklistItem }, index) => (
         <Stack
@@ -108,6 +109,14 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
           />
         </Stack>
       ))}
+      {offersOtherDefect && (
+        <Button
+          label="Report something else"
+          icon="add"
+          variant="secondary"
+          onPress={addOtherDefect}
+        />
+      )}
       <Stack onLayout={(event) => saveOffset('details', event)}>
         {vehicles.length > 0 && (
           <DraftDetails

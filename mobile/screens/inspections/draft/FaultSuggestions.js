@@ -1,31 +1,30 @@
 import {
   addDraftDefectNote,
+  CHECKLISTS,
   FAULT_URGENCY_LABELS,
   formatDateTime,
   isDefectItem,
 } from '@haulworthy/domain';
-import { useState } from 'react';
-import { Dialog } from '../../../components/modal/Dialog.js';
 import { AppText, Badge, Button, Card, ListRow } from '../../../components/ui/index.js';
 import { useObdSuggestions } from '../../../hooks/useObdSuggestions.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 
 const formatFaultNote = ({ code, meaning }) => `${meaning} (${code})`;
 
-/** Offers each active fault code of `truck` as a defect, under an item that the driver chooses. */
-export function FaultSuggestions({ draft, truck, checklistItems, onEdit }) {
+/** Offers each active fault code of `truck` as a defect. */
+export function FaultSuggestions({ draft, truck, onEdit }) {
   const { settings } = useSettings();
   const { faults, faultsAt } = useObdSuggestions(truck.id);
-  const [selectedFault, setSelectedFault] = useState();
   if (faults.length === 0) return null;
 
   const isAdded = (fault) =>
     draft.items.some((item) => isDefectItem(item) && item.note?.includes(`(${fault.code})`));
 
-  function addFault(code) {
-    const note = formatFaultNote(selectedFault);
-    setSelectedFault(undefined);
-    onEdit((stored) => addDraftDefectNote(stored, code, { note, vehicleId: truck.id }));
+  function addFault(fault) {
+    const fields = { note: formatFaultNote(fault), vehicleId: truck.id };
+    return onEdit((stored) =>
+      addDraftDefectNote(stored, CHECKLISTS[draft.region].faultItemCode, fields),
+    );
   }
 
   return (
@@ -46,21 +45,12 @@ export function FaultSuggestions({ draft, truck, checklistItems, onEdit }) {
                 label="Add"
                 aria-label={`Add ${fault.code} as a defect`}
                 variant="secondary"
-                onPress={() => setSelectedFault(fault)}
+                onPress={() => addFault(fault)}
               />
             )
           }
         />
       ))}
-      {selectedFault && (
-        <Dialog title="Add as a defect under" onClose={() => setSelectedFault(undefined)}>
-          {checklistItems
-            .filter(({ vehicles }) => vehicles.includes(truck))
-            .map(({ code, label }) => (
-              <ListRow key={code} title={label} onPress={() => addFault(code)} />
-            ))}
-        </Dialog>
-      )}
     </Card>
   );
 }
