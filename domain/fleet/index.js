@@ -1,1 +1,2 @@
-export {};
+export * from './jobProfit.js';
+export * from './schemas.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AppText, Card, Chips } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { getMetrics } from './metrics.js';
-import { TrendChart } from './TrendChart.js';
+import { TrendChart } from '../../components/charts/TrendChart.js';
 
 const TREND_NAMES = ['coolantC', 'batteryV', 'fuelPct', 'defPct'];
 const MAX_POINT_COUNT = 30;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
-import { AppText, Row, Stack } from '../../components/ui/index.js';
+import { AppText, Row, Stack } from '../ui/index.js';
 import { useTheme } from '../../styles/theme.js';
 
 const HEIGHT = 140;
