@@ -1,4 +1,4 @@
-import { formatDate, operatorLicenceSchema, toPlainDate } from '@haulworthy/domain';
+import { formatDate, toPlainDate } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import {
   AppText,
