@@ -153,3 +153,11 @@ test('a tapped notification opens a tab that another screen covers', async () =>
   await act(async () => notifications.tap({ data: { route: 'Settings' } }));
   expect(await screen.findByText('Region and units')).toBeOnTheScreen();
 });
+
+test('where Android restricts exact alarms, a time-critical screen leads to the setting', async () => {
+  const { notifications } = await launchWithDeadlines([]);
+  notifications.restrictsExactAlarms = true;
+  await press('Hours tab');
+  await press('Alerts may come late');
+  expect(notifications.hasOpenedExactAlarmSettings).toBe(true);
+});
