@@ -8,7 +8,7 @@ const throwStorageError = (error) => {
 };
 
 /** The user's photos, signatures and documents. Records hold a file's id, never its path. */
-export function createFiles({ fileSystem, api, userId }) {
+export function createFiles({ fileSystem, api, localValues, userId }) {
   const getPath = (fileId) => `${userId}/${fileId}`;
   const downloads = new Map();
 
@@ -16,6 +16,7 @@ export function createFiles({ fileSystem, api, userId }) {
 
   async function addFile(writeFile) {
     const fileId = createUuid();
+    await localValues.updateValue('addedFileIds', (fileIds = []) => [...fileIds, fileId]);
     await writeFile(getPath(fileId)).catch(throwStorageError);
     return fileId;
   }

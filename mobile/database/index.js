@@ -6,6 +6,7 @@ import { createPartitions } from './partitions.js';
 import { createRecords } from './records.js';
 import { createStore } from './state.js';
 import { createSync } from './sync/index.js';
+import { removeAbandonedFiles } from './unreferencedFiles.js';
 import { createUserStorage } from './userStorage.js';
 
 /**
@@ -20,7 +21,7 @@ export async function openDatabase({ adapters, userId, token, onUnauthorized }) 
   const userStorage = createUserStorage(storage, userId);
   const localValues = createLocalValues(userStorage, store);
   const partitions = createPartitions({ userStorage, localValues, store });
-  const files = createFiles({ fileSystem, api, userId });
+  const files = createFiles({ fileSystem, api, localValues, userId });
   const context = { api, store, userStorage, localValues, partitions, files, clock };
   const sync = createSync(context);
   const records = createRecords(context);
@@ -28,6 +29,7 @@ export async function openDatabase({ adapters, userId, token, onUnauthorized }) 
   const keys = await userStorage.listKeys();
   await localValues.load(keys);
   await partitions.loadStartup(keys, clock.getNow());
+  await removeAbandonedFiles(context);
 
   /** Cancels requests and finishes the pending writes. The data stays for the next sign-in. */
   const close = once(async () => {

@@ -12,7 +12,10 @@ export function createLocalValues(userStorage, store) {
     store.dispatch(mergeLocalValues({ [name]: value }));
   }
 
-  const setValue = (name, value) => userStorage.runExclusive(() => writeValue(name, value));
+  const updateValue = (name, getNextValue) =>
+    userStorage.runExclusive(() => writeValue(name, getNextValue(getValue(name))));
+
+  const setValue = (name, value) => updateValue(name, () => value);
 
   /** Sets `entry` aside, counts it for the Sync screen, and makes sync pull everything again. */
   async function reportUnreadable(entry) {
@@ -30,5 +33,5 @@ export function createLocalValues(userStorage, store) {
     }
   }
 
-  return { load, getValue, setValue, writeValue, reportUnreadable };
+  return { load, getValue, setValue, updateValue, writeValue, reportUnreadable };
 }

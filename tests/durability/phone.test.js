@@ -237,3 +237,12 @@ test("a deleted document's file leaves every phone", async () => {
     [0, 0],
   );
 });
+
+test('a restart removes the photo of a discarded form and keeps a saved one', async () => {
+  const { phone } = await createDriver();
+  const discardedDocument = await createDocument(phone, 'discarded');
+  const savedDocument = await phone.records.save('documents', await createDocument(phone, 'saved'));
+  await phone.restart();
+  assert.equal(await phone.files.isOnPhone(discardedDocument.pages[0].fileId), false);
+  assert.equal(await phone.files.isOnPhone(savedDocument.pages[0].fileId), true);
+});
