@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AdaptersContext, useAdapters } from './context/adapters.js';
 import { AuthContext, useAuth } from './context/auth.js';
 import { createSessionManager } from './context/sessionManager.js';
+import { useTokenRevocation } from './hooks/useTokenRevocation.js';
 import { NavigationRoot } from './navigation/NavigationRoot.js';
 import { RouteStack } from './navigation/RouteStack.js';
 import { SignedInApp } from './navigation/SignedInApp.js';
@@ -23,6 +24,7 @@ function SessionSwitch() {
   useEffect(() => {
     if (isReady) splashScreen.hide();
   }, [isReady, splashScreen]);
+  useTokenRevocation();
 
   if (!isReady) return null;
   if (status === 'failed') return <StartupErrorScreen />;

@@ -1,8 +1,9 @@
 import { createDefaultSettings, SINGLETON_ID } from '@haulworthy/domain';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import * as accountsApi from '../api/accounts.js';
 import { createApiClient } from '../api/client.js';
 import { openDatabase } from '../database/index.js';
+import { createTokenRevocation } from './tokenRevocation.js';
 
 const SESSION_KEY = 'haulworthy.session';
 const SIGNED_OUT_NOTICE = 'Please sign in again. The records on this phone are safe.';
@@ -11,6 +12,7 @@ const SIGNED_OUT_NOTICE = 'Please sign in again. The records on this phone are s
 export function createSessionManager(adapters) {
   const { secureStore, apiUrl, clock } = adapters;
   const publicApi = createApiClient({ apiUrl });
+  const { queueRevocation, revokePendingTokens } = createTokenRevocation(adapters);
   const listeners = new Set();
   const cleanupTasks = new Set();
   let state = { status: 'loading' };
@@ -80,10 +82,10 @@ export function createSessionManager(adapters) {
   }
 
   async function signOut() {
-    const api = createApiClient({ apiUrl, token: state.token });
+    await queueRevocation(state.token);
     await endSession();
-    // Signing out works without signal. The token is then only forgotten, not revoked.
-    accountsApi.deleteToken(api).catch(noop);
+    // Signing out works without signal, so it does not wait for the server.
+    revokePendingTokens();
   }
 
   async function deleteAccount(confirmation) {
@@ -108,6 +110,7 @@ export function createSessionManager(adapters) {
       startSession(await accountsApi.postResetConfirmation(publicApi, confirmation)),
     refreshUser,
     signOut,
+    revokePendingTokens,
     deleteAccount,
     closeDatabase: async () => state.database?.close(),
   };

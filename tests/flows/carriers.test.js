@@ -75,6 +75,23 @@ test('a phone that gets no push token signs in, and is told about it', async () 
   expect(await screen.findByText('Alerts may not reach this phone')).toBeOnTheScreen();
 });
 
+test('a sign-out without signal ends the push token when signal returns', async () => {
+  const user = await createUser(backend);
+  const phone = await launchSignedIn(backend, user);
+  const countTokens = async () =>
+    (await backend.query('select token from push_tokens where user_id = $1', [user.id])).length;
+  await waitUntil(countTokens);
+  phone.goOffline();
+  await press('Settings tab');
+  await press('Sign out');
+  await press('Sign out');
+  await screen.findByText('Create account');
+  await phone.restartApp();
+  await phone.goOnline();
+  await waitUntil(() => phone.adapters.secureStore.values.size === 0);
+  expect(await countTokens()).toBe(0);
+});
+
 test('removing the number returns to the form', async () => {
   await launchSignedIn(backend, (await watchNewCarrier()).user);
   await press('Carrier Check');
