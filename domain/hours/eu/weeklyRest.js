@@ -18,10 +18,10 @@ function listOpeningRests({ opening, start, now }, firstShiftStart) {
   const toRest = (end, lengthMs) =>
     createRest([{ start: end - lengthMs, end }], { now, windowEnd: end });
   const loggedMs = firstShiftStart - start;
-  if (opening.weeklyRestEnd === undefined) {
-    return [toRest(firstShiftStart, Math.max(loggedMs, REGULAR_WEEKLY_REST_MS))];
-  }
   const declaredMs = opening.weeklyRestMs ?? REGULAR_WEEKLY_REST_MS;
+  if (opening.weeklyRestEnd === undefined) {
+    return [toRest(firstShiftStart, Math.max(loggedMs, declaredMs))];
+  }
   const declaredRest = {
     ...toRest(Math.min(opening.weeklyRestEnd, start), declaredMs),
     isOngoing: false,

@@ -30,6 +30,12 @@ const daySchema = object({
   ),
 });
 
+const hasWork = (day) => Boolean(day.driveMinutes || day.otherMinutes);
+
+/** Without this answer, the log is taken to follow a weekly rest. `days` are newest first. */
+const needsWeeklyRestEnd = ({ ruleSet, days, reducedRestCount }) =>
+  ruleSet === 'eu_561' && (reducedRestCount > 0 || days.slice(0, 2).some(hasWork));
+
 export function createSetupFormSchema(logStart) {
   const definePastInstant = (name) =>
     openingBalanceSchema.fields[name].test(
@@ -40,7 +46,11 @@ export function createSetupFormSchema(logStart) {
   return object({
     ruleSet: ruleChangeSchema.fields.ruleSet,
     dailyRestEnd: definePastInstant('dailyRestEnd'),
-    weeklyRestEnd: definePastInstant('weeklyRestEnd'),
+    weeklyRestEnd: definePastInstant('weeklyRestEnd').test(
+      'needed',
+      'You have worked since your last weekly rest, so say when it ended.',
+      (instant, { parent }) => Boolean(instant) || !needsWeeklyRestEnd(parent),
+    ),
     weeklyRestMinutes: defineTypedHours('Length').min(
       DAY_MINUTES,
       'A weekly rest is at least 24 hours.',
@@ -54,7 +64,7 @@ export const toOpeningBalance = ({ days, ...fields }, logStart) => ({
   ...fields,
   logStart,
   days: days
-    .filter((day) => day.driveMinutes || day.otherMinutes)
+    .filter(hasWork)
     .map((day) => ({
       date: day.date,
       driveMinutes: day.driveMinutes ?? 0,

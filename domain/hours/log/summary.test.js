@@ -7,7 +7,7 @@ import { attachDayRecords } from './days.js';
 import { parseHoursText } from './durations.js';
 import { listHoursNotifications } from './notifications.js';
 import { planRuleChange } from './rules.js';
-import { listOpeningDates } from './setup.js';
+import { createSetupFormSchema, listOpeningDates } from './setup.js';
 import { createDutyLog, summarizeDays, summarizeHours } from './summary.js';
 
 const UK_SETTINGS = { region: 'UK_EU', timeZone: 'Europe/London' };
@@ -120,6 +120,11 @@ test('set-up asks for the days since Monday of last week, or the last 7 in the U
   const now = '2027-01-06T12:00:00Z';
   const getFirstDate = (settings) => listOpeningDates(settings, { logStart: now, now }).at(-1);
   assert.deepEqual([UK_SETTINGS, US_SETTINGS].map(getFirstDate), ['2026-12-28', '2026-12-30']);
+});
+
+test('a driver who worked yesterday must say when the last weekly rest ended', () => {
+  const answers = { ruleSet: 'eu_561', days: [{}, { driveMinutes: '8' }] };
+  assert.throws(() => createSetupFormSchema(MONDAY_MORNING).validateSync(answers), /when it ended/);
 });
 
 test('hours are read as drivers type them', () => {

@@ -56,14 +56,17 @@ const findBest = (stretches) =>
 /** Returns the best stretch that ends with `pair`, or with the shift, after one of `stretches`. */
 function findBestStretch(context, stretches, pair) {
   const candidates = [];
+  // No pair that ends by this calculation point can do better, as it was reached without violation.
+  let legalPoint = -Infinity;
   let index = stretches.length - 1;
   for (; index >= 0 && candidates.length < MAX_PREDECESSOR_COUNT; index -= 1) {
+    const previous = stretches[index];
+    const { first, second } = previous.pair;
+    if (second.end <= legalPoint) break;
     // A period pairs at most once in each direction.
-    if (pair && stretches[index].pair.second.start > pair.first.start) continue;
-    candidates.push(measureStretch(context, stretches[index], pair));
-    // Inside the shift only violations matter, and nothing is better than none.
-    if (pair?.second.end < context.shift.end && candidates.at(-1).violationCount === 0)
-      return candidates.at(-1);
+    if (pair && second.start > pair.first.start) continue;
+    candidates.push(measureStretch(context, previous, pair));
+    if (previous.violationCount === 0) legalPoint = Math.max(legalPoint, first.end);
   }
   if (index < 0) candidates.push(measureStretch(context, undefined, pair));
   return findBest(candidates);

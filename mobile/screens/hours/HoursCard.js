@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, Touchable } from '../../components/ui/index.js';
 import { CurrentStatus } from './CurrentStatus.js';
 import { LiveDriveTime } from './LiveDriveTime.js';
+import { SetupBanner } from './SetupBanner.js';
 import { StatusButtons } from './StatusButtons.js';
 
 export function HoursCard() {
@@ -13,6 +14,7 @@ export function HoursCard() {
       </Touchable>
       <StatusButtons />
       <CurrentStatus />
+      <SetupBanner />
     </Card>
   );
 }

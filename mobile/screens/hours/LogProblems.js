@@ -15,6 +15,7 @@ import { AppText, Banner, Button, Card, ListRow, Row, Stack } from '../../compon
 import { useDutyActions } from '../../hooks/useDutyActions.js';
 import { useHours } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { SetupBanner } from './SetupBanner.js';
 
 const MAX_GAP_COUNT = 10;
 const FILL_STATUSES = ['rest', 'other'];
@@ -52,27 +53,23 @@ function GapRow({ gap }) {
 export function LogProblems() {
   const navigation = useNavigation();
   const { settings } = useSettings();
-  const { needsSetup, gaps, conflicts, infringements, now } = useHours();
-  const latest = infringements.at(-1);
+  const { gaps, conflicts, infringements, now } = useHours();
+  const fresh = infringements.filter(({ at }) => Date.parse(now) - Date.parse(at) < DAY_MS);
+  const gravest = fresh.findLast((item) => getInfringementTone(item) === 'danger') ?? fresh.at(-1);
   const conflict = conflicts.at(-1);
   return (
     <>
-      {latest && Date.parse(now) - Date.parse(latest.at) < DAY_MS && (
+      {gravest && (
         <Banner
-          tone={getInfringementTone(latest)}
-          title={formatInfringementHeading(latest)}
-          message={formatInfringementGrade(latest)}
-          onPress={() => navigation.navigate('Infringement', { id: latest.id, date: latest.date })}
+          tone={getInfringementTone(gravest)}
+          title={formatInfringementHeading(gravest)}
+          message={formatInfringementGrade(gravest)}
+          onPress={() =>
+            navigation.navigate('Infringement', { id: gravest.id, date: gravest.date })
+          }
         />
       )}
-      {needsSetup && (
-        <Banner
-          tone="warning"
-          title="Set up your hours"
-          message="Add your rules and recent days to confirm your week."
-          onPress={() => navigation.navigate('HoursSetup')}
-        />
-      )}
+      <SetupBanner />
       {conflict && (
         <Banner
           tone="warning"

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../components/ui/index.js';
+import { useHours } from '../../hooks/useHours.js';
+
+export function SetupBanner() {
+  const navigation = useNavigation();
+  if (!useHours().needsSetup) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Set up your hours"
+      message="Add your rules and recent days."
+      onPress={() => navigation.navigate('HoursSetup')}
+    />
+  );
+}
