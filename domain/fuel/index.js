@@ -1,1 +1,3 @@
-export {};
+export * from './areas.js';
+export * from './prices.js';
+export * from './ranking.js';

@@ -1,1 +1,2 @@
-export {};
+export * from './laneRates.js';
+export { toLanePlaceKey } from './placeKeys.js';

@@ -1,5 +1,103 @@
+import {
+  defineChoice,
+  defineId,
+  defineText,
+  INVOICE_STATUS_LABELS,
+  invoicePaymentSchema,
+  invoiceSchema,
+  parseInvoiceNumber,
+} from '@haulworthy/domain';
 import { Router } from 'express';
+import { object } from 'yup';
+import { requireTier } from '../middleware/authentication.js';
+import { requireFleetOwner } from '../middleware/fleet.js';
+import { parseIdParameter, parseInput } from '../middleware/input.js';
+import { parsePageCursor } from '../middleware/paging.js';
+import {
+  listNumberedInvoices,
+  listUnpaidTotals,
+  queryInvoicePage,
+} from '../repositories/invoices.js';
+import {
+  deleteDraft,
+  getFleetToday,
+  getInvoice,
+  recordInvoicePayment,
+  saveDraft,
+  sendInvoice,
+  voidInvoice,
+} from '../services/invoices.js';
+import { getInvoiceableJobPage, getInvoiceTemplate } from '../services/invoiceTemplates.js';
 
-export function createInvoicesRouter() {
-  return Router();
+const SAVE_LIMIT = { name: 'invoiceSaves', maxCount: 600, windowSeconds: 60 * 60 };
+
+const draftSchema = invoiceSchema.shape({ id: defineId('id').required() });
+const searchSchema = object({ search: defineText('Search') });
+const filterSchema = searchSchema.shape({
+  status: defineChoice('Status', Object.keys(INVOICE_STATUS_LABELS)),
+});
+const templateQuerySchema = object({
+  jobId: defineId('jobId'),
+  driverId: defineId('driverId').when('jobId', { is: Boolean, then: (field) => field.required() }),
+});
+
+export function createInvoicesRouter(dependencies) {
+  const { pool, rateLimiter } = dependencies;
+  const router = Router();
+  const readGuard = requireFleetOwner(dependencies);
+  const writeGuards = [readGuard, requireTier(dependencies, 'fleet')];
+
+  router.get('/invoices', readGuard, async (request, response) => {
+    const { status, search } = parseInput(filterSchema, request.query);
+    const cursor = parsePageCursor(request);
+    const filter = { status, search, number: parseInvoiceNumber(search), cursor };
+    response.json(await queryInvoicePage(pool, request.fleet.id, filter));
+  });
+
+  router.get('/invoices/unpaid-totals', readGuard, async ({ fleet }, response) => {
+    response.json({ totals: await listUnpaidTotals(pool, fleet.id, getFleetToday(fleet)) });
+  });
+
+  router.get('/invoices/export', readGuard, async ({ fleet }, response) => {
+    response.json({ invoices: await listNumberedInvoices(pool, fleet.id) });
+  });
+
+  router.get('/invoices/jobs', readGuard, async (request, response) => {
+    const filter = { ...parseInput(searchSchema, request.query), cursor: parsePageCursor(request) };
+    response.json(await getInvoiceableJobPage(pool, request.fleet.id, filter));
+  });
+
+  router.get('/invoices/template', readGuard, async ({ fleet, query }, response) => {
+    response.json(await getInvoiceTemplate(pool, fleet.id, parseInput(templateQuerySchema, query)));
+  });
+
+  router.get('/invoices/:id', readGuard, async (request, response) => {
+    response.json({ invoice: await getInvoice(pool, request.fleet, parseIdParameter(request)) });
+  });
+
+  router.post('/invoices', writeGuards, async ({ fleet, userId, body }, response) => {
+    await rateLimiter.consume(SAVE_LIMIT, userId);
+    response.json({ invoice: await saveDraft(pool, fleet, parseInput(draftSchema, body)) });
+  });
+
+  router.delete('/invoices/:id', writeGuards, async (request, response) => {
+    await deleteDraft(pool, request.fleet, parseIdParameter(request));
+    response.status(204).end();
+  });
+
+  router.post('/invoices/:id/send', writeGuards, async (request, response) => {
+    response.json({ invoice: await sendInvoice(pool, request.fleet, parseIdParameter(request)) });
+  });
+
+  router.post('/invoices/:id/pay', writeGuards, async (request, response) => {
+    const id = parseIdParameter(request);
+    const { paidOn } = parseInput(invoicePaymentSchema, request.body);
+    response.json({ invoice: await recordInvoicePayment(pool, request.fleet, { id, paidOn }) });
+  });
+
+  router.post('/invoices/:id/void', writeGuards, async (request, response) => {
+    response.json({ invoice: await voidInvoice(pool, request.fleet, parseIdParameter(request)) });
+  });
+
+  return router;
 }

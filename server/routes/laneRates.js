@@ -1,5 +1,61 @@
+import {
+  defineBoolean,
+  defineChoice,
+  defineText,
+  DISTANCE_UNITS,
+  getActiveTier,
+} from '@haulworthy/domain';
 import { Router } from 'express';
+import { object } from 'yup';
+import { requireTier } from '../middleware/authentication.js';
+import { requireFleetOwner } from '../middleware/fleet.js';
+import { parseInput } from '../middleware/input.js';
+import { parsePageCursor } from '../middleware/paging.js';
+import { listEntitlements } from '../repositories/entitlements.js';
+import {
+  deleteContributor,
+  findContributor,
+  insertContributor,
+} from '../repositories/laneRates.js';
+import { addCommunityRates, getLanePage, refreshContributions } from '../services/laneRates.js';
 
-export function createLaneRatesRouter() {
-  return Router();
+const filterSchema = object({
+  distanceUnit: defineChoice('Distance unit', DISTANCE_UNITS).default('mi'),
+  search: defineText('Search'),
+});
+
+export function createLaneRatesRouter(dependencies) {
+  const { pool } = dependencies;
+  const router = Router();
+  const ownerGuard = requireFleetOwner(dependencies);
+  const tierGuard = requireTier(dependencies, 'fleet');
+
+  router.get('/lane-rates', ownerGuard, async (request, response) => {
+    const filter = { ...parseInput(filterSchema, request.query), cursor: parsePageCursor(request) };
+    const page = await getLanePage(pool, request.fleet.id, filter);
+    // The fleet's history stays readable after expiry; the community figure is a live lookup.
+    const entitlements = await listEntitlements(pool, request.userId);
+    if (getActiveTier(entitlements, new Date().toISOString()) === 'fleet') {
+      page.items = await addCommunityRates(pool, page.items);
+    }
+    response.json(page);
+  });
+
+  router.get('/lane-rates/sharing', ownerGuard, async ({ fleet }, response) => {
+    response.json({ isShared: Boolean(await findContributor(pool, fleet.id)) });
+  });
+
+  router.put('/lane-rates/sharing', ownerGuard, tierGuard, async ({ fleet }, response) => {
+    await insertContributor(pool, fleet.id);
+    await refreshContributions(pool, fleet.id);
+    response.status(204).end();
+  });
+
+  // Withdrawing consent needs no subscription.
+  router.delete('/lane-rates/sharing', ownerGuard, async ({ fleet }, response) => {
+    await deleteContributor(pool, fleet.id);
+    response.status(204).end();
+  });
+
+  return router;
 }
