@@ -6,9 +6,15 @@ import { CURRENCIES, formatMoney } from '../values/money.js';
 
 /** For each currency, the unit in which pumps sell diesel, and the plausible prices of one unit. */
 export const FUEL_MARKETS = {
-  GBP: { fuelUnit: 'l', unitName: 'litre', minPrice: '0.80', maxPrice: '3.00' },
-  EUR: { fuelUnit: 'l', unitName: 'litre', minPrice: '0.80', maxPrice: '4.00' },
-  USD: { fuelUnit: 'gal_us', unitName: 'gallon', minPrice: '1.50', maxPrice: '10.00' },
+  GBP: { region: 'UK_EU', fuelUnit: 'l', unitName: 'litre', minPrice: '0.80', maxPrice: '3.00' },
+  EUR: { region: 'UK_EU', fuelUnit: 'l', unitName: 'litre', minPrice: '0.80', maxPrice: '4.00' },
+  USD: {
+    region: 'US',
+    fuelUnit: 'gal_us',
+    unitName: 'gallon',
+    minPrice: '1.50',
+    maxPrice: '10.00',
+  },
 };
 
 export const FUEL_SOURCE_LABELS = {

@@ -82,6 +82,13 @@ for (const [description, fields, expectedNames] of [
   );
 }
 
+test('a freight bill drops the fields of a VAT invoice, even invalid ones', () => {
+  const invoice = invoiceSchema.validateSync(
+    buildInvoice({ format: 'us_freight', supplierVatNumber: '?' }),
+  );
+  assert.equal(invoice.supplierVatNumber, undefined);
+});
+
 test('a cancelled job is billed at its cancellation fee', () => {
   const job = { isBillable: true, isCancelled: true, rate: '900.00', cancellationFee: '150.00' };
   assert.equal(listJobCharges(job, [])[0].amount, '150.00');

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { array, object } from 'yup';
 import {
   defineChoice,
@@ -47,31 +48,14 @@ function hasUniqueSources(lines) {
   return new Set(keys).size === keys.length;
 }
 
-/** A draft can be incomplete. `listMissingInvoiceFields` says what sending it needs. */
-export const invoiceSchema = object({
-  format: defineChoice('Format', Object.keys(INVOICE_FORMAT_LABELS)).required(),
-  currency: defineChoice('Currency', CURRENCIES).required(),
-  customerName: defineText('Customer').required('Enter who pays this invoice.'),
-  customerAddress: defineText('Customer address', 300),
+const vatInvoiceFields = {
+  supplierVatNumber: defineVatNumber('Your VAT number'),
   customerVatNumber: defineVatNumber('Customer VAT number'),
-  reference: defineText('Load reference', 60),
-  suppliedOn: defineDate('Date of the work'),
-  lines: array(lineSchema.required())
-    .label('Lines')
-    .min(1)
-    .max(MAX_INVOICE_LINE_COUNT)
-    .required()
-    .test('uniqueSources', 'A job or claim can be on one line only.', hasUniqueSources),
-  taxPct: defineNumber('Tax rate', { maxDecimals: 3, max: 100 }).required('Enter a rate, or 0.'),
   noVatReason: defineText('Why no VAT is due', 200),
   gbpExchangeRate: defineNumber('Exchange rate', { maxDecimals: 6, max: 10 }).positive(),
-  termsDays: defineNumber('Days to pay', { maxDecimals: 0, max: 365 }).required(),
-  terms: defineText('Other terms', 1000),
-  paymentDetails: defineText('Payment details', 500),
-  supplierName: defineText('Business name'),
-  supplierAddress: defineText('Business address', 300),
-  supplierVatNumber: defineVatNumber('Your VAT number'),
-  supplierRegistration: defineText('Registration numbers'),
+};
+
+const freightBillFields = {
   consignor: defineText('Shipper'),
   consignee: defineText('Consignee'),
   origin: defineText('Origin'),
@@ -81,6 +65,37 @@ export const invoiceSchema = object({
   weight: defineText('Weight or volume', 60),
   route: defineText('Route', 200),
   otherCarriers: defineText('Other carriers and transfer points', 300),
+};
+
+/** Strips `fields` from an invoice of any other format. */
+const limitToFormat = (format, fields) =>
+  mapValues(fields, (field) =>
+    field.when('format', { is: format, otherwise: (schema) => schema.strip() }),
+  );
+
+/** A draft can be incomplete. `listMissingInvoiceFields` says what sending it needs. */
+export const invoiceSchema = object({
+  format: defineChoice('Format', Object.keys(INVOICE_FORMAT_LABELS)).required(),
+  currency: defineChoice('Currency', CURRENCIES).required(),
+  customerName: defineText('Customer').required('Enter who pays this invoice.'),
+  customerAddress: defineText('Customer address', 300),
+  reference: defineText('Load reference', 60),
+  suppliedOn: defineDate('Date of the work'),
+  lines: array(lineSchema.required())
+    .label('Lines')
+    .min(1)
+    .max(MAX_INVOICE_LINE_COUNT)
+    .required()
+    .test('uniqueSources', 'A job or claim can be on one line only.', hasUniqueSources),
+  taxPct: defineNumber('Tax rate', { maxDecimals: 3, max: 100 }).required('Enter a rate, or 0.'),
+  termsDays: defineNumber('Days to pay', { maxDecimals: 0, max: 365 }).required(),
+  terms: defineText('Other terms', 1000),
+  paymentDetails: defineText('Payment details', 500),
+  supplierName: defineText('Business name'),
+  supplierAddress: defineText('Business address', 300),
+  supplierRegistration: defineText('Registration numbers'),
+  ...limitToFormat('uk_vat', vatInvoiceFields),
+  ...limitToFormat('us_freight', freightBillFields),
 });
 
 export const invoicePaymentSchema = object({ paidOn: defineDate('Payment date').required() });

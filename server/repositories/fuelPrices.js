@@ -69,11 +69,11 @@ export function listStationPrices(database, { lat, lng, radiusKm }) {
   return queryRows(
     database,
     `select * from (
-       select id, name, address, lat, lng, attributes, 'fuel' as category,
+       select id, name, address, '' as phone, lat, lng, attributes, 'fuel' as category,
          'fuel_finder' as source, 'GBP' as currency, price, observed_at
        from fuel_finder_stations join fuel_finder_prices using (id) where not is_closed
        union all
-       select id, name, address, lat, lng, attributes, category::text,
+       select id, name, address, phone, lat, lng, attributes, category::text,
          'driver', currency, price, observed_at
        from pois join pump_price_reports on place_id = id where ${SELLS_FUEL}
      ) prices

@@ -11,6 +11,7 @@ import { createFuelPricesRouter } from './fuelPrices.js';
 import { createInvoicesRouter } from './invoices.js';
 import { createLaneRatesRouter } from './laneRates.js';
 import { createLeasesRouter } from './leases.js';
+import { createPayScoresRouter } from './payScores.js';
 import { createPoisRouter } from './pois.js';
 import { createPushTokensRouter } from './pushTokens.js';
 import { createStopReportsRouter } from './stopReports.js';
@@ -35,4 +36,5 @@ export const USER_ROUTER_FACTORIES = [
   createInvoicesRouter,
   createLaneRatesRouter,
   createFuelPricesRouter,
+  createPayScoresRouter,
 ];

@@ -1,10 +1,4 @@
-import {
-  defineBoolean,
-  defineChoice,
-  defineText,
-  DISTANCE_UNITS,
-  getActiveTier,
-} from '@haulworthy/domain';
+import { defineChoice, defineText, DISTANCE_UNITS, getActiveTier } from '@haulworthy/domain';
 import { Router } from 'express';
 import { object } from 'yup';
 import { requireTier } from '../middleware/authentication.js';

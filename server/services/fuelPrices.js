@@ -1,4 +1,9 @@
-import { isFuelPriceStale, isNearFuelAverages, rankFuelPrices } from '@haulworthy/domain';
+import {
+  FUEL_MARKETS,
+  isFuelPriceStale,
+  isNearFuelAverages,
+  rankFuelPrices,
+} from '@haulworthy/domain';
 import { createFieldError, HttpError } from '../httpError.js';
 import {
   findFuelPlace,
@@ -9,7 +14,6 @@ import {
 
 const SEARCH_RADIUS_KM = 40;
 const MAX_STATION_COUNT = 30;
-const REGION_CURRENCIES = { UK_EU: ['GBP', 'EUR'], US: ['USD'] };
 
 export async function listCheapestStations(database, position) {
   const prices = await listStationPrices(database, { ...position, radiusKm: SEARCH_RADIUS_KM });
@@ -30,7 +34,7 @@ export async function reportPumpPrice(database, report) {
   const { placeId, currency, price } = report;
   const place = await findFuelPlace(database, placeId);
   if (!place) throw new HttpError(404, 'This station is no longer in our list.');
-  if (!REGION_CURRENCIES[place.region].includes(currency)) {
+  if (FUEL_MARKETS[currency].region !== place.region) {
     throw createFieldError('currency', `This station does not sell in ${currency}.`);
   }
   if (!isNearFuelAverages(price, await listCurrentAveragePrices(database, currency))) {

@@ -4,6 +4,7 @@ import { createWorkerLogger } from '../logger.js';
 import { accountTasks } from './accounts.js';
 import { carrierTasks } from './carriers.js';
 import { fleetTasks } from './fleets.js';
+import { proHubTasks } from './proHub.js';
 import { pushTasks } from './push.js';
 import { stopReportTasks } from './stopReports.js';
 
@@ -13,6 +14,7 @@ export const TASKS = [
   ...accountTasks,
   ...carrierTasks,
   ...fleetTasks,
+  ...proHubTasks,
   ...pushTasks,
   ...stopReportTasks,
 ];

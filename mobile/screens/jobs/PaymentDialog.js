@@ -15,18 +15,20 @@ const formSchema = object({
     ),
 });
 
-export function PaymentDialog({ job, onClose }) {
-  const { updateJob } = useJobs();
+/** Calls `onSubmit({ paidOn })`. */
+export function PaymentDateDialog({ onSubmit, onClose }) {
   const today = toPlainDate(useNow(), useSettings().settings.timeZone);
   const form = useSchemaForm(formSchema, { paidOn: today }, { context: { today } });
   return (
-    <FormDialog
-      form={form}
-      title="Mark as paid"
-      onSubmit={(values) => updateJob(job, () => values)}
-      onClose={onClose}
-    >
+    <FormDialog form={form} title="Mark as paid" onSubmit={onSubmit} onClose={onClose}>
       <DateField name="paidOn" label="Paid on" />
     </FormDialog>
+  );
+}
+
+export function PaymentDialog({ job, onClose }) {
+  const { updateJob } = useJobs();
+  return (
+    <PaymentDateDialog onSubmit={(values) => updateJob(job, () => values)} onClose={onClose} />
   );
 }

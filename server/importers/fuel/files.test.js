@@ -74,6 +74,31 @@ test('the Oil Bulletin gives each country’s price of a litre, without aggregat
   );
 });
 
+test('an unformatted Oil Bulletin date is read from its serial number', async () => {
+  const content = await buildWorkbook([
+    ['in EUR', 'Automotive gas oil'],
+    [46_083],
+    ['Spain', 1500],
+  ]);
+  assert.equal((await readContent('bulletin.xlsx', content)).rows[0].observedOn, '2026-03-02');
+});
+
+test('an unknown country in the Oil Bulletin is reported', async () => {
+  const content = await buildWorkbook([
+    [new Date('2026-03-02'), 'Automotive gas oil'],
+    ['Spain', 1500],
+    ['Spian', 1500],
+  ]);
+  const { rowErrors } = await readContent('bulletin.xlsx', content);
+  assert.deepEqual(rowErrors, ['Spian: the name is not that of an EU country.']);
+});
+
+test('a Fuel Finder time can have a space and no zone', async () => {
+  const content = buildFuelFinderPricesFile([{ name: 'A', pence: 150, at: '2026-03-02 09:30:00' }]);
+  const { rows } = await readContent('prices.json', content);
+  assert.equal(rows[0].observedAt, '2026-03-02T09:30:00.000Z');
+});
+
 for (const date of ['02/03/2026', '2/3/26', '2026-03-02', '02-Mar-26', '02.03.2026 00:00']) {
   test(`the UK average reads the date ${date}`, async () => {
     const { rows } = await readContent('uk.csv', buildDesnzFile([[date, 148.25]]));

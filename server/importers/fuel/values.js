@@ -25,7 +25,7 @@ export function parsePrice(input, { currency, divisor }) {
 /** Returns the ISO 8601 `input` as a DateTime. A future date would block every later import. */
 export function parseObservationTime(input) {
   const text = parseText('date', input);
-  const time = DateTime.fromISO(text, { zone: 'utc' });
+  const time = DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' });
   if (!/^\d{4}-\d\d-\d\d/.test(text) || !time.isValid) {
     throw new RowError(`date "${text}" is not in the form YYYY-MM-DD.`);
   }

@@ -1,0 +1,2 @@
+export const getPayScores = async (api, cursor) =>
+  (await api.get('/pay-scores', { params: { cursor } })).data;
