@@ -6,11 +6,12 @@ import {
   getPumpCurrency,
   pumpPriceSchema,
 } from '@haulworthy/domain';
+import { useState } from 'react';
 import { showToast } from '../../hooks/toast.js';
 import { usePumpPriceReport } from '../../hooks/useFuelPrices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { ChoiceField, FormDialog, NumberField, useSchemaForm } from '../form/index.js';
-import { Button } from '../ui/index.js';
+import { Button, Row } from '../ui/index.js';
 import { getPlaceTitle } from './describePlace.js';
 
 const FUEL_CATEGORIES = ['fuel', 'truck_stop'];
@@ -19,22 +20,7 @@ const PRICE_HINTS = {
   US: 'As on the pump, such as 3.499.',
 };
 
-/** Renders nothing for a place that sells no fuel. */
-export function PumpPriceButton({ place, onPress }) {
-  const { region } = useSettings().settings;
-  if (!FUEL_CATEGORIES.includes(place.category)) return null;
-  return (
-    <Button
-      label="Report price"
-      aria-label={`Report price at ${getPlaceTitle(place, region)}`}
-      icon="pricetag-outline"
-      variant="secondary"
-      onPress={() => onPress(place)}
-    />
-  );
-}
-
-export function PumpPriceDialog({ place, placeFile, onClose }) {
+function PumpPriceDialog({ place, placeFile, onClose }) {
   const { region } = useSettings().settings;
   const reportPumpPrice = usePumpPriceReport();
   const currency = getPumpCurrency({
@@ -69,5 +55,31 @@ export function PumpPriceDialog({ place, placeFile, onClose }) {
         <ChoiceField name="currency" label="Currency" options={currencyOptions} />
       )}
     </FormDialog>
+  );
+}
+
+/** A button that opens the price form. Renders nothing for a place that sells no fuel. */
+export function PumpPriceReport({ place, placeFile }) {
+  const { region } = useSettings().settings;
+  // The state holds the place, so the report keeps its station if the list recycles this row.
+  const [reportedPlace, setReportedPlace] = useState();
+  if (!FUEL_CATEGORIES.includes(place.category)) return null;
+  return (
+    <Row>
+      <Button
+        label="Report price"
+        aria-label={`Report price at ${getPlaceTitle(place, region)}`}
+        icon="pricetag-outline"
+        variant="secondary"
+        onPress={() => setReportedPlace(place)}
+      />
+      {reportedPlace && (
+        <PumpPriceDialog
+          place={reportedPlace}
+          placeFile={placeFile}
+          onClose={() => setReportedPlace(undefined)}
+        />
+      )}
+    </Row>
   );
 }
