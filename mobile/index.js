@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { nativeAdapters } from './adapters/index.js';
 import { App } from './App.js';
 
-const adapters = { ...nativeAdapters, apiUrl: Constants.expoConfig.extra.apiUrl };
+const { apiUrl, privacyUrl, termsUrl } = Constants.expoConfig.extra;
+const adapters = { ...nativeAdapters, apiUrl, privacyUrl, termsUrl };
 
 registerRootComponent(() => <App adapters={adapters} />);

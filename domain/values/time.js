@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import { getZone } from './cachedZone.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -26,7 +27,7 @@ export const toInstant = (timestamp) => new Date(timestamp).toISOString();
 
 /** `value` is an instant, or a plain date, which stands for its midnight in `timeZone`. */
 export const toDateTime = (value, timeZone) =>
-  DateTime.fromISO(value, { zone: timeZone, locale: 'en-US' });
+  DateTime.fromISO(value, { zone: getZone(timeZone), locale: 'en-US' });
 
 export const toPlainDate = (instant, timeZone) => toDateTime(instant, timeZone).toISODate();
 

@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Dialog } from '../components/modal/Dialog.js';
 import { Button } from '../components/ui/index.js';
 import { useTheme } from '../styles/theme.js';
@@ -13,24 +13,33 @@ const TIME_PICKER_DATE = '2001-01-15';
 const parseValue = (mode, value) =>
   DateTime.fromISO(mode === 'time' ? `${TIME_PICKER_DATE}T${value}` : `${value}T12:00`).toJSDate();
 
-/** Shown while mounted. `value` is "2027-01-31" for the `mode` "date", and "18:45" for "time". */
-export function DatePicker({ title, mode, value, onConfirm, onCancel }) {
+const formatValue = (mode, date) =>
+  DateTime.fromJSDate(date).toFormat(VALUE_FORMATS[mode], { locale: 'en-US' });
+
+// The library's component reopens the system dialog, and so resets the selection, whenever a
+// callback prop changes. This opens it once.
+function AndroidDatePicker({ mode, value, onConfirm, onCancel }) {
+  const [initialDate] = useState(() => parseValue(mode, value));
+  const confirmDate = useEffectEvent((date) => onConfirm(formatValue(mode, date)));
+  const cancelPicker = useEffectEvent(() => onCancel());
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => cancelPicker(),
+      onError: () => cancelPicker(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode, initialDate]);
+  return null;
+}
+
+function IosDatePicker({ title, mode, value, onConfirm, onCancel }) {
   const { scheme } = useTheme();
   const [date, setDate] = useState(() => parseValue(mode, value));
-  const confirmDate = (pickedDate) =>
-    onConfirm(DateTime.fromJSDate(pickedDate).toFormat(VALUE_FORMATS[mode], { locale: 'en-US' }));
-
-  // Android shows its own dialog; on iOS the picker is an inline view.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={date}
-        onValueChange={(_event, pickedDate) => confirmDate(pickedDate)}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Dialog title={title} onClose={onCancel}>
       <DateTimePicker
@@ -39,8 +48,14 @@ export function DatePicker({ title, mode, value, onConfirm, onCancel }) {
         themeVariant={scheme}
         value={date}
         onValueChange={(_event, pickedDate) => setDate(pickedDate)}
+        style={styles.spinner}
       />
-      <Button label="Done" onPress={() => confirmDate(date)} />
+      <Button label="Done" onPress={() => onConfirm(formatValue(mode, date))} />
     </Dialog>
   );
 }
+
+/** Shown while mounted. `value` is "2027-01-31" for the `mode` "date", and "18:45" for "time". */
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+
+const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });

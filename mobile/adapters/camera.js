@@ -10,14 +10,15 @@ async function resizePickedImage(result) {
   if (!asset) return {};
   // The picker can report a size of 0, so the size is read from the decoded image.
   const context = ImageManipulator.manipulate(asset.uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_PX) {
     context.resize(width >= height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });
-  context.release();
-  image.release();
+  // A decoded photo holds tens of megabytes of native memory.
+  for (const nativeObject of [context, original, image]) nativeObject.release();
   return { uri };
 }
 
@@ -26,7 +27,13 @@ export const camera = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return { isDenied: true };
-    return resizePickedImage(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    try {
+      return await resizePickedImage(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    } catch (error) {
+      // Before Android 10, the picker also asks for the storage permission.
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { isDenied: true };
+      throw error;
+    }
   },
 
   // The system photo picker needs no permission.

@@ -5,22 +5,33 @@ import * as Location from 'expo-location';
 const POSITION_TIMEOUT_MS = 8000;
 const RECENT_POSITION_OPTIONS = { maxAge: 30_000, requiredAccuracy: 100 };
 
-async function readPosition() {
+async function readPosition(mayShowUserSettingsDialog) {
   const { coords } =
     (await Location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??
-    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog,
+    }));
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+// On Android a request can pause the app even when the permission is granted already.
+async function hasPermission(asksPermission) {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return asksPermission && (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 export const location = {
-  /** Resolves to `{ position: { lat, lng } }` or `{ error: 'denied' | 'unavailable' }`. */
+  /**
+   * Resolves to `{ position: { lat, lng } }` or `{ error: 'denied' | 'unavailable' }`. Without
+   * `asksPermission` it shows no system prompt, not even Android's offer to turn location on.
+   */
   async getPosition({ asksPermission = true } = {}) {
     try {
-      const { granted } = asksPermission
-        ? await Location.requestForegroundPermissionsAsync()
-        : await Location.getForegroundPermissionsAsync();
-      if (!granted) return { error: 'denied' };
-      return { position: await withTimeout(readPosition, POSITION_TIMEOUT_MS) };
+      if (!(await hasPermission(asksPermission))) return { error: 'denied' };
+      return {
+        position: await withTimeout(() => readPosition(asksPermission), POSITION_TIMEOUT_MS),
+      };
     } catch {
       return { error: 'unavailable' };
     }

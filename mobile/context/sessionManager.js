@@ -1,16 +1,18 @@
 import { createDefaultSettings, SINGLETON_ID } from '@haulworthy/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import * as accountsApi from '../api/accounts.js';
 import { createApiClient } from '../api/client.js';
 import { openDatabase } from '../database/index.js';
 import { createTokenRevocation } from './tokenRevocation.js';
 
 const SESSION_KEY = 'haulworthy.session';
+// iOS keeps the secure store when the app is deleted, but not this storage key.
+const SESSION_MARKER_KEY = 'haulworthy/hasSession';
 const SIGNED_OUT_NOTICE = 'Please sign in again. The records on this phone are safe.';
 
 /** Holds who is signed in. `status` is loading, failed, signedOut or signedIn. */
 export function createSessionManager(adapters) {
-  const { secureStore, apiUrl, clock } = adapters;
+  const { secureStore, storage, apiUrl, clock } = adapters;
   const publicApi = createApiClient({ apiUrl });
   const { queueRevocation, revokePendingTokens } = createTokenRevocation(adapters);
   const listeners = new Set();
@@ -38,6 +40,7 @@ export function createSessionManager(adapters) {
   async function startSession(session, initialSettings) {
     const database = await openUserDatabase(session);
     if (initialSettings) await database.records.save('settings', initialSettings);
+    await storage.multiSet([[SESSION_MARKER_KEY, 'true']]);
     await storeSession(session);
     setState({ status: 'signedIn', ...session, database });
   }
@@ -46,15 +49,27 @@ export function createSessionManager(adapters) {
     const { database } = state;
     if (!database) return;
     await secureStore.removeItem(SESSION_KEY);
+    await storage.multiRemove([SESSION_MARKER_KEY]).catch(noop);
     await Promise.allSettled([...cleanupTasks].map((runCleanup) => runCleanup()));
     await database.close();
     setState({ status: 'signedOut', ...signedOutState });
   }
 
+  /** Resolves to the stored session, unless an earlier installation of the app left it. */
+  async function readSession() {
+    const session = JSON.parse(await secureStore.getItem(SESSION_KEY));
+    const [[, marker]] = await storage.multiGet([SESSION_MARKER_KEY]);
+    if (!session || marker) return session;
+    await queueRevocation(session.token);
+    await secureStore.removeItem(SESSION_KEY);
+    revokePendingTokens();
+    return undefined;
+  }
+
   /** Resumes the stored session, without the network. */
   async function restoreSession() {
     try {
-      const session = JSON.parse(await secureStore.getItem(SESSION_KEY));
+      const session = await readSession();
       if (!session) return setState({ status: 'signedOut' });
       return setState({
         status: 'signedIn',

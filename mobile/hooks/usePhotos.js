@@ -12,16 +12,16 @@ export function usePhotos() {
   }
 
   // The position is read while the camera is open. A photo never waits for it.
-  async function takePhoto({ stampsPosition }) {
+  async function capturePhoto(getResult, { stampsPosition }) {
     const reading = stampsPosition ? location.getPosition({ asksPermission: false }) : {};
-    const result = await camera.takePhoto();
+    const result = await getResult();
     const { position } = await Promise.race([reading, {}]);
     return storePhoto(result, { source: 'camera', ...position });
   }
 
   return {
-    takePhoto,
+    takePhoto: (options) => capturePhoto(camera.takePhoto, options),
     pickPhoto: async () => storePhoto(await camera.pickPhoto(), { source: 'library' }),
-    recoverPhoto: async () => storePhoto(await camera.recoverPhoto(), { source: 'camera' }),
+    recoverPhoto: (options) => capturePhoto(camera.recoverPhoto, options),
   };
 }

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLinks } from '../../hooks/useLinks.js';
-import { usePhotoRecoveryTarget } from '../../hooks/usePhotoRecovery.js';
+import { usePhotoRequest } from '../../hooks/usePhotoRecovery.js';
 import { usePhotos } from '../../hooks/usePhotos.js';
 import { Banner, Button, Row, Stack } from '../ui/index.js';
 
 /** `recoveryTarget` says where `usePhotoRecovery` puts the photo if Android kills the app meanwhile. */
 export function AddPhotoButtons({ onAdd, stampsPosition = true, recoveryTarget }) {
-  const [, setRecoveryTarget] = usePhotoRecoveryTarget();
+  const [, setRequest] = usePhotoRequest();
   const { takePhoto, pickPhoto } = usePhotos();
   const { openSettings } = useLinks();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function addPhoto(getPhoto) {
-    await setRecoveryTarget(recoveryTarget);
+    await setRequest({ target: recoveryTarget, stampsPosition });
     const { photo, isDenied } = await getPhoto({ stampsPosition });
     setIsCameraDenied(Boolean(isDenied));
     if (photo) await onAdd(photo);
+    await setRequest(undefined);
   }
 
   return (

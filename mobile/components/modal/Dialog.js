@@ -1,20 +1,29 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
+import { FieldScrollView } from '../ui/FieldScrollView.js';
 import { AppText, IconButton, Row } from '../ui/index.js';
 import { ToastHost } from '../ui/ToastHost.js';
+
+// While a Modal fades out, iOS refuses to present another dialog, a picker or a share sheet.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 /** A centred dialog, shown while mounted. On iOS a second dialog opens only from inside the first. */
 export function Dialog({ title, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -28,9 +37,7 @@ export function Dialog({ title, onClose, children }) {
             </AppText>
             <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
         </View>
       </KeyboardAvoidingView>
       <ToastHost />

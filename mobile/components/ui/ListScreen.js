@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme.js';
+import { FieldScrollView } from './FieldScrollView.js';
 import { Stack } from './layout.js';
 import { ScreenFrame } from './Screen.js';
 
@@ -17,7 +18,7 @@ export function ListScreen({ items, renderItem, header, empty, footer, listRef, 
         ListEmptyComponent={empty}
         // By default FlashList keeps its position, which hides a new first item.
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={FieldScrollView}
         contentContainerStyle={styles.content}
         {...listProps}
       />

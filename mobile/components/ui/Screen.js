@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useTheme } from '../../styles/theme.js';
+import { FieldScrollView } from './FieldScrollView.js';
 
 /** A page that does not scroll, clear of the keyboard and the home bar, with an optional footer. */
 export function ScreenFrame({ footer, children }) {
@@ -36,13 +37,9 @@ export function ScreenFrame({ footer, children }) {
 export function Screen({ footer, scrollRef, children }) {
   return (
     <ScreenFrame footer={footer}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FieldScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FieldScrollView>
     </ScreenFrame>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { LegalLinks } from '../../components/LegalLinks.js';
 import { AppText, Banner, Button, Chips, QueryState, Screen } from '../../components/ui/index.js';
 import { useBilling, useProducts } from '../../hooks/useBilling.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
@@ -92,6 +93,7 @@ export function PaywallScreen({ route }) {
           {RENEWAL_TERMS}
         </AppText>
       )}
+      <LegalLinks />
     </Screen>
   );
 }

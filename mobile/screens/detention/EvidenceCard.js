@@ -105,7 +105,15 @@ export function EvidenceCard({ session, isEditable }) {
       </Stack>
       {isEditable && (
         <Stack gap="sm">
-          <AddPhotoButtons onAdd={addPhoto} />
+          <AddPhotoButtons
+            recoveryTarget={{
+              collectionName: 'detentionSessions',
+              id: session.id,
+              field: 'photos',
+              label: 'your detention evidence',
+            }}
+            onAdd={addPhoto}
+          />
           <Button
             label="Add a note"
             icon="chatbox-outline"

@@ -33,7 +33,12 @@ export function JobPhotosScreen({ route }) {
 
   return (
     <Screen
-      footer={<AddPhotoButtons onAdd={(photo) => updatePhotos((photos) => [...photos, photo])} />}
+      footer={
+        <AddPhotoButtons
+          recoveryTarget={{ collectionName: 'jobs', id: job.id, field, label: 'your job' }}
+          onAdd={(photo) => updatePhotos((photos) => [...photos, photo])}
+        />
+      }
     >
       {job[field]?.length > 0 ? (
         <Card>

@@ -6,7 +6,7 @@ import { Banner, Button, IconButton, ListRow } from '../../components/ui/index.j
 import { useDocumentFiles } from '../../hooks/useDocumentFiles.js';
 
 /** Holds the form's `pages` or its `file`, never both. */
-export function DocumentCopyFields() {
+export function DocumentCopyFields({ recoveryTarget }) {
   const { pickFile } = useDocumentFiles();
   const { clearErrors } = useFormContext();
   const { value: file, onChange: setFile } = useController({ name: 'file' }).field;
@@ -42,7 +42,12 @@ export function DocumentCopyFields() {
   }
   return (
     <>
-      <PhotosField name="pages" label="A photo of each page" stampsPosition={false} />
+      <PhotosField
+        name="pages"
+        label="A photo of each page"
+        stampsPosition={false}
+        recoveryTarget={recoveryTarget}
+      />
       {pages.length === 0 && (
         <>
           <Button

@@ -62,6 +62,13 @@ export function DocumentFormScreen({ route }) {
     vehicleId: document.vehicleId ?? '',
     ...(isReplacing && { pages: [], file: null }),
   });
+  const addsToStoredPages = document.pages.length > 0 && !isReplacing;
+  const pagesTarget = {
+    collectionName: 'documents',
+    id: documentId,
+    field: 'pages',
+    label: 'your document',
+  };
 
   async function submitDocument(values) {
     await saveDocument(values);
@@ -74,7 +81,7 @@ export function DocumentFormScreen({ route }) {
         <Banner message="Add the new copy and check its expiry date. The old copy stays until you save." />
       )}
       <Card>
-        <DocumentCopyFields />
+        <DocumentCopyFields recoveryTarget={addsToStoredPages ? pagesTarget : undefined} />
       </Card>
       <Card>
         <TypeFields />

@@ -51,7 +51,12 @@ export function DefectFields({ draftId, checklistItem: { code, vehicles }, item,
         <PhotoGrid photos={photos} onRemove={removePhoto} />
         {photos.length < INSPECTION_LIMITS.photoCount && (
           <AddPhotoButtons
-            recoveryTarget={{ draftId, code }}
+            recoveryTarget={{
+              collectionName: 'inspectionDrafts',
+              id: draftId,
+              itemCode: code,
+              label: 'your unfinished inspection',
+            }}
             onAdd={(photo) => onEdit((draft) => addDraftPhoto(draft, code, photo))}
           />
         )}
