@@ -42,11 +42,12 @@ create index on fleet_memberships (fleet_id);
 
 -- A driver's own vehicle that is the same as one of the fleet's.
 create table fleet_vehicle_links (
-  membership_id uuid not null references fleet_memberships on delete cascade,
+  fleet_id uuid not null references fleets on delete cascade,
+  user_id uuid not null references users on delete cascade,
   vehicle_id uuid not null,
   fleet_vehicle_id uuid not null,
-  primary key (membership_id, vehicle_id),
-  unique (membership_id, fleet_vehicle_id)
+  primary key (user_id, fleet_id, vehicle_id),
+  unique (fleet_id, user_id, fleet_vehicle_id)
 );
 
 -- People
@@ -182,7 +183,7 @@ select fleet_id, user_id, id, inspection_id, region,
   photos, is_safe_to_drive, reporter_name, reported_to, at
 from fleet_periods
 join defects using (user_id)
-left join fleet_vehicle_links using (membership_id, vehicle_id)
+left join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 where period @> at
 union all
 select defect.fleet_id, null, defect.id, null, region, vehicle_id, reg, item_code, item_label,
@@ -227,16 +228,38 @@ where viewer.membership_id is null
     select from fleet_vehicles where fleet_id = defect.fleet_id and id = defect.vehicle_id
   );
 
--- A copy of the unrepaired rows of `fleet_defects`, so that the dashboard reads no history.
+create view shared_repairs as
+select viewer_id, repair.* from shared_defects as defect
+join fleet_repairs as repair on repair.fleet_id = defect.fleet_id and defect_id = defect.id
+where repair.at < visible_until;
+
+create view shared_repair_reviews as
+select viewer_id, review.* from shared_defects as defect
+join fleet_repair_reviews as review on review.fleet_id = defect.fleet_id and defect_id = defect.id
+where review.at < visible_until;
+
+create view shared_files as
+select viewer_id, user_id, (photo ->> 'fileId')::uuid as id
+from shared_defects, jsonb_array_elements(photos) as photo
+union all
+select viewer_id, user_id, signature_file_id from shared_repairs
+union all
+select viewer_id, user_id, signature_file_id from shared_repair_reviews;
+
+create view unrepaired_fleet_defects as
+select * from fleet_defects as defect
+where not exists (
+  select from fleet_repairs where fleet_id = defect.fleet_id and defect_id = defect.id
+);
+
+-- A copy of `unrepaired_fleet_defects`, so that the dashboard reads no history.
 create table fleet_open_defects (
   fleet_id uuid not null references fleets on delete cascade,
   id uuid not null,
   vehicle_id uuid not null,
   is_safe_to_drive boolean not null,
-  user_id uuid references users on delete set null,
   primary key (fleet_id, id, vehicle_id, is_safe_to_drive)
 );
-create index on fleet_open_defects (user_id);
 
 -- Hours: the rules need the times from before the membership, but not their towns or notes.
 
@@ -316,7 +339,7 @@ select job.fleet_id, job.user_id, id, ref, broker_name, broker_mc,
   case when job.is_cancelled then coalesce(correction.rate, cancellation_fee) end as cancellation_fee,
   cancellation_costs, paid_on, correction.rate as corrected_rate, correction.costs as corrected_costs
 from (select * from current_fleet_jobs union all select * from former_fleet_jobs) as job
-left join fleet_vehicle_links using (membership_id, vehicle_id)
+left join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 left join fleet_job_corrections as correction
   on (correction.fleet_id, correction.user_id, job_id, correction.currency, correction.is_cancelled)
     = (job.fleet_id, job.user_id, job.id, job.currency, job.is_cancelled is true);

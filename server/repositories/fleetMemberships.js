@@ -1,5 +1,16 @@
+import { createDefaultSettings } from '@haulworthy/domain';
 import { queryPage } from '../database/pages.js';
 import { queryRow, queryRows } from '../database/queries.js';
+
+/** `condition` is SQL over `fleet_drivers`. A driver also serves as `{ region, timeZone }`. */
+async function queryDrivers(database, condition, values) {
+  const sql = `select * from fleet_drivers where ${condition} order by started_at`;
+  const drivers = await queryRows(database, sql, values);
+  return drivers.map((driver) => ({
+    ...driver,
+    timeZone: driver.timeZone ?? createDefaultSettings(driver.region).timeZone,
+  }));
+}
 
 /** Returns undefined when the user is already a member of a fleet. */
 export const insertMembership = (database, { fleetId, userId, startedAt }) =>
@@ -26,22 +37,22 @@ export const listCurrentFleets = (database, userId) =>
     userId,
   ]);
 
-export const findCurrentDriver = (database, userId) =>
-  queryRow(database, 'select * from fleet_drivers where user_id = $1 and ended_at is null', [
-    userId,
-  ]);
+export const findCurrentMembership = (database, userId) =>
+  queryRow(
+    database,
+    'select id, fleet_id from fleet_memberships where user_id = $1 and ended_at is null',
+    [userId],
+  );
 
-export const findFleetDriver = (database, fleetId, membershipId) =>
-  queryRow(database, 'select * from fleet_drivers where fleet_id = $1 and id = $2', [
-    fleetId,
-    membershipId,
-  ]);
+export const findCurrentDriver = async (database, membershipId) =>
+  (await queryDrivers(database, 'id = $1 and ended_at is null', [membershipId]))[0];
+
+export const findFleetDriver = async (database, fleetId, membershipId) =>
+  (await queryDrivers(database, 'fleet_id = $1 and id = $2', [fleetId, membershipId]))[0];
 
 /** Includes former drivers. */
 export const listFleetDrivers = (database, fleetId) =>
-  queryRows(database, 'select * from fleet_drivers where fleet_id = $1 order by started_at', [
-    fleetId,
-  ]);
+  queryDrivers(database, 'fleet_id = $1', [fleetId]);
 
 export const listFormerDrivers = (database, fleetId, cursor) =>
   queryPage(

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { array, object } from 'yup';
 import { HttpError } from '../httpError.js';
 import { parseIdParameter, parseInput } from '../middleware/input.js';
-import { listMissingFileIds, sendStoredFile, storeFile } from '../services/files.js';
+import { listMissingFileIds, sendVisibleFile, storeFile } from '../services/files.js';
 
 const fileQuerySchema = object({
   ids: array(defineId('id').required()).max(MAX_FILE_IDS_PER_QUERY).required(),
@@ -27,9 +27,8 @@ export function createFilesRouter(dependencies) {
     response.status(204).end();
   });
 
-  router.get('/files/:id', (request, response) => {
-    const id = parseIdParameter(request);
-    sendStoredFile(dependencies, response, { userId: request.userId, id });
+  router.get('/files/:id', async (request, response) => {
+    await sendVisibleFile(dependencies, response, request.userId, parseIdParameter(request));
   });
 
   return router;

@@ -1,5 +1,111 @@
+import { auditRequestSchema, defineText, jobCorrectionSchema } from '@haulworthy/domain';
 import { Router } from 'express';
+import { object } from 'yup';
+import { HttpError } from '../httpError.js';
+import { requireTier } from '../middleware/authentication.js';
+import { requireFleetDriver, requireFleetOwner } from '../middleware/fleet.js';
+import { parseIdParameter, parseInput } from '../middleware/input.js';
+import { parsePageCursor } from '../middleware/paging.js';
+import { endMembership, listFormerDrivers } from '../repositories/fleetMemberships.js';
+import {
+  listDriverJobs,
+  listDriverReports,
+  upsertJobCorrection,
+} from '../repositories/fleetRecords.js';
+import { sendStoredFile, sendVisibleFile } from '../services/files.js';
+import { createAuditCsv } from '../services/fleet/audit.js';
+import {
+  getDriverDetails,
+  getDriverPage,
+  getDriverReport,
+  getVehiclePage,
+  listReportFileIds,
+} from '../services/fleet/dashboard.js';
+import { listDriverDayPage } from '../services/fleet/hours.js';
 
-export function createFleetDashboardRouter() {
-  return Router();
+const searchSchema = object({ search: defineText('search') });
+
+const parseListQuery = (request) => ({
+  ...parseInput(searchSchema, request.query),
+  cursor: parsePageCursor(request),
+});
+
+/** The `:id` of a driver is the id of their membership. */
+export function createFleetDashboardRouter(dependencies) {
+  const { pool } = dependencies;
+  const requireOwner = requireFleetOwner(dependencies);
+  const requireDriver = [requireOwner, requireFleetDriver(dependencies)];
+  const router = Router();
+
+  router.get('/fleet/drivers', requireOwner, async (request, response) => {
+    response.json(await getDriverPage(dependencies, request.fleet, parseListQuery(request)));
+  });
+
+  router.get('/fleet/vehicles', requireOwner, async (request, response) => {
+    response.json(await getVehiclePage(dependencies, request.fleet, parseListQuery(request)));
+  });
+
+  router.get('/fleet/former-drivers', requireOwner, async (request, response) => {
+    response.json(await listFormerDrivers(pool, request.fleet.id, parsePageCursor(request)));
+  });
+
+  router.get('/fleet/audit', requireOwner, async (request, response) => {
+    const auditRequest = parseInput(auditRequestSchema, request.query);
+    response.json({ csv: await createAuditCsv(dependencies, request.fleet, auditRequest) });
+  });
+
+  router.get('/fleet/drivers/:id', requireDriver, async (request, response) => {
+    response.json({ driver: await getDriverDetails(dependencies, request.driver) });
+  });
+
+  router.delete('/fleet/drivers/:id', requireDriver, async (request, response) => {
+    await endMembership(pool, request.driver.id);
+    response.status(204).end();
+  });
+
+  router.get('/fleet/drivers/:id/hours', requireDriver, async (request, response) => {
+    response.json(await listDriverDayPage(pool, request.driver, parsePageCursor(request)));
+  });
+
+  router.get('/fleet/drivers/:id/reports', requireDriver, async (request, response) => {
+    response.json(await listDriverReports(pool, request.driver, parsePageCursor(request)));
+  });
+
+  router.get('/fleet/drivers/:id/reports/:reportId', requireDriver, async (request, response) => {
+    const reportId = parseIdParameter(request, 'reportId');
+    response.json(await getDriverReport(dependencies, request.fleet, request.driver, reportId));
+  });
+
+  router.get(
+    '/fleet/drivers/:id/reports/:reportId/files/:fileId',
+    requireDriver,
+    async (request, response) => {
+      const { driver, userId } = request;
+      const reportId = parseIdParameter(request, 'reportId');
+      const id = parseIdParameter(request, 'fileId');
+      const fileIds = await listReportFileIds(dependencies, driver, reportId);
+      // The signature of a repair or a review can belong to another user.
+      if (fileIds.includes(id)) sendStoredFile(dependencies, response, { userId: driver.userId, id });
+      else await sendVisibleFile(dependencies, response, userId, id);
+    },
+  );
+
+  router.get('/fleet/drivers/:id/jobs', requireDriver, async (request, response) => {
+    response.json(await listDriverJobs(pool, request.driver, parsePageCursor(request)));
+  });
+
+  router.put(
+    '/fleet/drivers/:id/jobs/:jobId/correction',
+    requireTier(dependencies, 'fleet'),
+    requireDriver,
+    async (request, response) => {
+      const jobId = parseIdParameter(request, 'jobId');
+      const correction = parseInput(jobCorrectionSchema, request.body);
+      const isStored = await upsertJobCorrection(pool, request.driver, jobId, correction);
+      if (!isStored) throw new HttpError(404, 'This job is not available.');
+      response.status(204).end();
+    },
+  );
+
+  return router;
 }

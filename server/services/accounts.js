@@ -6,6 +6,7 @@ import { listEntitlements } from '../repositories/entitlements.js';
 import { enqueueTask } from '../repositories/tasks.js';
 import { deleteUser, findUserByEmail, findUserById, insertUser } from '../repositories/users.js';
 import { removeUserFiles } from './files.js';
+import { detachUserFromFleets } from './fleet/accountDeletion.js';
 import { createToken, hashSecret, hashToken, verifySecret } from './secrets.js';
 
 const WRONG_CREDENTIALS_MESSAGE = 'Wrong email or password.';
@@ -47,6 +48,7 @@ export async function deleteAccount({ pool, config }, userId, password) {
   const isCorrect = await verifySecret(user?.passwordHash, password);
   if (!isCorrect) throw new HttpError(403, 'Wrong password.');
   await runTransaction(pool, async (client) => {
+    await detachUserFromFleets(client, user);
     await deleteUser(client, userId);
     // The task removes the files if this process stops before it has done so.
     await enqueueTask(client, 'removeUserFiles', { userId });

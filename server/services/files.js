@@ -11,6 +11,7 @@ import {
   listStoredFileIds,
   sumFileBytes,
 } from '../repositories/files.js';
+import { findSharedFile } from '../repositories/fleetDefects.js';
 
 const MAX_GIGABYTES_PER_USER = 10;
 
@@ -54,6 +55,13 @@ export function sendStoredFile({ config }, response, { userId, id }) {
   const path = getFilePath(config, userId, id);
   if (!existsSync(path)) throw new HttpError(404, 'This file has not been uploaded yet.');
   response.type('application/octet-stream').sendFile(path, { dotfiles: 'allow' });
+}
+
+/** Sends the viewer's own file, or a defect's photo or signature that their fleet shares. */
+export async function sendVisibleFile({ pool, config }, response, viewerId, id) {
+  const isOwn = existsSync(getFilePath(config, viewerId, id));
+  const sharedFile = isOwn ? undefined : await findSharedFile(pool, viewerId, id);
+  sendStoredFile({ config }, response, sharedFile ?? { userId: viewerId, id });
 }
 
 export const removeUserFiles = ({ config }, { userId }) =>

@@ -25,10 +25,10 @@ export function createRateLimiter(pool, multiplier) {
     });
   });
 
-  /** Counts one use of `limit` by `key`, which is stored hashed, and throws a 429 past the limit. */
-  async function consume(limit, key) {
+  /** Counts uses of `limit` by `key`, which is stored hashed, and throws a 429 past the limit. */
+  async function consume(limit, key, useCount = 1) {
     try {
-      await getLimiter(limit).consume(hash('sha256', key));
+      await getLimiter(limit).consume(hash('sha256', key), useCount);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       const waitSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));

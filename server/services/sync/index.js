@@ -4,6 +4,7 @@ import { HttpError } from '../../httpError.js';
 import { commitChanges, confirmHead, hasCommit } from '../../repositories/commits.js';
 import { listFeedEntries, lockFeed, readFeed } from '../../repositories/feed.js';
 import { readChanges } from '../../repositories/records.js';
+import { applyChangesToFleets } from '../fleet/updates.js';
 import { formatCursor, parseCursor } from './cursor.js';
 import { planPush, rejectUnstorable, validateChange } from './push.js';
 
@@ -23,7 +24,7 @@ async function pullChanges(database, userId, { afterVersion, head, push }) {
   return { changes, version, hasMore: version < head.version };
 }
 
-/** Returns the response, or undefined, with nothing written, if the feed changed meanwhile. */
+/** Returns `{ response, isInFleet }`, or undefined, with nothing written, if the feed has changed. */
 async function exchangeChanges(database, userId, cursor, submissions) {
   const ids = submissions.filter(({ change }) => change).map(({ id }) => id);
   const feed = await readFeed(database, userId, ids);
@@ -40,26 +41,24 @@ async function exchangeChanges(database, userId, cursor, submissions) {
       : await confirmHead(database, userId, head.version);
   if (!newHead) return undefined;
 
-  return {
+  const response = {
     cursor: formatCursor(pull.hasMore ? { ...newHead, version: pull.version } : newHead),
     hasMore: pull.hasMore,
     results: push.results,
     changes: [...push.winners, ...pull.changes],
     ...(cursorReset && { cursorReset }),
   };
+  return { response, isInFleet: feed.isInFleet };
 }
 
 /**
- * Pushes `request.changes` and pulls the next page. The first attempt takes no lock until it
- * writes. If another phone wrote first, or a record breaks a table constraint, a second attempt
- * holds the user's lock throughout and tries each record alone.
+ * The first attempt takes no lock until it writes. If another phone wrote first, or a record breaks
+ * a table constraint, a second attempt holds the user's lock throughout and tries each record alone.
  */
-export async function syncRecords({ pool }, userId, request) {
-  const cursor = parseCursor(request.cursor);
-  const submissions = request.changes.map(validateChange);
+async function exchangeWithRetry(pool, userId, cursor, submissions) {
   try {
-    const response = await exchangeChanges(pool, userId, cursor, submissions);
-    if (response) return response;
+    const exchange = await exchangeChanges(pool, userId, cursor, submissions);
+    if (exchange) return exchange;
   } catch (error) {
     if (!isDataError(error)) throw error;
   }
@@ -69,4 +68,13 @@ export async function syncRecords({ pool }, userId, request) {
     const checkedSubmissions = await rejectUnstorable(client, userId, head.version, submissions);
     return exchangeChanges(client, userId, cursor, checkedSubmissions);
   });
+}
+
+/** Pushes `request.changes` and pulls the next page. */
+export async function syncRecords({ pool }, userId, request) {
+  const cursor = parseCursor(request.cursor);
+  const submissions = request.changes.map(validateChange);
+  const { response, isInFleet } = await exchangeWithRetry(pool, userId, cursor, submissions);
+  if (isInFleet) await applyChangesToFleets(pool, userId, request.changes);
+  return response;
 }

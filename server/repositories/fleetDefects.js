@@ -1,0 +1,77 @@
+import { queryRow, queryRows } from '../database/queries.js';
+import { queryRecords } from './fleetRecords.js';
+import { describeTable } from './records.js';
+
+/** Returns `{ defects, repairs, repairReviews }` that `viewerId` may see, in one fleet or in all. */
+export async function readSharedDefectRecords(database, viewerId, fleetId) {
+  function listRecords(collectionName) {
+    const { table, columnList } = describeTable(collectionName);
+    return queryRecords(
+      database,
+      `select distinct id, ${columnList}, user_id = viewer_id as is_own from shared_${table}
+       where viewer_id = $1 and fleet_id = coalesce($2, fleet_id)`,
+      [viewerId, fleetId],
+    );
+  }
+  return {
+    defects: await listRecords('defects'),
+    repairs: await listRecords('repairs'),
+    repairReviews: await listRecords('repairReviews'),
+  };
+}
+
+/** If two users have a file with this id, the first upload is the original. */
+export const findSharedFile = (database, viewerId, id) =>
+  queryRow(
+    database,
+    `select user_id, id from shared_files join files using (user_id, id)
+     where viewer_id = $1 and id = $2 order by created_at limit 1`,
+    [viewerId, id],
+  );
+
+/** Updates the copy of the fleet's open defects, and returns the defects that it did not have. */
+export const replaceOpenDefects = (database, fleetId) =>
+  queryRows(
+    database,
+    `with defect as (
+       select fleet_id, id, vehicle_id, is_safe_to_drive, user_id, vehicle_reg, item_label
+       from unrepaired_fleet_defects where fleet_id = $1
+     ), deleted as (
+       delete from fleet_open_defects
+       where fleet_id = $1 and (id, vehicle_id, is_safe_to_drive) not in (
+         select id, vehicle_id, is_safe_to_drive from defect
+       )
+     ), inserted as (
+       insert into fleet_open_defects select fleet_id, id, vehicle_id, is_safe_to_drive from defect
+       on conflict do nothing
+     )
+     select * from defect where id not in (select id from fleet_open_defects where fleet_id = $1)`,
+    [fleetId],
+  );
+
+export const listOpenDefects = (database, fleetId) =>
+  queryRows(
+    database,
+    'select vehicle_id, is_safe_to_drive from fleet_open_defects where fleet_id = $1',
+    [fleetId],
+  );
+
+/** Keeps, without a name, text or file, what `userId` did to the state of the fleet's vehicles. */
+export const insertAnonymousRecords = (database, fleetId, userId) =>
+  database.query(
+    `with copied_defects as (
+       insert into anonymous_defects
+       select fleet_id, id, region, vehicle_id, item_code, item_label, at
+       from unrepaired_fleet_defects
+       where fleet_id = $1 and user_id = $2 and not is_safe_to_drive
+         and vehicle_id in (select id from fleet_vehicles where fleet_id = $1)
+       on conflict do nothing
+     )
+     insert into anonymous_repairs
+     select fleet_id, id, defect_id, outcome, at from fleet_repairs
+     where fleet_id = $1 and user_id = $2 and defect_id in (
+       select id from fleet_defects where fleet_id = $1 and user_id is distinct from $2
+     )
+     on conflict do nothing`,
+    [fleetId, userId],
+  );

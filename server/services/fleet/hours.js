@@ -1,0 +1,40 @@
+import {
+  countDaysUntil,
+  createDutyLog,
+  getHoursLookbackStart,
+  listMembershipDays,
+  toDateTime,
+  toPlainDate,
+} from '@haulworthy/domain';
+import { listRuleChanges, readDutyRecords } from '../../repositories/fleetRecords.js';
+
+const PAGE_DAY_COUNT = 14;
+
+/** Returns the duty log that the rules need to judge the time after `from`, an instant or a date. */
+export async function readDutyLog(database, driver, from) {
+  return createDutyLog({
+    ...(await readDutyRecords(database, driver, getHoursLookbackStart(from))),
+    ruleChanges: await listRuleChanges(database, driver),
+    settings: { region: driver.region, timeZone: driver.timeZone },
+  });
+}
+
+export async function listDriverDays(database, driver, { from, to }) {
+  const dutyLog = await readDutyLog(database, driver, from);
+  return listMembershipDays({ driver, dutyLog, from, to, now: new Date().toISOString() });
+}
+
+/** Returns a page of days, newest first. `cursor` is the number of days that are still unread. */
+export async function listDriverDayPage(database, driver, cursor) {
+  const firstDate = toPlainDate(driver.startedAt, driver.timeZone);
+  const lastDate = toPlainDate(driver.endedAt ?? new Date().toISOString(), driver.timeZone);
+  const endIndex = Math.min(cursor ?? Infinity, countDaysUntil(lastDate, firstDate) + 1);
+  const startIndex = Math.max(0, endIndex - PAGE_DAY_COUNT);
+  const getDate = (index) => toDateTime(firstDate, 'UTC').plus({ days: index }).toISODate();
+  const range = { from: getDate(startIndex), to: getDate(endIndex - 1) };
+  const days = await listDriverDays(database, driver, range);
+  return {
+    items: days.reverse().map((day) => ({ id: day.date, ...day })),
+    nextCursor: startIndex || undefined,
+  };
+}
