@@ -18,5 +18,6 @@ export async function createFleetMember(backend, owner, { startedAt, ...options 
     'insert into fleet_memberships (fleet_id, user_id, started_at) values ($1, $2, $3) returning id',
     [owner.fleet.id, user.id, startedAt ?? new Date().toISOString()],
   );
+  await backend.runTask('refreshDriverSummary', { membershipId: id });
   return { ...user, membershipId: id };
 }

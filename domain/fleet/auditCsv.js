@@ -1,4 +1,4 @@
-import { isDefectItem } from '../inspections/completeness.js';
+import { isDefectItem } from '../inspections/checklists.js';
 import { formatDefectAssessment } from '../inspections/facts.js';
 import { formatOdometer } from '../inspections/odometer.js';
 import { INSPECTION_KIND_LABELS, REPAIR_OUTCOME_LABELS } from '../inspections/schemas.js';

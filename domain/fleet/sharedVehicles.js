@@ -7,7 +7,10 @@ const ODOMETER_FIELDS = ['odometer', 'odometerUnit', 'odometerAt'];
 const getReadingTime = ({ odometer, odometerAt } = {}) =>
   Number.isFinite(odometer) ? Date.parse(odometerAt) || 0 : -1;
 
-/** A fleet vehicle replaces the own vehicle with its id, except for a newer odometer reading. */
+/**
+ * A fleet vehicle replaces the own vehicle with its id, except for a newer odometer reading and a
+ * greater height, which a tall load gives.
+ */
 export function mergeFleetVehicles(ownVehicles, fleetVehicles) {
   const ownVehiclesById = keyBy(ownVehicles, ({ id }) => id);
   const mergedVehicles = fleetVehicles.map((fleetVehicle) => {
@@ -19,7 +22,8 @@ export function mergeFleetVehicles(ownVehicles, fleetVehicles) {
       const isSameUnit = ownVehicle.odometerUnit === reading.odometerUnit;
       return isSameUnit ? { ...ownVehicle, ...reading } : ownVehicle;
     }
-    return { ...fleetVehicle, heightM: fleetVehicle.heightM ?? ownVehicle?.heightM, ...reading };
+    const heightM = Math.max(fleetVehicle.heightM ?? 0, ownVehicle?.heightM ?? 0) || undefined;
+    return { ...fleetVehicle, heightM, ...reading };
   });
   return uniqBy([...mergedVehicles, ...ownVehicles], ({ id }) => id);
 }

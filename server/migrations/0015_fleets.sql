@@ -103,11 +103,12 @@ create table fleet_odometers (
 
 -- Inspections
 
--- The extra days cover the last day of the period in every time zone and month length.
+-- The margins cover the local date of signing, and the whole last day, in every time zone.
 create function get_retention_end(region text, signed_at timestamptz) returns timestamptz
 language sql stable as $$
-  select signed_at + case region when 'US' then interval '3 months' else interval '15 months' end
-    + interval '3 days'
+  select signed_at + interval '1 day'
+    + case region when 'US' then interval '3 months' else interval '15 months' end
+    + interval '2 days'
 $$;
 
 create function list_inspection_file_ids(items jsonb, signature_file_id uuid) returns setof uuid

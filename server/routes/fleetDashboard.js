@@ -1,6 +1,6 @@
-import { auditRequestSchema, defineText, jobCorrectionSchema } from '@haulworthy/domain';
+import { auditRequestSchema, defineText, jobCorrectionSchema, resolveJobStates } from '@haulworthy/domain';
 import { Router } from 'express';
-import { object } from 'yup';
+import { number, object } from 'yup';
 import { HttpError } from '../httpError.js';
 import { requireTier } from '../middleware/authentication.js';
 import { requireFleetDriver, requireFleetOwner } from '../middleware/fleet.js';
@@ -22,7 +22,9 @@ import {
   listReportFileIds,
 } from '../services/fleet/dashboard.js';
 import { listDriverDayPage } from '../services/fleet/hours.js';
+import { getFleetMoney } from '../services/fleet/money.js';
 
+const moneySchema = object({ monthCount: number().integer().min(1).max(12).required() });
 const searchSchema = object({ search: defineText('search') });
 
 const parseListQuery = (request) => ({
@@ -47,6 +49,11 @@ export function createFleetDashboardRouter(dependencies) {
 
   router.get('/fleet/former-drivers', requireOwner, async (request, response) => {
     response.json(await listFormerDrivers(pool, request.fleet.id, parsePageCursor(request)));
+  });
+
+  router.get('/fleet/money', requireOwner, async (request, response) => {
+    const { monthCount } = parseInput(moneySchema, request.query);
+    response.json({ currencies: await getFleetMoney(dependencies, request.fleet, monthCount) });
   });
 
   router.get('/fleet/audit', requireOwner, async (request, response) => {
@@ -91,7 +98,8 @@ export function createFleetDashboardRouter(dependencies) {
   );
 
   router.get('/fleet/drivers/:id/jobs', requireDriver, async (request, response) => {
-    response.json(await listDriverJobs(pool, request.driver, parsePageCursor(request)));
+    const page = await listDriverJobs(pool, request.driver, parsePageCursor(request));
+    response.json({ ...page, items: resolveJobStates(page.items) });
   });
 
   router.put(

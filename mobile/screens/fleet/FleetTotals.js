@@ -1,0 +1,58 @@
+import { formatCount, formatNumber } from '@haulworthy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { AppText, Badge, Banner, Card, Row, Stack } from '../../components/ui/index.js';
+
+function listTotalBadges(totals) {
+  const { driverCount, urgentCount, compliantCount } = totals;
+  return [
+    { tone: 'danger', count: urgentCount, text: 'urgent' },
+    { tone: 'warning', count: driverCount - urgentCount - compliantCount, text: 'to check' },
+    { tone: 'success', count: compliantCount, text: 'compliant' },
+  ].filter(({ count }) => count > 0);
+}
+
+function DefectsBanner({ totals: { offRoadCount, openDefectCount } }) {
+  const navigation = useNavigation();
+  if (openDefectCount === 0) return null;
+  const defectsText = formatCount(openDefectCount, 'open defect');
+  const texts =
+    offRoadCount > 0
+      ? { title: `${formatCount(offRoadCount, 'vehicle')} off the road`, message: defectsText }
+      : { title: defectsText };
+  return (
+    <Banner
+      tone={offRoadCount > 0 ? 'danger' : 'warning'}
+      onPress={() => navigation.navigate('FleetDefects')}
+      {...texts}
+    />
+  );
+}
+
+export function FleetTotals({ totals }) {
+  const details = [
+    `${formatNumber(totals.drivingCount)} driving`,
+    formatCount(totals.vehicleCount, 'vehicle'),
+    formatCount(totals.overdueCount, 'overdue deadline'),
+    `${formatCount(totals.infringementCount, 'infringement')} in 28 days`,
+  ];
+  return (
+    <>
+      {totals.driverCount > 0 && (
+        <Card>
+          <Stack gap="sm">
+            <AppText variant="title">{formatCount(totals.driverCount, 'driver')}</AppText>
+            <Row wrap gap="xs">
+              {listTotalBadges(totals).map(({ tone, count, text }) => (
+                <Badge key={tone} tone={tone} label={`${formatNumber(count)} ${text}`} />
+              ))}
+            </Row>
+            <AppText variant="caption" color="muted">
+              {details.join(' · ')}
+            </AppText>
+          </Stack>
+        </Card>
+      )}
+      <DefectsBanner totals={totals} />
+    </>
+  );
+}
