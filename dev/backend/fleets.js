@@ -11,13 +11,15 @@ export async function createFleetOwner(
   return { ...owner, fleet };
 }
 
-/** Returns a result of `createUser` with its `membershipId`. It skips the invitation. */
-export async function createFleetMember(backend, owner, { startedAt, ...options } = {}) {
-  const user = await createUser(backend, options);
+/** Returns `user` with its `membershipId`. It skips the invitation. */
+export async function addFleetMember(backend, owner, user, startedAt = new Date().toISOString()) {
   const [{ id }] = await backend.query(
     'insert into fleet_memberships (fleet_id, user_id, started_at) values ($1, $2, $3) returning id',
-    [owner.fleet.id, user.id, startedAt ?? new Date().toISOString()],
+    [owner.fleet.id, user.id, startedAt],
   );
   await backend.runTask('refreshDriverSummary', { membershipId: id });
   return { ...user, membershipId: id };
 }
+
+export const createFleetMember = async (backend, owner, { startedAt, ...options } = {}) =>
+  addFleetMember(backend, owner, await createUser(backend, options), startedAt);

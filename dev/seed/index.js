@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createUser } from '../backend/apiUser.js';
 import { importModules } from '../commands/importModules.js';
 import { UK_DRIVER, US_DRIVER } from './drivers.js';
+import { FLEET_OWNER } from './fleetRecords.js';
 import { createWorkdays } from './workdays.js';
 
-export const TEST_LOGINS = [UK_DRIVER, US_DRIVER];
+export const TEST_LOGINS = [UK_DRIVER, US_DRIVER, FLEET_OWNER];
 
 async function createDriver(backend, profile, now) {
   const truck = { id: randomUUID(), ...profile.truck };

@@ -34,17 +34,17 @@ function createWorkday(profile, start) {
 }
 
 /**
- * Returns the weekday shifts of two months, oldest first, on which all seeds build. The last is
+ * Returns the weekday shifts of `dayCount` days, oldest first, for all seeds. The last is
  * under way: at `now` the driver is on the outbound drive, and later activities are in the future.
  */
-export function createWorkdays(profile, now) {
+export function createWorkdays(profile, now, dayCount = HISTORY_DAY_COUNT) {
   const today = toDateTime(now, profile.settings.timeZone).startOf('minute');
   const currentWorkday = createWorkday(
     profile,
     today.minus({ minutes: CURRENT_SHIFT_AGE_MINUTES }),
   );
-  const pastWorkdays = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
-    today.minus({ days: HISTORY_DAY_COUNT - index }),
+  const pastWorkdays = Array.from({ length: dayCount }, (_, index) =>
+    today.minus({ days: dayCount - index }),
   )
     .filter((day) => day.weekday <= 5)
     .map((day) => createWorkday(profile, day.set({ hour: 6, minute: (day.ordinal * 7) % 30 })))

@@ -61,6 +61,9 @@ export function formatAuditCsv(kind, records, timeZone) {
   const getters = Object.values(COLUMNS[kind]);
   return formatCsv(
     [...Object.keys(COLUMNS[kind]), 'Time zone'],
-    records.map((record) => [...getters.map((getValue) => getValue(record, formatLocal)), timeZone]),
+    records.map((record) => [
+      ...getters.map((getValue) => getValue(record, formatLocal)),
+      timeZone,
+    ]),
   );
 }

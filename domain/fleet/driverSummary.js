@@ -94,7 +94,9 @@ export function listMembershipDays({ driver, dutyLog, from, to, now }) {
   });
   return summarizeDays(dutyLog, range).days.map((day) => ({
     ...pick(day, ['date', 'start', 'end', 'timeZone', 'totals', 'unloggedMinutes']),
-    entries: day.entries.filter((entry) => overlapsSpan(entry, { start: startedAt })).map(clipEntry),
+    entries: day.entries
+      .filter((entry) => overlapsSpan(entry, { start: startedAt }))
+      .map(clipEntry),
     infringements: listSharedInfringements(day.infringements, driver),
   }));
 }

@@ -1,17 +1,24 @@
-import { joinDefectRecords } from '@haulworthy/domain';
+import { joinDefectRecords, mergeFleetDefects } from '@haulworthy/domain';
 import { useMemo } from 'react';
 import { useRecords } from './useRecords.js';
+import { useSharedVehicles } from './useSharedVehicles.js';
 import { useSignedTransaction } from './useSignedTransaction.js';
 
-/** `defects` are newest first, each with its `repair` and `review` if it has them. */
+/** `defects` are the user's and their fleet's, newest first, each with any `repair` and `review`. */
 export function useDefects() {
   const transactSigned = useSignedTransaction();
   const storedDefects = useRecords('defects');
   const repairs = useRecords('repairs');
   const repairReviews = useRecords('repairReviews');
+  const fleetRecords = useSharedVehicles();
   const defects = useMemo(
-    () => joinDefectRecords({ defects: storedDefects, repairs, repairReviews }),
-    [storedDefects, repairs, repairReviews],
+    () =>
+      joinDefectRecords({
+        defects: mergeFleetDefects(storedDefects, fleetRecords.defects),
+        repairs: [...fleetRecords.repairs, ...repairs],
+        repairReviews: [...fleetRecords.repairReviews, ...repairReviews],
+      }),
+    [storedDefects, repairs, repairReviews, fleetRecords],
   );
 
   const signRecord = (collectionName, fields, signature) =>

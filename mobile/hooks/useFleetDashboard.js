@@ -53,7 +53,8 @@ export const useFleetMoney = (monthCount) => useFleetResource('money', { monthCo
 export const useFleetDriver = (driverId) => useFleetResource(`drivers/${driverId}`);
 
 /** `kind` is reports, hours or jobs. */
-export const useFleetDriverRecords = (driverId, kind) => useFleetList(`drivers/${driverId}/${kind}`);
+export const useFleetDriverRecords = (driverId, kind) =>
+  useFleetList(`drivers/${driverId}/${kind}`);
 
 export function useFleetReport(driverId, reportId) {
   return {

@@ -19,7 +19,9 @@ function useDefectImagePrefetch() {
   const sharedVehicles = useSharedVehicles();
   useEffect(() => {
     joinDefectRecords(sharedVehicles)
-      .filter(({ isOwn, vehicleId }) => isOwn || [currentTruckId, currentTrailerId].includes(vehicleId))
+      .filter(
+        ({ isOwn, vehicleId }) => isOwn || [currentTruckId, currentTrailerId].includes(vehicleId),
+      )
       .flatMap(listDefectImageIds)
       // An image that fails here is downloaded when it is shown.
       .forEach((fileId) => files.fetchFile(fileId).catch(noop));

@@ -35,7 +35,8 @@ export function useMembershipActions() {
   return {
     requestCode: ({ id }) => postInvitationAction(api, id, 'code'),
     verifyCode: ({ id }, code) => postInvitationAction(api, id, 'verify', { code }),
-    acceptInvitation: ({ id }, code) => reloadAfter(postInvitationAction(api, id, 'accept', { code })),
+    acceptInvitation: ({ id }, code) =>
+      reloadAfter(postInvitationAction(api, id, 'accept', { code })),
     declineInvitation: ({ id }) => reloadAfter(postInvitationAction(api, id, 'decline')),
     leaveFleet,
     mergeVehicle,

@@ -39,7 +39,11 @@ function keepOwnSignatures(copy, storedCopy, ownDefects) {
       storedCopy[name].filter(({ defectId }) => ownIds.has(defectId)),
       ({ defectId }) => defectId,
     );
-  return { ...copy, repairs: mergeRecords('repairs'), repairReviews: mergeRecords('repairReviews') };
+  return {
+    ...copy,
+    repairs: mergeRecords('repairs'),
+    repairReviews: mergeRecords('repairReviews'),
+  };
 }
 
 /** Returns a query that updates this phone's copy. */

@@ -2,6 +2,7 @@ import {
   getCurrentVehicleField,
   getTravellingHeight,
   isTruck,
+  mergeFleetVehicles,
   normalizeRegistration,
   SINGLETON_ID,
   UserError,
@@ -13,17 +14,22 @@ import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
+import { useSharedVehicles } from './useSharedVehicles.js';
 
 const createFieldError = (field, message) =>
   new UserError(message, { fieldErrors: { [field]: message } });
 
-/** `vehicles` are those in use; `allVehicles` includes the retired ones. */
+/** `vehicles` are those in use; `allVehicles` includes the retired ones. A fleet's are `isReadOnly`. */
 export function useVehicles() {
   const { clock } = useAdapters();
   const { records } = useDatabase();
   const { settings, updateSettings } = useSettings();
   const storedVehicles = useRecords('vehicles');
-  const allVehicles = useMemo(() => sortBy(storedVehicles, ['reg']), [storedVehicles]);
+  const fleetVehicles = useSharedVehicles().vehicles;
+  const allVehicles = useMemo(
+    () => sortBy(mergeFleetVehicles(storedVehicles, fleetVehicles), ['reg']),
+    [storedVehicles, fleetVehicles],
+  );
   const vehicles = useMemo(
     () => allVehicles.filter((vehicle) => !vehicle.retiredAt),
     [allVehicles],
@@ -52,7 +58,8 @@ export function useVehicles() {
     return { collectionName: 'settings', record };
   }
 
-  async function saveVehicle(vehicle, { makesCurrent } = {}) {
+  /** For a fleet's vehicle it stores an own copy, which holds the height of the driver's load. */
+  async function saveVehicle({ isReadOnly, ...vehicle }, { makesCurrent } = {}) {
     const duplicate = findByRegistration(vehicle.reg);
     if (duplicate && duplicate.id !== vehicle.id) {
       const suffix = duplicate.retiredAt ? ', under Retired' : '';
@@ -79,6 +86,9 @@ export function useVehicles() {
         'reg',
         `${vehicle.reg} is a ${isTruck(vehicle) ? 'truck' : 'trailer'}.`,
       );
+    }
+    if (vehicle.isReadOnly && vehicle.retiredAt) {
+      throw createFieldError('reg', `Your fleet has retired ${vehicle.reg}.`);
     }
     if (!heightM && !vehicle.heightM) throw createFieldError('heightM', 'Enter the height.');
     const fields = { heightM: heightM ?? vehicle.heightM, retiredAt: null };

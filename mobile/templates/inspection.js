@@ -36,13 +36,16 @@ const renderWarning = (text) => html`<span class="danger">${text}</span>`;
 
 const renderLines = (text) => text.split('\n').map((line) => html`<div>${line}</div>`);
 
+const renderSignatureImage = (base64) =>
+  html`<img
+    src="data:image/png;base64,${base64}"
+    alt=""
+    style="max-height: 38pt; max-width: 180pt"
+  />`;
+
 const renderSignature = ({ signatureFileId, at }, { name, declaration, images, settings }) =>
   html`<div>${declaration}</div>
-    <img
-      src="data:image/png;base64,${images[signatureFileId]}"
-      alt=""
-      style="max-height: 38pt; max-width: 180pt"
-    />
+    ${signatureFileId && renderSignatureImage(images[signatureFileId])}
     <div><b>${name}</b>, ${formatDateTime(at, settings)}</div>`;
 
 function renderChecklist(items) {

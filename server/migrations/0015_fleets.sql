@@ -317,6 +317,11 @@ create table former_fleet_detention_sessions (
 );
 create index on former_fleet_detention_sessions (fleet_id, user_id);
 
+-- The mark that makes a job private can arrive after the copy was made.
+create view shared_former_fleet_jobs as
+select * from former_fleet_jobs as job
+where not exists (select from jobs where user_id = job.user_id and id = job.id and is_private);
+
 -- A correction lapses when the job changes currency or is cancelled.
 create table fleet_job_corrections (
   fleet_id uuid not null references fleets on delete cascade,
@@ -339,7 +344,7 @@ select job.fleet_id, job.user_id, id, ref, broker_name, broker_mc,
   started_at, closed_at, job.is_cancelled,
   case when job.is_cancelled then coalesce(correction.rate, cancellation_fee) end as cancellation_fee,
   cancellation_costs, paid_on, correction.rate as corrected_rate, correction.costs as corrected_costs
-from (select * from current_fleet_jobs union all select * from former_fleet_jobs) as job
+from (select * from current_fleet_jobs union all select * from shared_former_fleet_jobs) as job
 left join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 left join fleet_job_corrections as correction
   on (correction.fleet_id, correction.user_id, job_id, correction.currency, correction.is_cancelled)
@@ -348,7 +353,8 @@ left join fleet_job_corrections as correction
 create view fleet_detention_sessions as
 select * from current_fleet_detention_sessions
 union all
-select * from former_fleet_detention_sessions;
+select session.* from former_fleet_detention_sessions as session
+join shared_former_fleet_jobs as job on job.membership_id = session.membership_id and job.id = job_id;
 
 -- Dashboard
 

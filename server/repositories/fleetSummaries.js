@@ -65,9 +65,11 @@ export async function listDriverRows(database, fleetId, { search, normalizedReg,
     search ? [fleetId, search, normalizedReg] : [fleetId],
     cursor,
   );
-  const drivers = await queryRows(database, 'select id, name from fleet_drivers where id = any($1)', [
-    page.items.map(({ id }) => id),
-  ]);
+  const drivers = await queryRows(
+    database,
+    'select id, name from fleet_drivers where id = any($1)',
+    [page.items.map(({ id }) => id)],
+  );
   const addName = ({ sequenceNumber, ...row }) => ({
     ...row,
     name: drivers.find(({ id }) => id === row.id)?.name,

@@ -43,11 +43,10 @@ export const upsertOdometerReadings = (database, fleetId, readings) =>
   );
 
 export const listVehicleLinks = (database, { fleetId, userId }) =>
-  queryRows(
-    database,
-    'select * from fleet_vehicle_links where fleet_id = $1 and user_id = $2',
-    [fleetId, userId],
-  );
+  queryRows(database, 'select * from fleet_vehicle_links where fleet_id = $1 and user_id = $2', [
+    fleetId,
+    userId,
+  ]);
 
 export const listOwnVehicles = (database, userId) =>
   queryRows(database, 'select id, type, reg from vehicles where user_id = $1', [userId]);

@@ -1,4 +1,9 @@
-import { auditRequestSchema, defineText, jobCorrectionSchema, resolveJobStates } from '@haulworthy/domain';
+import {
+  auditRequestSchema,
+  defineText,
+  jobCorrectionSchema,
+  resolveJobStates,
+} from '@haulworthy/domain';
 import { Router } from 'express';
 import { number, object } from 'yup';
 import { HttpError } from '../httpError.js';
@@ -92,7 +97,8 @@ export function createFleetDashboardRouter(dependencies) {
       const id = parseIdParameter(request, 'fileId');
       const fileIds = await listReportFileIds(dependencies, driver, reportId);
       // The signature of a repair or a review can belong to another user.
-      if (fileIds.includes(id)) sendStoredFile(dependencies, response, { userId: driver.userId, id });
+      if (fileIds.includes(id))
+        sendStoredFile(dependencies, response, { userId: driver.userId, id });
       else await sendVisibleFile(dependencies, response, userId, id);
     },
   );

@@ -83,7 +83,10 @@ test('the worst driver comes first, with a flag for each problem', async () => {
   const { owner } = await createCompliantFleet();
   const driver = await addDriver(backend, owner, 'Vic');
   await pushDriving(driver, 5);
-  await driver.pushRecords('deadlines', [buildDeadline('licence', -2), buildDeadline('medical', 9)]);
+  await driver.pushRecords('deadlines', [
+    buildDeadline('licence', -2),
+    buildDeadline('medical', 9),
+  ]);
   const { items, totals } = await waitForDashboard(owner);
   assert.deepEqual(listLabels(items[0]), [
     'Drove with no inspection',
@@ -127,11 +130,14 @@ test('vehicles are listed worst first', async () => {
   await owner.pushRecords('deadlines', [buildDeadline('MOT', -3, TRAILER.id)]);
   await pushReport(driver, { vehicle: RIGID, defect: {} });
   const { items } = await getBody(owner, '/fleet/vehicles');
-  assert.deepEqual(items.map((row) => [row.reg, ...listLabels(row)]), [
-    [RIGID.reg, 'Off the road', '1 open defect'],
-    [TRAILER.reg, '1 overdue deadline'],
-    [TRACTOR.reg],
-  ]);
+  assert.deepEqual(
+    items.map((row) => [row.reg, ...listLabels(row)]),
+    [
+      [RIGID.reg, 'Off the road', '1 open defect'],
+      [TRAILER.reg, '1 overdue deadline'],
+      [TRACTOR.reg],
+    ],
+  );
 });
 
 test('hours are paged back to the first day of the membership', async () => {

@@ -56,7 +56,10 @@ test('a member gets the fleet’s vehicles with their deadlines and latest odome
 
   const { vehicles, deadlines } = await getShared(colleague);
   assert.deepEqual([vehicles[0].reg, vehicles[0].odometer], [TRACTOR.reg, 150_250]);
-  assert.deepEqual(deadlines.map(({ type }) => type), ['MOT']);
+  assert.deepEqual(
+    deadlines.map(({ type }) => type),
+    ['MOT'],
+  );
 });
 
 test('the next driver gets a defect and its photo, but not where it was taken', async () => {

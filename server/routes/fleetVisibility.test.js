@@ -50,14 +50,18 @@ test('the owner sees the jobs of the membership, but no earlier or private one',
 
 test('the owner cannot correct a private job', async () => {
   const { owner, driver } = await createFleet(backend);
-  const [job] = await driver.pushRecords('jobs', [buildJob({ createdAt: AS_MEMBER, isPrivate: true })]);
+  const [job] = await driver.pushRecords('jobs', [
+    buildJob({ createdAt: AS_MEMBER, isPrivate: true }),
+  ]);
   const path = getDriverPath(driver, `/jobs/${job.id}/correction`);
   assert.equal((await owner.http.put(path, { rate: '1' })).status, 404);
 });
 
 test('a correction changes the job for the owner and not for the driver', async () => {
   const { owner, driver } = await createFleet(backend);
-  const [job] = await driver.pushRecords('jobs', [buildJob({ createdAt: AS_MEMBER, rate: '500.00' })]);
+  const [job] = await driver.pushRecords('jobs', [
+    buildJob({ createdAt: AS_MEMBER, rate: '500.00' }),
+  ]);
   const path = getDriverPath(driver, `/jobs/${job.id}/correction`);
   readBody(await owner.http.put(path, { rate: '$1,200', costs: '300' }));
   const [{ rate, correctedCosts }] = await listItems(owner, driver, 'jobs');
@@ -73,7 +77,18 @@ test('after the membership, jobs stay as they were when it ended', async () => {
     { ...job, ref: 'New', updatedAt: AFTER_LEAVING },
     buildJob({ createdAt: AS_MEMBER }),
   ]);
-  assert.deepEqual((await listItems(owner, driver, 'jobs')).map(({ ref }) => ref), ['Old']);
+  assert.deepEqual(
+    (await listItems(owner, driver, 'jobs')).map(({ ref }) => ref),
+    ['Old'],
+  );
+});
+
+test('a job whose private mark syncs after the membership is hidden', async () => {
+  const { owner, driver } = await createFleet(backend);
+  const [job] = await driver.pushRecords('jobs', [buildJob({ createdAt: AS_MEMBER })]);
+  await leaveFleet(driver);
+  await driver.pushRecords('jobs', [{ ...job, isPrivate: true, updatedAt: AFTER_LEAVING }]);
+  assert.deepEqual(await listIds(owner, driver, 'jobs'), []);
 });
 
 test('reports from before and after the membership stay hidden, with their files', async () => {
@@ -188,7 +203,9 @@ test('hours stop where the membership ended, and later corrections stay hidden',
     { ...entry, end: AFTER_LEAVING, updatedAt: AFTER_LEAVING },
     { status: 'drive', start: AFTER_LEAVING },
   ]);
-  await driver.pushRecords('dutyRevisions', [{ entryId: entry.id, at: AFTER_LEAVING, reason: 'No' }]);
+  await driver.pushRecords('dutyRevisions', [
+    { entryId: entry.id, at: AFTER_LEAVING, reason: 'No' },
+  ]);
 
   const { endedAt } = (await getBody(owner, getDriverPath(driver))).driver;
   assert.deepEqual((await listEntries(owner, driver))[0], { ...entry, end: endedAt });

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createUser, readBody } from '../../dev/backend/apiUser.js';
 import { createFleetOwner } from '../../dev/backend/fleets.js';
-import { createFleet, getBody, readInvitationCode, subtractHours } from '../../tests/support/fleet.js';
+import {
+  createFleet,
+  getBody,
+  readInvitationCode,
+  subtractHours,
+} from '../../tests/support/fleet.js';
 import { setUpBackend } from '../../tests/support/serverBackend.js';
 
 const backend = await setUpBackend();
@@ -103,7 +108,10 @@ test('a driver must leave one fleet before joining another', async () => {
 test('a pasted list invites each address once and skips members', async () => {
   const { owner, driver } = await createFleet(backend);
   const text = `Email\n"Ann Lee" <ann@example.com>; ANN@example.com,\tbo@example.com\n\n${driver.email}`;
-  assert.deepEqual(readBody(await postInvitations(owner, text)), { invitedCount: 2, memberCount: 1 });
+  assert.deepEqual(readBody(await postInvitations(owner, text)), {
+    invitedCount: 2,
+    memberCount: 1,
+  });
 });
 
 test('a list with a broken address names it and invites nobody', async () => {

@@ -17,7 +17,8 @@ export const subtractHours = (hourCount) => toInstant(START_TIMESTAMP - hourCoun
 export const getDateFromToday = (dayCount) =>
   toPlainDate(toInstant(Date.now() + dayCount * DAY_MS), 'Europe/London');
 
-export const getBody = async (user, path, params) => readBody(await user.http.get(path, { params }));
+export const getBody = async (user, path, params) =>
+  readBody(await user.http.get(path, { params }));
 
 export const getDriverPath = (driver, suffix = '') =>
   `/fleet/drivers/${driver.membershipId}${suffix}`;
@@ -43,7 +44,12 @@ export async function pushReport(user, { vehicle = TRACTOR, defect, ...options }
   const photoFileId = defect && (await user.uploadFile(readAsset('tyre.jpg')));
   const at = options.at ?? subtractHours(1);
   const photos = [{ fileId: photoFileId, source: 'camera', at, lat: 52.37, lng: -1.26 }];
-  const answer = buildDefectAnswer({ photos, vehicleIds: [vehicle.id], note: 'Air leak', ...defect });
+  const answer = buildDefectAnswer({
+    photos,
+    vehicleIds: [vehicle.id],
+    note: 'Air leak',
+    ...defect,
+  });
   const inspection = buildInspection({
     at,
     region: user.region,
@@ -62,7 +68,13 @@ export async function pushReport(user, { vehicle = TRACTOR, defect, ...options }
 export async function pushRepair(user, defect, fields) {
   const at = subtractHours(0.5);
   const signatureFileId = await user.uploadFile(readAsset('signature.png'));
-  const repair = buildRepair({ defectId: defect.id, at, repairedAt: at, signatureFileId, ...fields });
+  const repair = buildRepair({
+    defectId: defect.id,
+    at,
+    repairedAt: at,
+    signatureFileId,
+    ...fields,
+  });
   return (await user.pushRecords('repairs', [repair]))[0];
 }
 

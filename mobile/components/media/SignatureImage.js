@@ -3,8 +3,10 @@ import { RADIUS, SPACING, THEMES, useTheme } from '../../styles/theme.js';
 import { AppText, Stack } from '../ui/index.js';
 import { StoredImage } from './StoredImage.js';
 
+/** Renders nothing without `fileId`, which a signer's account deletion removes. */
 export function SignatureImage({ fileId, signerName, caption, getApiPath }) {
   const { colors } = useTheme();
+  if (!fileId) return null;
   return (
     <Stack gap="xs">
       <View style={[styles.frame, { borderColor: colors.border }]}>

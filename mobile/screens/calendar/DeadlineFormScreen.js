@@ -62,9 +62,9 @@ function DeadlineFields({ preset, hasDocument, today }) {
   );
 }
 
-/** Edits `deadlineId`, or adds a deadline, from `presetCode` if given. */
+/** Edits `deadlineId`, or adds a deadline, from `presetCode` or for `vehicleId` if given. */
 export function DeadlineFormScreen({ navigation, route }) {
-  const { deadlineId, presetCode, returnRoute } = route.params ?? {};
+  const { deadlineId, presetCode, vehicleId, returnRoute } = route.params ?? {};
   const { findDeadline, saveDeadline } = useDeadlines();
   const { currentTruck } = useVehicles();
   const permissionRequest = useAction(useNotificationPermission().requestPermission);
@@ -74,7 +74,7 @@ export function DeadlineFormScreen({ navigation, route }) {
   const deadline = storedDeadline ?? {
     remindDays: DEFAULT_REMIND_DAYS,
     ...(preset && createPresetDeadline(preset.code, today)),
-    vehicleId: preset?.holder === 'vehicle' ? currentTruck?.id : undefined,
+    vehicleId: preset?.holder === 'vehicle' ? currentTruck?.id : vehicleId,
   };
   const form = useSchemaForm(deadlineSchema, {
     ...deadline,

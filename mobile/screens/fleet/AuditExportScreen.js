@@ -1,6 +1,12 @@
 import { AUDIT_KIND_LABELS, auditRequestSchema, toDateTime, toOptions } from '@haulworthy/domain';
 import { FormProvider } from 'react-hook-form';
-import { ChoiceField, DateField, FormError, submitForm, useSchemaForm } from '../../components/form/index.js';
+import {
+  ChoiceField,
+  DateField,
+  FormError,
+  submitForm,
+  useSchemaForm,
+} from '../../components/form/index.js';
 import { AppText, Button, Card, Screen } from '../../components/ui/index.js';
 import { useFleetActions } from '../../hooks/useFleetDashboard.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -17,7 +23,11 @@ export function AuditExportScreen() {
   const footer = (
     <>
       <FormError />
-      <Button label="Share CSV" icon="share-outline" onPress={() => submitForm(form, exportAudit)} />
+      <Button
+        label="Share CSV"
+        icon="share-outline"
+        onPress={() => submitForm(form, exportAudit)}
+      />
     </>
   );
   return (

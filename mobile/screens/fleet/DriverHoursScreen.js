@@ -1,4 +1,10 @@
-import { formatDay, formatDuration, formatDutyRemarks, formatDutyStatus, formatEntryTimes } from '@haulworthy/domain';
+import {
+  formatDay,
+  formatDuration,
+  formatDutyRemarks,
+  formatDutyStatus,
+  formatEntryTimes,
+} from '@haulworthy/domain';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { InfringementRow } from '../../components/hours/InfringementRow.js';
@@ -30,7 +36,9 @@ function DayCard({ day, region, onPress }) {
         }
         onPress={day.entries.length > 0 ? onPress : undefined}
       >
-        {day.unloggedMinutes >= 1 && <Badge tone="warning" label={`${formatDuration(day.unloggedMinutes)} not logged`} />}
+        {day.unloggedMinutes >= 1 && (
+          <Badge tone="warning" label={`${formatDuration(day.unloggedMinutes)} not logged`} />
+        )}
       </ListRow>
       {day.infringements.map((infringement) => (
         <InfringementRow key={infringement.id} infringement={infringement} format={format} />
@@ -50,7 +58,10 @@ export function DriverHoursScreen({ route }) {
         empty={<EmptyState icon="time-outline" title="No hours yet" />}
       />
       {openDay && (
-        <Dialog title={formatDay(openDay.date, { region, timeZone: openDay.timeZone })} onClose={() => setOpenDay(undefined)}>
+        <Dialog
+          title={formatDay(openDay.date, { region, timeZone: openDay.timeZone })}
+          onClose={() => setOpenDay(undefined)}
+        >
           {openDay.entries.map((entry) => (
             <ListRow
               key={entry.id}

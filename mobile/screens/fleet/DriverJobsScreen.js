@@ -20,15 +20,33 @@ function CorrectionDialog({ driverId, job, onClose }) {
   const { correctJob } = useFleetActions();
   const { correctedRate, correctedCosts } = job;
   const { revenue, costs } = calculateFleetJobProfit(job);
-  const form = useSchemaForm(jobCorrectionSchema, { rate: correctedRate ?? '', costs: correctedCosts ?? '' });
+  const form = useSchemaForm(jobCorrectionSchema, {
+    rate: correctedRate ?? '',
+    costs: correctedCosts ?? '',
+  });
   const unit = CURRENCY_SYMBOLS[job.currency];
   return (
-    <FormDialog form={form} title="Rate and costs" onSubmit={(correction) => correctJob(driverId, job.id, correction)} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title="Rate and costs"
+      onSubmit={(correction) => correctJob(driverId, job.id, correction)}
+      onClose={onClose}
+    >
       <AppText color="muted">
         The driver does not see what you enter. Leave a field empty to use their figure.
       </AppText>
-      <NumberField name="rate" label={job.isCancelled ? 'Cancellation fee' : 'Rate'} unit={unit} placeholder={correctedRate ? undefined : revenue} />
-      <NumberField name="costs" label="Total costs" unit={unit} placeholder={correctedCosts ? undefined : costs} />
+      <NumberField
+        name="rate"
+        label={job.isCancelled ? 'Cancellation fee' : 'Rate'}
+        unit={unit}
+        placeholder={correctedRate ? undefined : revenue}
+      />
+      <NumberField
+        name="costs"
+        label="Total costs"
+        unit={unit}
+        placeholder={correctedCosts ? undefined : costs}
+      />
     </FormDialog>
   );
 }
@@ -39,14 +57,20 @@ function FleetJobCard({ job, onPress }) {
   const details = [formatDay(job.closedAt ?? job.createdAt, settings), job.brokerName, job.ref];
   return (
     <Card>
-      <ListRow title={formatJobRoute(job)} subtitle={compact(details).join(' · ')} onPress={onPress} />
+      <ListRow
+        title={formatJobRoute(job)}
+        subtitle={compact(details).join(' · ')}
+        onPress={onPress}
+      />
       <Stack gap="xs">
         <MoneyRow label="Rate" amount={revenue} currency={job.currency} />
         <MoneyRow label="Costs" amount={costs} currency={job.currency} />
         <MoneyRow label="Profit" amount={costs && profit} currency={job.currency} />
       </Stack>
       <JobBadges job={job}>
-        {job.correctedRate || job.correctedCosts ? <Badge label="Your figures" icon="create-outline" /> : null}
+        {job.correctedRate || job.correctedCosts ? (
+          <Badge label="Your figures" icon="create-outline" />
+        ) : null}
       </JobBadges>
     </Card>
   );
@@ -60,10 +84,20 @@ export function DriverJobsScreen({ route }) {
     <>
       <PagedListScreen
         {...useFleetDriverRecords(driverId, 'jobs')}
-        renderItem={(job) => <FleetJobCard job={job} onPress={canCorrect ? () => setOpenJob(job) : undefined} />}
-        empty={<EmptyState icon="briefcase-outline" title="No jobs" message="Jobs created as a member appear here, unless the driver marks them private." />}
+        renderItem={(job) => (
+          <FleetJobCard job={job} onPress={canCorrect ? () => setOpenJob(job) : undefined} />
+        )}
+        empty={
+          <EmptyState
+            icon="briefcase-outline"
+            title="No jobs"
+            message="Jobs created as a member appear here, unless the driver marks them private."
+          />
+        }
       />
-      {openJob && <CorrectionDialog driverId={driverId} job={openJob} onClose={() => setOpenJob(undefined)} />}
+      {openJob && (
+        <CorrectionDialog driverId={driverId} job={openJob} onClose={() => setOpenJob(undefined)} />
+      )}
     </>
   );
 }

@@ -1,5 +1,19 @@
-import { formatCount, formatDateTime, formatInspectionName, formatRegistrations, isDefectOpen } from '@haulworthy/domain';
-import { Badge, Button, Card, EmptyState, ListRow, QueryState, Screen } from '../../components/ui/index.js';
+import {
+  formatCount,
+  formatDateTime,
+  formatInspectionName,
+  formatRegistrations,
+  isDefectOpen,
+} from '@haulworthy/domain';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  QueryState,
+  Screen,
+} from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { useFleetDriverRecords, useFleetReport } from '../../hooks/useFleetDashboard.js';
@@ -31,7 +45,13 @@ export function DriverReportsScreen({ navigation, route }) {
     <PagedListScreen
       {...useFleetDriverRecords(driverId, 'reports')}
       renderItem={renderReport}
-      empty={<EmptyState icon="clipboard-outline" title="No reports" message="Reports signed as a member appear when the driver’s phone syncs." />}
+      empty={
+        <EmptyState
+          icon="clipboard-outline"
+          title="No reports"
+          message="Reports signed as a member appear when the driver’s phone syncs."
+        />
+      }
     />
   );
 }
@@ -48,7 +68,11 @@ export function DriverReportScreen({ route }) {
     repair: defect.repair ?? findDefect(defect.id)?.repair,
   }));
   const footer = inspection && (
-    <Button label="Share PDF" icon="share-outline" onPress={() => shareInspection({ inspection, defects, getApiPath })} />
+    <Button
+      label="Share PDF"
+      icon="share-outline"
+      onPress={() => shareInspection({ inspection, defects, getApiPath })}
+    />
   );
   return (
     <Screen footer={footer}>
@@ -59,7 +83,8 @@ export function DriverReportScreen({ route }) {
           defects={defects}
           getApiPath={getApiPath}
           renderDefectAction={(defect) =>
-            findDefect(defect.id) && isDefectOpen(defect) && <DefectActionButton defect={defect} variant="secondary" />
+            findDefect(defect.id) &&
+            isDefectOpen(defect) && <DefectActionButton defect={defect} variant="secondary" />
           }
         />
       )}

@@ -1,7 +1,17 @@
 import { formatDay, formatDuration } from '@haulworthy/domain';
 import { InfringementRow } from '../../components/hours/InfringementRow.js';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { AppText, Banner, Button, Card, DetailRow, ListRow, QueryState, Screen, Stack } from '../../components/ui/index.js';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  DetailRow,
+  ListRow,
+  QueryState,
+  Screen,
+  Stack,
+} from '../../components/ui/index.js';
 import { useFleetActions, useFleetDriver } from '../../hooks/useFleetDashboard.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -82,7 +92,9 @@ export function DriverScreen({ navigation, route }) {
         <>
           <Card>
             <Stack gap="xs">
-              <AppText variant="title" role="heading">{driver.name}</AppText>
+              <AppText variant="title" role="heading">
+                {driver.name}
+              </AppText>
               {!driver.endedAt && <DriverState driver={driver} query={query} />}
             </Stack>
             <AppText variant="caption" color="muted" selectable>
@@ -91,7 +103,11 @@ export function DriverScreen({ navigation, route }) {
           </Card>
           <Card>
             {RECORD_LINKS.map(({ route: routeName, ...link }) => (
-              <ListRow key={routeName} {...link} onPress={() => navigation.navigate(routeName, { driverId })} />
+              <ListRow
+                key={routeName}
+                {...link}
+                onPress={() => navigation.navigate(routeName, { driverId })}
+              />
             ))}
           </Card>
         </>

@@ -4,7 +4,9 @@ import { Badge, Row } from '../../components/ui/index.js';
 /** A row without flags gets `clearLabel`, unless the `query` that loaded it has since failed. */
 export function FlagBadges({ row, query, clearLabel = 'Compliant' }) {
   const flags = listFleetFlags(row);
-  const clearBadge = query.isError ? { label: 'Not confirmed' } : { tone: 'success', label: clearLabel };
+  const clearBadge = query.isError
+    ? { label: 'Not confirmed' }
+    : { tone: 'success', label: clearLabel };
   return (
     <Row wrap gap="xs">
       {(flags.length > 0 ? flags : [clearBadge]).map((badge) => (

@@ -1,7 +1,14 @@
 import { formatCount, toOptions } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Banner, Button, Chips, IconButton, Stack, UpgradeBanner } from '../../components/ui/index.js';
+import {
+  Banner,
+  Button,
+  Chips,
+  IconButton,
+  Stack,
+  UpgradeBanner,
+} from '../../components/ui/index.js';
 import { useFleet } from '../../hooks/useFleet.js';
 import { useFleetActions } from '../../hooks/useFleetDashboard.js';
 import { DriverList } from './DriverList.js';
@@ -19,7 +26,7 @@ export function ManageFleetButton() {
     <IconButton
       icon="ellipsis-horizontal"
       label="Manage fleet"
-      color="onHeader"
+      color="onBrand"
       onPress={() => navigation.navigate('ManageFleet')}
     />
   );

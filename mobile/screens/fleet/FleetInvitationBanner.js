@@ -12,6 +12,9 @@ export function FleetInvitationBanner() {
   if (!invitation && !match) return null;
   const texts = invitation
     ? { title: `${invitation.fleetName} invites you`, message: 'See what joining would share.' }
-    : { title: `Your fleet also has ${match.fleetVehicle.reg}`, message: 'Merge it to see its defects.' };
+    : {
+        title: `Your fleet also has ${match.fleetVehicle.reg}`,
+        message: 'Merge it to see its defects.',
+      };
   return <Banner icon="people" {...texts} onPress={() => navigation.navigate('MyFleet')} />;
 }

@@ -37,7 +37,12 @@ export function FleetVehicleCard({ vehicle: { id: vehicleId, isReadOnly } }) {
         />
       ))}
       {!isReadOnly && (
-        <Button label="Add deadline" icon="add" variant="secondary" onPress={() => navigation.navigate('DeadlineForm', { vehicleId })} />
+        <Button
+          label="Add deadline"
+          icon="add"
+          variant="secondary"
+          onPress={() => navigation.navigate('DeadlineForm', { vehicleId })}
+        />
       )}
     </Card>
   );

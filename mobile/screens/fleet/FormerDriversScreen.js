@@ -18,7 +18,13 @@ export function FormerDriversScreen({ navigation }) {
           />
         </Card>
       )}
-      empty={<EmptyState icon="archive-outline" title="Nobody has left" message="When a driver leaves, the records from their time with you are here." />}
+      empty={
+        <EmptyState
+          icon="archive-outline"
+          title="Nobody has left"
+          message="When a driver leaves, the records from their time with you are here."
+        />
+      }
     />
   );
 }

@@ -44,7 +44,12 @@ function CodeForm({ invitation, onVerified }) {
     >
       <Card title={`${invitation.fleetName} invites you`}>
         <AppText>Enter the code we sent to {email}. Nothing is shared until you accept.</AppText>
-        <TextField name="code" label="Code" keyboardType="number-pad" autoComplete="one-time-code" />
+        <TextField
+          name="code"
+          label="Code"
+          keyboardType="number-pad"
+          autoComplete="one-time-code"
+        />
         <Button label="Send a new code" variant="secondary" onPress={sendNewCode} />
       </Card>
       <DeclineButton invitation={invitation} />
@@ -59,7 +64,10 @@ export function InvitationView({ invitation }) {
   if (!verification) return <CodeForm invitation={invitation} onVerified={setVerification} />;
   const footer = (
     <>
-      <Button label="Accept and join" onPress={() => acceptInvitation(invitation, verification.code)} />
+      <Button
+        label="Accept and join"
+        onPress={() => acceptInvitation(invitation, verification.code)}
+      />
       <DeclineButton invitation={invitation} />
     </>
   );

@@ -1,4 +1,13 @@
-import { AppText, Badge, Button, Card, EmptyState, IconButton, Row, Stack } from '../../components/ui/index.js';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Row,
+  Stack,
+} from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { showToast } from '../../hooks/toast.js';
 import { useFleetActions, useSentInvitations } from '../../hooks/useFleetDashboard.js';
@@ -24,8 +33,17 @@ export function InvitationsScreen({ navigation }) {
           <AppText variant="label">{invitation.email}</AppText>
           <Badge {...STATE_BADGES[invitation.state]} />
         </Stack>
-        <IconButton icon="paper-plane-outline" label={`Send again to ${invitation.email}`} onPress={() => resendInvitation(invitation)} />
-        <IconButton icon="trash-outline" color="danger" label={`Withdraw ${invitation.email}`} onPress={() => withdrawInvitation(invitation.id)} />
+        <IconButton
+          icon="paper-plane-outline"
+          label={`Send again to ${invitation.email}`}
+          onPress={() => resendInvitation(invitation)}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={`Withdraw ${invitation.email}`}
+          onPress={() => withdrawInvitation(invitation.id)}
+        />
       </Row>
     </Card>
   );
@@ -33,8 +51,20 @@ export function InvitationsScreen({ navigation }) {
     <PagedListScreen
       {...useSentInvitations()}
       renderItem={renderInvitation}
-      empty={<EmptyState icon="mail-outline" title="No open invitations" message="Drivers who accepted are on the dashboard." />}
-      footer={<Button label="Invite drivers" icon="person-add-outline" onPress={() => navigation.navigate('InviteDrivers')} />}
+      empty={
+        <EmptyState
+          icon="mail-outline"
+          title="No open invitations"
+          message="Drivers who accepted are on the dashboard."
+        />
+      }
+      footer={
+        <Button
+          label="Invite drivers"
+          icon="person-add-outline"
+          onPress={() => navigation.navigate('InviteDrivers')}
+        />
+      }
     />
   );
 }

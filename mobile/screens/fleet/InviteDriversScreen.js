@@ -8,7 +8,9 @@ import { useFleetActions } from '../../hooks/useFleetDashboard.js';
 export function InviteDriversScreen({ navigation }) {
   const { inviteDrivers } = useFleetActions();
   const form = useSchemaForm(fleetInvitationsSchema, { emails: '' });
-  const addressCount = listEmailAddresses(useWatch({ control: form.control, name: 'emails' })).length;
+  const addressCount = listEmailAddresses(
+    useWatch({ control: form.control, name: 'emails' }),
+  ).length;
 
   function showInvitations({ invitedCount, memberCount }) {
     const memberNote = memberCount > 0 ? `. ${memberCount} already in your fleet.` : '';

@@ -67,7 +67,9 @@ export function MoneyCards({ summary }) {
     createMoneyBar(`${formatMonth(month, 'LLLL')} in`, cashIn, currency),
     { ...createMoneyBar(`${formatMonth(month, 'LLLL')} out`, cashOut, currency), tone: 'muted' },
   ]);
-  const invoiceBars = invoiceAges.map(({ label, amount }) => createMoneyBar(label, amount, currency));
+  const invoiceBars = invoiceAges.map(({ label, amount }) =>
+    createMoneyBar(label, amount, currency),
+  );
   return (
     <>
       <ProfitCard summary={summary} />

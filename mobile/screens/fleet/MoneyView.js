@@ -20,7 +20,13 @@ export function MoneyView({ header }) {
   return (
     <Screen>
       {header}
-      <Chips label="Period" options={PERIOD_OPTIONS} value={monthCount} onChange={setMonthCount} scrolls />
+      <Chips
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={monthCount}
+        onChange={setMonthCount}
+        scrolls
+      />
       {summaries.length > 1 && (
         <Chips
           label="Currency"

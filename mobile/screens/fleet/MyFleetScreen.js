@@ -1,6 +1,13 @@
 import { listVehicleMatches } from '@haulworthy/domain';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { AppText, Button, Card, EmptyState, QueryState, Screen } from '../../components/ui/index.js';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  QueryState,
+  Screen,
+} from '../../components/ui/index.js';
 import { useAuth } from '../../context/auth.js';
 import { useFleetsQuery } from '../../hooks/useFleet.js';
 import { useMembershipActions } from '../../hooks/useMembershipActions.js';
@@ -21,7 +28,12 @@ function VehicleMatches() {
         see the defects that other drivers report.
       </AppText>
       {matches.map((match) => (
-        <Button key={match.ownVehicle.id} label={`Merge ${match.fleetVehicle.reg}`} icon="git-merge-outline" onPress={() => mergeVehicle(match)} />
+        <Button
+          key={match.ownVehicle.id}
+          label={`Merge ${match.fleetVehicle.reg}`}
+          icon="git-merge-outline"
+          onPress={() => mergeVehicle(match)}
+        />
       ))}
     </Card>
   );
@@ -67,7 +79,8 @@ export function MyFleetScreen() {
   const { memberships = [], invitations = [] } = query.data ?? {};
   const membership = memberships.find(({ endedAt }) => !endedAt);
   const [invitation] = invitations;
-  if (invitation && !membership) return <InvitationView key={invitation.id} invitation={invitation} />;
+  if (invitation && !membership)
+    return <InvitationView key={invitation.id} invitation={invitation} />;
   return (
     <Screen>
       <QueryState query={query} />

@@ -8,7 +8,11 @@ export function PrivateJobField() {
   if (!membership) return null;
   return (
     <Card>
-      <CheckField name="isPrivate" label="Private job" hint={`${membership.fleetName} will not see it. Your hours are still shared.`} />
+      <CheckField
+        name="isPrivate"
+        label="Private job"
+        hint={`${membership.fleetName} will not see it. Your hours are still shared.`}
+      />
     </Card>
   );
 }

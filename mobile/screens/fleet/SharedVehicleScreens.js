@@ -7,7 +7,11 @@ import { VehicleScreen } from '../vehicles/VehicleScreen.js';
 function UpdateGate({ children }) {
   const query = useSharedVehiclesQuery();
   if (query.isFetchedAfterMount && !query.isError) return children;
-  return <Screen>{query.isError ? <QueryState query={{ ...query, data: undefined }} /> : <Spinner />}</Screen>;
+  return (
+    <Screen>
+      {query.isError ? <QueryState query={{ ...query, data: undefined }} /> : <Spinner />}
+    </Screen>
+  );
 }
 
 export function FleetDefectsScreen(props) {

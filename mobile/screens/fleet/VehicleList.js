@@ -38,7 +38,9 @@ export function VehicleList({ header }) {
           <ListRow
             icon={getVehicleIcon(vehicle)}
             title={vehicle.reg}
-            subtitle={[VEHICLE_TYPE_LABELS[region][vehicle.type], ...vehicle.driverNames].join(' · ')}
+            subtitle={[VEHICLE_TYPE_LABELS[region][vehicle.type], ...vehicle.driverNames].join(
+              ' · ',
+            )}
             onPress={() => navigation.navigate('FleetVehicle', { vehicleId: vehicle.id })}
           >
             <FlagBadges row={vehicle} query={query} clearLabel="Nothing open" />
@@ -46,7 +48,9 @@ export function VehicleList({ header }) {
         </Card>
       )}
       empty={empty}
-      footer={<Button label="Add vehicle" icon="add" onPress={() => navigation.navigate('VehicleForm')} />}
+      footer={
+        <Button label="Add vehicle" icon="add" onPress={() => navigation.navigate('VehicleForm')} />
+      }
     />
   );
 }

@@ -1,4 +1,10 @@
-import { CHECKLISTS, formatDate, getRetentionEndDate, listReportDefects } from '@haulworthy/domain';
+import {
+  CHECKLISTS,
+  formatDate,
+  getRetentionEndDate,
+  listReportDefects,
+  UserError,
+} from '@haulworthy/domain';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
 import { Button, EmptyState, QueryState, Screen } from '../../components/ui/index.js';
 import { showToast } from '../../hooks/toast.js';
@@ -6,16 +12,20 @@ import { useDefects } from '../../hooks/useDefects.js';
 import { useInspection, useInspections } from '../../hooks/useInspections.js';
 import { useInspectionSharing } from '../../hooks/useInspectionSharing.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useMembership } from '../../hooks/useSharedVehicles.js';
 import { DefectActionButton, hasDefectAction } from './DefectActionButton.js';
 import { ReportView } from './ReportView.js';
 
-function createDeleteConfirmation(inspection, defects, settings) {
+function createDeleteConfirmation({ inspection, defects, membership, settings }) {
   const { retentionMonthCount } = CHECKLISTS[inspection.region];
   const endDate = formatDate(getRetentionEndDate(inspection, settings.timeZone), settings);
   const defectsNote = defects.length > 0 ? ' Its defects and repairs stay on record.' : '';
+  const fleetNote = membership
+    ? ` It stays available to ${membership.fleetName} until that date.`
+    : '';
   return {
     title: 'Delete this report?',
-    message: `The legal retention period is ${retentionMonthCount} months: until ${endDate} for this report. Deleting it cannot be undone.${defectsNote}`,
+    message: `The legal retention period is ${retentionMonthCount} months: until ${endDate} for this report.${fleetNote} Deleting it cannot be undone.${defectsNote}`,
     confirmLabel: 'Delete',
     isDestructive: true,
   };
@@ -27,6 +37,7 @@ export function ReportScreen({ navigation, route }) {
   const { inspection, query } = useInspection(route.params.inspectionId);
   const { deleteInspection } = useInspections();
   const { shareInspection } = useInspectionSharing();
+  const membership = useMembership(inspection?.at);
   const allDefects = useDefects().defects;
 
   if (!inspection) {
@@ -43,7 +54,13 @@ export function ReportScreen({ navigation, route }) {
   const defects = listReportDefects(inspection, allDefects);
 
   async function confirmDelete() {
-    if (!(await confirm(createDeleteConfirmation(inspection, defects, settings)))) return;
+    if (membership && ['local', 'uploading'].includes(inspection.syncState)) {
+      throw new UserError(
+        `${membership.fleetName} must keep this report. Delete it once it has synced.`,
+      );
+    }
+    const confirmation = createDeleteConfirmation({ inspection, defects, membership, settings });
+    if (!(await confirm(confirmation))) return;
     await deleteInspection(inspection);
     navigation.goBack();
     showToast('Report deleted');

@@ -10,6 +10,7 @@ export function JobBadges({ job, children }) {
       {isJobUnpaid(job) && <Badge label="Unpaid" tone="warning" icon="time" />}
       {job.paidOn ? <Badge label="Paid" tone="success" /> : null}
       {!getJobRevenue(job) && <Badge label="No rate" tone="warning" />}
+      {job.isPrivate && <Badge label="Private" icon="eye-off-outline" />}
       {children}
     </Row>
   );

@@ -4,6 +4,7 @@ import { NumberField, SelectField, TextField, UnitField } from '../../components
 import { Card } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
+import { PrivateJobField } from '../fleet/PrivateJobField.js';
 import { SiteFields } from './SiteFields.js';
 
 /** `isCurrencyFixed` is for a job with a cost sheet, whose amounts are in the job's currency. */
@@ -43,6 +44,7 @@ export function JobFields({ isCurrencyFixed }) {
           <SelectField name="vehicleId" label="Vehicle" options={truckOptions} />
         )}
       </Card>
+      <PrivateJobField />
     </>
   );
 }

@@ -14,6 +14,7 @@ export const getEmptyJobValues = ({ currency, timeZone }) => ({
   brokerName: '',
   brokerMc: '',
   vehicleId: null,
+  isPrivate: null,
 });
 
 export const jobFormSchema = jobSchema.pick(Object.keys(getEmptyJobValues({})));

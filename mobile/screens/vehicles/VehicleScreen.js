@@ -8,15 +8,18 @@ import {
   Button,
   Card,
   DetailRow,
+  EmptyState,
   ListRow,
   ListScreen,
   Row,
+  Screen,
 } from '../../components/ui/index.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { useLatestOdometer } from '../../hooks/useInspections.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
 import { useVehicleStatus } from '../../hooks/useVehicleStatus.js';
+import { FleetVehicleCard } from '../fleet/FleetVehicleCard.js';
 import { DefectRow } from '../inspections/DefectRow.js';
 import { OutstandingDefects } from '../inspections/OutstandingDefects.js';
 import { VehicleRow } from './VehicleRow.js';
@@ -39,13 +42,14 @@ function VehicleActions({ vehicle, isCurrent }) {
     await retireVehicle(vehicle);
   }
 
-  const actions = [
-    isCurrent
-      ? { label: 'Hand back', onPress: () => handBack(vehicle) }
-      : { label: 'Use now', onPress: () => makeCurrent(vehicle) },
+  const mainAction = isCurrent
+    ? { label: 'Hand back', onPress: () => handBack(vehicle) }
+    : { label: 'Use now', onPress: () => makeCurrent(vehicle) };
+  const editActions = [
     { label: 'Edit', onPress: () => navigation.navigate('VehicleForm', { vehicleId: vehicle.id }) },
     { label: 'Retire', onPress: confirmRetire },
   ];
+  const actions = vehicle.isReadOnly ? [mainAction] : [mainAction, ...editActions];
   return (
     <Row wrap>
       {actions.map((action) => (
@@ -63,6 +67,13 @@ export function VehicleScreen({ navigation, route }) {
   const vehicle = findVehicle(vehicleId);
   const lastReading = useLatestOdometer(vehicle);
   const defects = useDefects().defects.filter((defect) => defect.vehicleId === vehicleId);
+  if (!vehicle)
+    return (
+      <Screen>
+        <EmptyState icon="truck" title="This vehicle is not on this phone" />
+      </Screen>
+    );
+
   const closedDefects = defects.filter(
     (defect) => !isDefectOpen(defect) && !needsRepairReview(defect),
   );
@@ -90,6 +101,7 @@ export function VehicleScreen({ navigation, route }) {
         {!vehicle.retiredAt && <VehicleActions vehicle={vehicle} isCurrent={isCurrent} />}
       </Card>
       <OutstandingDefects defects={defects} />
+      <FleetVehicleCard vehicle={vehicle} />
       {closedDefects.length > 0 && (
         <AppText variant="heading" role="heading">
           Past defects

@@ -12,14 +12,18 @@ const MAX_DRIVER_DAY_COUNT = 31_000;
 async function listRepairs(database, fleet, { start, end }) {
   const isInRange = (record) => record?.at >= start && record.at < end;
   const records = await readSharedDefectRecords(database, fleet.ownerId, fleet.id);
-  return joinDefectRecords(records).filter((defect) => isInRange(defect) || isInRange(defect.repair));
+  return joinDefectRecords(records).filter(
+    (defect) => isInRange(defect) || isInRange(defect.repair),
+  );
 }
 
 async function listInfringements(database, _fleet, { drivers, from, to }) {
   const infringements = [];
   for (const driver of drivers) {
     for (const day of await listDriverDays(database, driver, { from, to })) {
-      infringements.push(...day.infringements.map((item) => ({ ...item, driverName: driver.name })));
+      infringements.push(
+        ...day.infringements.map((item) => ({ ...item, driverName: driver.name })),
+      );
     }
   }
   return infringements;
@@ -41,7 +45,10 @@ export async function createAuditCsv({ pool }, fleet, { kind, from, to }) {
   );
   const maxDayCount = Math.ceil(MAX_DRIVER_DAY_COUNT / drivers.length);
   if (kind !== 'repairs' && endDay.diff(firstDay, 'days').days > maxDayCount) {
-    throw createFieldError('to', `With this many drivers, export up to ${maxDayCount} days at a time.`);
+    throw createFieldError(
+      'to',
+      `With this many drivers, export up to ${maxDayCount} days at a time.`,
+    );
   }
   const records = await RECORD_READERS[kind](pool, fleet, { drivers, from, to, start, end });
   return formatAuditCsv(kind, sortBy(records, ['at']), fleet.timeZone);

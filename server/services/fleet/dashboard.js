@@ -14,7 +14,11 @@ import { groupBy, omit, orderBy, pick } from 'es-toolkit';
 import { HttpError } from '../../httpError.js';
 import { listOpenDefects, readSharedDefectRecords } from '../../repositories/fleetDefects.js';
 import { findDriverReport } from '../../repositories/fleetRecords.js';
-import { findDriverRow, getFleetTotals, listDriverRows } from '../../repositories/fleetSummaries.js';
+import {
+  findDriverRow,
+  getFleetTotals,
+  listDriverRows,
+} from '../../repositories/fleetSummaries.js';
 import {
   listFleetVehicles,
   listVehicleDeadlines,
@@ -53,7 +57,8 @@ export async function getVehiclePage({ pool }, fleet, { search, cursor = 0 }) {
   const deadlines = await groupByVehicle(listVehicleDeadlines);
   const drivers = await groupByVehicle(listVehicleDrivers);
   const today = getFleetToday(fleet);
-  const isMatch = (text) => normalizeRegistration(text).includes(normalizeRegistration(search ?? ''));
+  const isMatch = (text) =>
+    normalizeRegistration(text).includes(normalizeRegistration(search ?? ''));
   const rows = (await listFleetVehicles(pool, fleet.id))
     .filter(({ retiredAt }) => !retiredAt)
     .map(({ id, type, reg }) => ({

@@ -39,11 +39,15 @@ export async function refreshDriverSummary({ pool }, { membershipId }) {
   if (!driver) return;
   const input = await readSummaryInput(pool, driver);
   const links = await listVehicleLinks(pool, driver);
-  const toFleetVehicleId = (id) => links.find((link) => link.vehicleId === id)?.fleetVehicleId ?? id;
+  const toFleetVehicleId = (id) =>
+    links.find((link) => link.vehicleId === id)?.fleetVehicleId ?? id;
 
   const readings = input.inspections
     .filter(({ odometer, at }) => Number.isFinite(odometer) && at <= input.now)
-    .map((report) => ({ ...report, vehicleId: toFleetVehicleId(report.vehicles.find(isTruck)?.id) }));
+    .map((report) => ({
+      ...report,
+      vehicleId: toFleetVehicleId(report.vehicles.find(isTruck)?.id),
+    }));
   await upsertOdometerReadings(pool, driver.fleetId, readings);
 
   const truckId = toFleetVehicleId(driver.currentTruckId);
