@@ -53,7 +53,7 @@ test('unsafe brakes reach the next driver, and the owner’s repair puts the tru
   await closeAfterSync(firstPhone);
 
   const nextPhone = await launchSignedIn(backend, nextDriver);
-  await press(/AB12 CDE.*Off the road/);
+  await press('Off the road');
   await expectText('AB12 CDE is off the road');
   await expectText('Air leak at the left rear chamber');
   await closeAfterSync(nextPhone);
@@ -70,7 +70,7 @@ test('unsafe brakes reach the next driver, and the owner’s repair puts the tru
   await closeAfterSync(ownerPhone);
 
   await nextPhone.launchApp();
-  await press(/AB12 CDE.*Repair to review/);
+  await press('Repair to review');
   await expectNoText('AB12 CDE is off the road');
   await press(/Service brakes/);
   await expectText('Replaced the brake chamber');
@@ -91,7 +91,7 @@ test('a fleet truck stays off the road after a restart without signal', async ()
   phone.goOffline();
   await phone.restartApp();
 
-  await press(/AB12 CDE.*Off the road/);
+  await press('Off the road');
   await expectText(/Defects and deadlines as of/);
   expect(screen.queryByText('Retire')).not.toBeOnTheScreen();
 });
