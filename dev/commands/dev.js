@@ -4,7 +4,7 @@ import { TEST_PASSWORD } from '../backend/apiUser.js';
 import { dropDatabase, ensureDatabase } from '../backend/databases.js';
 import { startBackend } from '../backend/index.js';
 import { importPoiDirectory } from '../backend/places.js';
-import { DEV_API_PORT, EXPO_PORT } from '../entry/ports.js';
+import { DEV_API_PORT, DEV_FMCSA_PORT, EXPO_PORT } from '../entry/ports.js';
 import { seedBackend, TEST_LOGINS } from '../seed/index.js';
 import { runExpo } from './processes.js';
 
@@ -12,6 +12,7 @@ const DATABASE_NAME = 'haulworthy_dev';
 const FILES_DIRECTORY = '.data/dev-files';
 
 const printMail = ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`);
+const printPush = ({ title, body }) => console.log(`\nPush: ${title}\n${body}`);
 
 async function startDevBackend(shouldReset) {
   if (shouldReset) {
@@ -26,7 +27,11 @@ async function startDevBackend(shouldReset) {
     PORT: DEV_API_PORT,
     RATE_LIMIT_MULTIPLIER: '10',
   };
-  const backend = await startBackend(variables, { onMail: printMail });
+  const backend = await startBackend(variables, {
+    onMail: printMail,
+    onPush: printPush,
+    fmcsaPort: DEV_FMCSA_PORT,
+  });
   const users = await backend.query('select id from users limit 1');
   if (users.length === 0) {
     console.log('Seeding the dev database...');

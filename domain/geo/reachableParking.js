@@ -12,6 +12,10 @@ const REPORT_RADIUS_KM = 0.4;
 const getStraightKmPerMinute = (region) =>
   AVERAGE_SPEEDS_KMH[region] / ROAD_KM_PER_STRAIGHT_KM / 60;
 
+/** Returns the straight-line distance that can be driven in `driveMinutes`. */
+export const getReachKm = (driveMinutes, region) =>
+  Math.max(0, Math.floor(driveMinutes)) * getStraightKmPerMinute(region);
+
 // A site in two categories has a row in each, at the same position.
 const getSiteKey = ({ lat, lng }) => `${lat} ${lng}`;
 
@@ -42,7 +46,7 @@ export function findReachableParking(
   { position, driveMinutesLeft, region, heading, isFurthestFirst, reports = [], limit },
 ) {
   const kmPerMinute = getStraightKmPerMinute(region);
-  const radiusKm = Math.max(0, Math.floor(driveMinutesLeft)) * kmPerMinute;
+  const radiusKm = getReachKm(driveMinutesLeft, region);
   const points = placeFile
     .findPoints({ categories: PARKING_CATEGORIES, position, radiusKm })
     .filter((point) => !heading || isInHeading(position, point, heading));

@@ -29,19 +29,18 @@ const toArea = (position, radiusKm) => ({
 });
 
 /** Returns the unexpired `reports` around `position`, refreshed while the screen is open. */
-export function useStopReports({ position, radiusKm = MAX_STOP_REPORT_RADIUS_KM }) {
+export function useStopReports({ position, radiusKm }) {
   const { api } = useDatabase();
   const isFocused = useIsFocused();
   const now = useNow();
-  const area = position && toArea(position, radiusKm);
-  const isEnabled = Boolean(area) && isFocused;
+  const area = toArea(position, radiusKm);
   const query = useQuery({
     queryKey: ['stopReports', area],
     queryFn: () => getStopReports(api, area),
-    enabled: isEnabled,
+    enabled: isFocused,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  useAppForeground(() => isEnabled && query.refetch());
+  useAppForeground(() => isFocused && query.refetch());
 
   // A driver who moves out of signal keeps the reports of the last area, bridges among them.
   const [latestReports, setLatestReports] = useState([]);

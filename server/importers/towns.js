@@ -16,6 +16,7 @@ const SECOND_NAMES = {
   DK: { Copenhagen: 'København' },
   ES: { Sevilla: 'Seville' },
   FR: { Dunkerque: 'Dunkirk' },
+  GB: { 'Kingston upon Hull': 'Hull' },
   IT: {
     Florence: 'Firenze',
     Genoa: 'Genova',

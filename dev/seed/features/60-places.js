@@ -24,10 +24,13 @@ async function seedReports(backend, driver) {
   }
 }
 
+async function seedExamples(backend, drivers) {
+  await importExamplePlaces(backend, drivers.flatMap(createExamplePlaces));
+  for (const driver of drivers) await seedReports(backend, driver);
+}
+
 export async function seedFeature({ backend, ukDriver, usDriver }) {
-  const drivers = [ukDriver, usDriver];
   const { POI_DIRECTORY } = process.env;
   if (POI_DIRECTORY) await importPoiDirectory(backend, POI_DIRECTORY);
-  else await importExamplePlaces(backend, drivers.flatMap(createExamplePlaces));
-  for (const driver of drivers) await seedReports(backend, driver);
+  else await seedExamples(backend, [ukDriver, usDriver]);
 }

@@ -31,7 +31,7 @@ function createClusterIndex(pins) {
 }
 
 /**
- * A pin is `{ item, label, icon, text, tone, isHazard }`, where `item` has `id`, `lat` and `lng`.
+ * A pin is `{ item, label, icon, text, note, tone, isHazard }`, where `item` has `id`, `lat` and `lng`.
  * A cluster shows that it holds a hazard. `children` are laid over the top of the map.
  */
 export function ClusterMap({
@@ -65,14 +65,14 @@ export function ClusterMap({
     return setSelectedIds(leaves.map(({ properties }) => properties.pin.item.id));
   }
 
-  function toPinMarker({ item, label, icon, text, tone, isHazard }) {
+  function toPinMarker({ item, label, icon, text, note, tone, isHazard }) {
     return {
       id: item.id,
       lat: item.lat,
       lng: item.lng,
       label,
       zIndex: isHazard ? 2 : 1,
-      view: <MapPin icon={icon} text={text} tone={tone} />,
+      view: <MapPin icon={icon} text={text} note={note} tone={tone} />,
       onPress: () => setSelectedIds([item.id]),
     };
   }

@@ -2,22 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 import { AppText, Icon, Row } from '../ui/index.js';
 
+// Larger text would cover the map. The list shows the same facts at any text size.
+const TEXT_PROPS = { color: 'onSolid', numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 /** The transparent padding makes the pin a 48 dp target. */
-export function MapPin({ icon, text, tone = 'primary' }) {
+export function MapPin({ icon, text, note, tone = 'primary' }) {
   const { colors } = useTheme();
   return (
     <View collapsable={false} style={styles.target}>
-      <Row
-        gap="xs"
-        style={[styles.pin, { backgroundColor: colors[tone], borderColor: colors.card }]}
-      >
-        {icon ? <Icon name={icon} size={18} color="onSolid" /> : null}
-        {text ? (
-          <AppText variant="badge" color="onSolid" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {text}
+      <View style={[styles.pin, { backgroundColor: colors[tone], borderColor: colors.card }]}>
+        <Row gap="xs">
+          {icon ? <Icon name={icon} size={18} color="onSolid" /> : null}
+          {text ? (
+            <AppText variant="badge" {...TEXT_PROPS}>
+              {text}
+            </AppText>
+          ) : null}
+        </Row>
+        {note ? (
+          <AppText style={styles.note} {...TEXT_PROPS}>
+            {note}
           </AppText>
         ) : null}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -33,11 +40,14 @@ const styles = StyleSheet.create({
   target: { padding: 6 },
   pin: {
     minWidth: 36,
-    height: 36,
+    minHeight: 36,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm - 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
     borderWidth: 2,
-    borderRadius: RADIUS.round,
+    borderRadius: 18,
   },
+  note: { fontSize: 12, lineHeight: 15 },
   dot: { width: 22, height: 22, borderWidth: 5, borderRadius: RADIUS.round },
 });

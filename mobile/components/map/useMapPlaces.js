@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { createViewport, getViewportCircle } from './viewport.js';
 
 const MAX_MAP_PLACE_COUNT = 400;
-const INITIAL_PLACE_COUNT = 5;
-const MIN_INITIAL_RADIUS_KM = 5;
+const INITIAL_PLACE_COUNT = 3;
+const MIN_INITIAL_RADIUS_KM = 3;
 const MAX_INITIAL_RADIUS_KM = 80;
 
 function createInitialViewport({ placeFile, position }, search) {
   const points = placeFile.findPoints({ ...search, position, limit: INITIAL_PLACE_COUNT });
-  const radiusKm = 1.2 * (points.at(-1)?.distanceKm ?? MAX_INITIAL_RADIUS_KM);
+  const radiusKm = 1.3 * (points.at(-1)?.distanceKm ?? MAX_INITIAL_RADIUS_KM);
   return createViewport(position, clamp(radiusKm, MIN_INITIAL_RADIUS_KM, MAX_INITIAL_RADIUS_KM));
 }
 

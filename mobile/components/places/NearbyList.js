@@ -10,9 +10,11 @@ export const MAX_LIST_LENGTH = 50;
 export function NearbyList({ nearby, items, renderDetails, header, empty }) {
   const footer = (
     <>
-      <AppText variant="caption" color="muted" align="center">
-        Distances are in a straight line. A map app for cars does not know your height or weight.
-      </AppText>
+      {items.length > 0 && (
+        <AppText variant="caption" color="muted" align="center">
+          Distances are in a straight line. A map app for cars does not know your height or weight.
+        </AppText>
+      )}
       <AttributionLink sources={nearby.placeFile.sources} />
     </>
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 import { AppText } from './AppText.js';
@@ -5,7 +6,10 @@ import { Icon } from './Icon.js';
 import { Row } from './layout.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, isSelected, role = 'radio', onPress }) {
+// How much of the previous chip stays visible beside the selected one.
+const SCROLL_MARGIN = 80;
+
+export function Chip({ label, isSelected, role = 'radio', onPress, onLayout }) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -16,6 +20,7 @@ export function Chip({ label, isSelected, role = 'radio', onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, colorStyle]}
     >
       {isSelected && <Icon name="checkmark" size={18} color="onSolid" />}
@@ -28,6 +33,14 @@ export function Chip({ label, isSelected, role = 'radio', onPress }) {
 
 /** A choice of one of `options`, each `{ value, label }`. They wrap, or scroll if `scrolls`. */
 export function Chips({ label, options, value, onChange, scrolls }) {
+  const scrollViewRef = useRef();
+
+  // A chip is laid out at the start, and again when its tick appears.
+  function revealIfSelected(option, { x }) {
+    if (option.value === value)
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, x - SCROLL_MARGIN) });
+  }
+
   const chips = (
     <Row wrap={!scrolls} role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -36,6 +49,7 @@ export function Chips({ label, options, value, onChange, scrolls }) {
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => revealIfSelected(option, nativeEvent.layout)}
         />
       ))}
     </Row>
@@ -43,6 +57,7 @@ export function Chips({ label, options, value, onChange, scrolls }) {
   if (!scrolls) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -111,7 +111,7 @@ export function ServicesScreen({ navigation, route }) {
       nearby={nearby}
       controls={controls}
       list={<ServicesList key={category} {...viewProps} />}
-      map={<ServicesMap title={labels[category]} {...viewProps} />}
+      map={<ServicesMap key={category} title={labels[category]} {...viewProps} />}
       footer={<EmergencyNumbers region={region} />}
     />
   );

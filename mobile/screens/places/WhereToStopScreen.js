@@ -1,4 +1,4 @@
-import { findReachableParking, formatDuration, toOptions } from '@haulworthy/domain';
+import { findReachableParking, formatDuration, getReachKm, toOptions } from '@haulworthy/domain';
 import { useMemo, useState } from 'react';
 import { MAX_LIST_LENGTH, NearbyList } from '../../components/places/NearbyList.js';
 import { NearbyScreen } from '../../components/places/NearbyScreen.js';
@@ -44,9 +44,10 @@ function ParkingList({ nearby, onShowNearest }) {
   const { region } = useSettings().settings;
   const { remainingTimes } = useHours();
   const now = useNow();
-  const { reports, query } = useStopReports({ position });
-  const [filter, setFilter] = useState({ heading: null, isFurthestFirst: false });
   const driveMinutesLeft = remainingTimes.driveMinutes;
+  const radiusKm = getReachKm(driveMinutesLeft, region);
+  const { reports, query } = useStopReports({ position, radiusKm });
+  const [filter, setFilter] = useState({ heading: null, isFurthestFirst: false });
   const places = useMemo(() => {
     const options = { position, driveMinutesLeft, region, reports, limit: MAX_LIST_LENGTH };
     return findReachableParking(placeFile, { ...options, ...filter });

@@ -41,7 +41,8 @@ export const getValueBadge = ({ kind, value, at }, now) => ({
 });
 
 /** `item` is a low bridge or a driver's report. */
-export function createStopPin(item, { region, vehicleHeightM }) {
+export function createStopPin(item, { region, vehicleHeightM, now }) {
+  const note = isReport(item) ? formatReportAge(item.at, now) : undefined;
   if (item.value) {
     const valueLabel = STOP_REPORT_VALUE_LABELS[item.kind][item.value];
     return {
@@ -49,7 +50,9 @@ export function createStopPin(item, { region, vehicleHeightM }) {
       label: `${getKindLabel(item.kind, region)}: ${valueLabel}`,
       icon: REPORT_KINDS[item.kind].icon,
       text: valueLabel.split(' ')[0],
-      tone: VALUE_TONES[item.value],
+      note,
+      // On the map, red is kept for the bridges that are too low.
+      tone: item.value === 'full' ? 'text' : VALUE_TONES[item.value],
     };
   }
   const limit = isReport(item) ? item : item.attributes;
@@ -61,6 +64,7 @@ export function createStopPin(item, { region, vehicleHeightM }) {
     icon: badge ? TONE_ICONS[badge.tone] : REPORT_KINDS.low_bridge.icon,
     // A pin has room for one unit only.
     text: limitText.replace(/ \(.*\)/, ''),
+    note,
     tone: badge?.tone ?? 'muted',
     isHazard: badge?.tone === 'danger',
   };

@@ -1,18 +1,34 @@
 import { parseDecimal, parseHeight } from '@haulworthy/domain';
-import { attempt, isPlainObject } from 'es-toolkit';
+import { attempt, identity, isPlainObject } from 'es-toolkit';
 import { RowError } from './rowError.js';
 import { parseText } from './text.js';
 
 const MAX_CLEARANCE_M = 7.62;
+const BOOLEAN_WORDS = { true: true, yes: true, false: false, no: false };
 
-const BOOLEAN = { description: 'true or false', isValid: (value) => typeof value === 'boolean' };
-const TEXT = { description: 'text', isValid: (value) => typeof value === 'string' };
+/** Returns metres, or undefined. In data, a number without a unit is always in metres. */
+export const parseClearance = (text) =>
+  parseHeight(/^[\d.,]+$/.test(text) ? `${text} m` : text).value;
+
+// `convertText` is for a value that the file holds as text, as spreadsheets and GIS tools write it.
+const TEXT = {
+  description: 'text',
+  convertText: identity,
+  isValid: (value) => typeof value === 'string',
+};
+const BOOLEAN = {
+  description: 'true or false',
+  convertText: (text) => BOOLEAN_WORDS[text.toLowerCase()],
+  isValid: (value) => typeof value === 'boolean',
+};
 const COUNT = {
   description: 'a whole number',
+  convertText: (text) => Number(parseDecimal(text, { maxDecimals: 0 }).value),
   isValid: (value) => Number.isInteger(value) && value >= 0,
 };
 const HEIGHT = {
   description: `a number of metres from 1 to ${MAX_CLEARANCE_M}`,
+  convertText: parseClearance,
   isValid: (value) => typeof value === 'number' && value >= 1 && value <= MAX_CLEARANCE_M,
 };
 
@@ -46,15 +62,15 @@ function parseObject(input) {
   throw new RowError(`attributes is not a JSON object: ${JSON.stringify(input)}.`);
 }
 
-function parseColumn(name, input, parseValue) {
-  const text = parseText(name, input);
-  if (!text) return undefined;
-  const { value, error } = parseValue(text);
-  if (error) throw new RowError(`${name} "${text}": ${error}`);
-  return Number(value);
+/** Returns undefined for an empty value. */
+function parseAttribute(name, rawInput) {
+  const { description, convertText, isValid } = ATTRIBUTE_TYPES[name];
+  const input = typeof rawInput === 'string' ? parseText(name, rawInput) : (rawInput ?? '');
+  if (input === '') return undefined;
+  const value = typeof input === 'string' ? convertText(input) : input;
+  if (isValid(value)) return value;
+  throw new RowError(`${name} must be ${description}, not ${JSON.stringify(input)}.`);
 }
-
-const parseCount = (text) => parseDecimal(text, { maxDecimals: 0 });
 
 function checkBridgeHeight({ heightM, heightIsUnknown, signedInches }) {
   if (!heightM && !heightIsUnknown) throw new RowError('a low_bridge needs the attribute heightM.');
@@ -64,22 +80,13 @@ function checkBridgeHeight({ heightM, heightIsUnknown, signedInches }) {
   }
 }
 
-/** Returns the known attributes in the `attributes`, `height` and `spaces` values of a row. */
-export function parseAttributes(values, category) {
-  const inputs = {
-    heightM: parseColumn('height', values.height, parseHeight),
-    spaces: parseColumn('spaces', values.spaces, parseCount),
-    ...parseObject(values.attributes || {}),
-  };
-  const attributes = {};
-  for (const [name, value] of Object.entries(inputs)) {
-    if (!Object.hasOwn(ATTRIBUTE_TYPES, name) || value === undefined || value === null) continue;
-    const type = ATTRIBUTE_TYPES[name];
-    if (!type.isValid(value)) {
-      throw new RowError(`${name} must be ${type.description}, not ${JSON.stringify(value)}.`);
-    }
-    attributes[name] = type === TEXT ? parseText(name, value) : value;
-  }
+/** Returns the known attributes of a row. `heightM` and `spaces` can be columns of their own. */
+export function parseAttributes({ attributes: attributesInput, heightM, spaces }, category) {
+  const entries = Object.entries({ heightM, spaces, ...parseObject(attributesInput || {}) })
+    .filter(([name]) => Object.hasOwn(ATTRIBUTE_TYPES, name))
+    .map(([name, input]) => [name, parseAttribute(name, input)])
+    .filter(([, value]) => value !== undefined);
+  const attributes = Object.fromEntries(entries);
   if (category === 'low_bridge') checkBridgeHeight(attributes);
   return attributes;
 }

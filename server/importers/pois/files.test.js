@@ -48,6 +48,7 @@ for (const [form, content] of Object.entries({
   'a byte order mark and CRLF': `\ufeff${HEADER}\r\n${ROW}\r\n`,
   'title and empty rows': `Our sites, 2027\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`,
   'semicolons and decimal commas': `${HEADER.replaceAll(',', ';')}\n7;truck_stop;Café 24;52,37;-1,265;GB;{"hgv":true}`,
+  'values saved as other types': `${HEADER}\n7.0,truck_stop,Café 24,52.37,-1.265,GB,{"hgv":"Yes"}`,
   'other spellings': `ID, Category ,NAME,Lat,Lon,Country,Attributes\n 7 ,Truck Stop, Café  24 ,52.37,−1.265,uk,{"hgv":true}`,
 })) {
   test(`a CSV file with ${form} reads the same`, async () => {
@@ -62,7 +63,7 @@ for (const [row, expectedError] of [
   ['1,fuel,Shell,52,-1,US,', /country "US"/],
   ['1,fuel,Shell, Rugby,52,-1,GB,{}', /has 8 columns and the header has 7/],
   ['1,fuel,Shell,52,-1,GB,{hgv}', /attributes is not a JSON object/],
-  ['1,fuel,Shell,52,-1,GB,{"hgv":"no"}', /hgv must be true or false/],
+  ['1,fuel,Shell,52,-1,GB,{"hgv":"maybe"}', /hgv must be true or false/],
   ['1,low_bridge,,52,-1,GB,{}', /needs the attribute heightM/],
   ['1,low_bridge,,52,-1,GB,{"heightM":13.5}', /heightM must be a number of metres/],
 ]) {
@@ -71,6 +72,12 @@ for (const [row, expectedError] of [
     assert.match(error, expectedError);
   });
 }
+
+test('a height column is read with its unit', async () => {
+  const content = 'category;lat;lng;height_m\nlow_bridge;52;-1;4,2\nlow_bridge;52;-1;13 ft 6';
+  const heights = (await readPois('csv', content)).map(({ attributes }) => attributes.heightM);
+  assert.deepEqual(heights, [4.2, 4.1148]);
+});
 
 test('a row that is not UTF-8 is rejected', async () => {
   const [{ error }] = await readContent('csv', Buffer.from(`${HEADER}\n${ROW}`, 'latin1'));

@@ -1,5 +1,5 @@
 // Reads OpenStreetMap tags as rows. One element can be in several categories.
-import { parseHeight } from '@haulworthy/domain';
+import { parseClearance } from './attributes.js';
 import { RowError } from './rowError.js';
 
 // Love's, Pilot, Flying J, TA, Petro and Road Ranger.
@@ -88,10 +88,9 @@ function listServices(tags) {
 }
 
 function parseMaxHeight(text) {
-  // In OpenStreetMap, a number without a unit is always in metres.
-  const { value, error } = parseHeight(/^[\d.,]+$/.test(text) ? `${text} m` : text);
-  if (error) throw new RowError(`maxheight "${text}" is not in metres or in feet and inches.`);
-  return value;
+  const heightM = parseClearance(text);
+  if (!heightM) throw new RowError(`maxheight "${text}" is not in metres or in feet and inches.`);
+  return heightM;
 }
 
 /** Returns the attributes of the height limit that `tags` put on a road, or undefined. */

@@ -17,7 +17,7 @@ export const POI_COLUMNS = {
   address: ['address', 'highway_route'],
   phone: ['phone', 'telephone'],
   attributes: ['attributes'],
-  height: ['height_m', 'clearance'],
+  heightM: ['height_m'],
   spaces: ['spaces', 'number_of_spots'],
 };
 
@@ -39,6 +39,9 @@ function parseCoordinate(name, input, maxDegrees) {
   if (Math.abs(degrees) <= maxDegrees) return round(degrees, 5);
   throw new RowError(`${name} "${text}" is not a number from -${maxDegrees} to ${maxDegrees}.`);
 }
+
+// A spreadsheet or a data frame can save the id 101 as 101.0.
+const parseSourceId = (input) => parseText('source_id', input).replace(/^(\d+)\.0$/, '$1');
 
 function parseCategory(input) {
   const text = parseText('category', input);
@@ -72,7 +75,7 @@ export function parsePoi(values, source) {
   const name = parseText('name', values.name);
   const attributes = parseAttributes(values, category);
   const sourceId =
-    parseText('source_id', values.sourceId) || [lat, lng, attributes.heightM ?? name].join('_');
+    parseSourceId(values.sourceId) || [lat, lng, attributes.heightM ?? name].join('_');
   return {
     id: hash('sha256', [source, sourceId, category].join('\n'), 'base64url').slice(0, ID_LENGTH),
     source,
