@@ -3,22 +3,41 @@
 import { sumBy } from 'es-toolkit';
 
 const WORD_SIZE = 4;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-const toBytes = (view) => new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+/** `writeItem(item, target)` returns its byte count. `maxDataLength` bounds the sum of those. */
+function packItems(items, maxDataLength, writeItem) {
+  let offset = (items.length + 2) * WORD_SIZE;
+  const bytes = new Uint8Array(offset + maxDataLength);
+  const view = new DataView(bytes.buffer);
+  view.setUint32(0, items.length, true);
+  items.forEach((item, index) => {
+    view.setUint32((index + 1) * WORD_SIZE, offset, true);
+    offset += writeItem(item, bytes.subarray(offset));
+  });
+  view.setUint32((items.length + 1) * WORD_SIZE, offset, true);
+  return bytes.subarray(0, offset);
+}
 
 /** `chunks` are typed arrays. */
 export function packChunks(chunks) {
-  let offset = (chunks.length + 2) * WORD_SIZE;
-  const bytes = new Uint8Array(offset + sumBy(chunks, (chunk) => chunk.byteLength));
-  const view = new DataView(bytes.buffer);
-  view.setUint32(0, chunks.length, true);
-  chunks.forEach((chunk, index) => {
-    view.setUint32((index + 1) * WORD_SIZE, offset, true);
-    bytes.set(toBytes(chunk), offset);
-    offset += chunk.byteLength;
+  const dataLength = sumBy(chunks, (chunk) => chunk.byteLength);
+  return packItems(chunks, dataLength, (chunk, target) => {
+    target.set(new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength));
+    return chunk.byteLength;
   });
-  view.setUint32((chunks.length + 1) * WORD_SIZE, offset, true);
-  return bytes;
+}
+
+/** Makes a chunk of each row. Rows are encoded in place, because a buffer for each costs memory. */
+export function packJsonRows(rows) {
+  const encoder = new TextEncoder();
+  const texts = rows.map((row) => JSON.stringify(row));
+  const maxDataLength = MAX_UTF8_BYTES_PER_CODE_UNIT * sumBy(texts, (text) => text.length);
+  return packItems(
+    texts,
+    maxDataLength,
+    (text, target) => encoder.encodeInto(text, target).written,
+  );
 }
 
 /** Throws a RangeError when `bytes` is truncated or is not a result of `packChunks`. */
@@ -41,8 +60,6 @@ export function openChunks(bytes) {
 }
 
 export const encodeJson = (value) => new TextEncoder().encode(JSON.stringify(value));
-
-export const packJsonRows = (rows) => packChunks(rows.map(encodeJson));
 
 /** Single precision keeps a position to within a metre. */
 export const encodePositions = (positions) =>

@@ -16,6 +16,8 @@ import { toSearchWords } from './searchWords.js';
 export const MIN_TOWN_QUERY_LENGTH = 2;
 const MAX_TOWN_RESULT_COUNT = 6;
 const MAX_TOWN_DISTANCE_KM = 150;
+// A village named exactly as typed ranks above other towns, but below a city such as Stoke-on-Trent.
+const WHOLE_NAME_BONUS = 100_000;
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],
@@ -72,21 +74,18 @@ export function openGazetteer(bytes) {
     return low;
   }
 
-  /** Returns the whole-name matches and then the prefix matches, each with the largest first. */
+  /** Returns the towns whose names start with `nameKey`, the likeliest first. */
   function findRowIndexes(nameKey, areaKey) {
     if (nameKey.length < MIN_TOWN_QUERY_LENGTH) return [];
     const areaMatches = areas.map(
       ({ name, code }) => code.toLowerCase() === areaKey || getNameKey(name).startsWith(areaKey),
     );
-    const listRange = (fromKey, toKey) =>
-      range(findLowerBound(fromKey), findLowerBound(toKey))
-        .filter((rowIndex) => areaMatches[areaIndexes[rowIndex]])
-        .sort((first, second) => populations[second] - populations[first]);
-    const firstLongerKey = `${nameKey} `;
-    return [
-      ...listRange(nameKey, firstLongerKey),
-      ...listRange(firstLongerKey, nameKey + KEY_UPPER_BOUND),
-    ];
+    const firstLongerNameIndex = findLowerBound(`${nameKey} `);
+    const getScore = (rowIndex) =>
+      populations[rowIndex] + (rowIndex < firstLongerNameIndex ? WHOLE_NAME_BONUS : 0);
+    return range(findLowerBound(nameKey), findLowerBound(nameKey + KEY_UPPER_BOUND))
+      .filter((rowIndex) => areaMatches[areaIndexes[rowIndex]])
+      .sort((first, second) => getScore(second) - getScore(first));
   }
 
   function readTown(rowIndex) {
@@ -112,7 +111,8 @@ export function openGazetteer(bytes) {
       );
       if (rowIndexes.length > 0) return rowIndexes.slice(0, MAX_TOWN_RESULT_COUNT).map(readTown);
     }
-    return [];
+    // The text after a comma can be a county, which the gazetteer does not have.
+    return query.includes(',') ? searchTowns(query.split(',')[0]) : [];
   }
 
   function findNearestTown(position) {

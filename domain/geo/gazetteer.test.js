@@ -14,6 +14,7 @@ const TOWNS = [
   ['Fort Worth', 'Texas', 'TX', 900_000],
   ['Springfield', 'Illinois', 'IL', 110_000],
   ['Springfield', 'Missouri', 'MO', 170_000],
+  ['Stoke', 'England', 'UK', 1000],
 ].map(([name, areaName, code, population], index) => ({
   name,
   area: { name: areaName, code },
@@ -39,6 +40,8 @@ for (const [query, ...expectedLabels] of [
   ['Springfield, IL', 'Springfield, Illinois'],
   ['springfield illinois', 'Springfield, Illinois'],
   ['bath', 'Bath, England', 'Bathgate, Scotland'],
+  ['Stoke-on-Trent, Staffordshire', 'Stoke-on-Trent, England'],
+  ['stoke', 'Stoke-on-Trent, England', 'Stoke, England'],
   ['atlantis'],
   ['?!'],
 ]) {

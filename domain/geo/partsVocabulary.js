@@ -19,15 +19,17 @@ export const PARTS_VOCABULARY = [
       coolant, antifreeze, water pump, thermostat, filter, oil, fuel pump, injector, turbo, exhaust,
       muffler, dpf, egr, sensor, adblue, def, mirror, wiper, mud flap, mudguard, fender, spring,
       shock absorber, suspension, wheel bearing, wheel seal, wheel nut, lug nut, hub, fifth wheel,
-      kingpin, landing gear, landing leg, strap, ratchet, chain, tarp, curtain`),
+      kingpin, landing gear, landing leg, strap, ratchet, chain, tarp, curtain, engine, gearbox,
+      transmission, clutch, axle, differential, driveshaft, propshaft, steering, valve, pump,
+      solenoid, actuator, switch, relay, turbocharger, intercooler, manifold, throttle, glow plug,
+      fuel line, heater, catalyst`),
   },
   {
     categories: ['repair'],
     terms: splitTerms(`
       repair, mechanic, fitter, garage, workshop, breakdown, broken down, broke down, recovery, tow,
-      towing, wrecker, jump start, won't start, engine, overheating, limp mode, derate, regen,
-      warning light, check engine light, diagnostics, gearbox, transmission, clutch, axle,
-      differential, driveshaft, propshaft, steering, welding, windscreen, windshield, tail lift,
+      towing, wrecker, jump start, won't start, overheating, limp mode, derate, regen,
+      warning light, check engine light, diagnostics, welding, windscreen, windshield, tail lift,
       liftgate, reefer, fridge, hydraulics`),
   },
 ];

@@ -16,9 +16,14 @@ import { upsertPlaceFile } from '../../repositories/placeFiles.js';
 import { analyzePois, listPois, lockPois, markDuplicatePois } from '../../repositories/pois.js';
 import { listPoiSources } from '../../repositories/poiSources.js';
 
+// With a small heap, V8 collects garbage instead of growing. The package's size is fixed.
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 12 };
+
 /** The town package cannot be unloaded, so it runs in a thread, whose memory is freed on exit. */
 async function buildGazetteers() {
-  const worker = new Worker(new URL('./gazetteerWorker.js', import.meta.url));
+  const worker = new Worker(new URL('./gazetteerWorker.js', import.meta.url), {
+    resourceLimits: WORKER_HEAP_LIMITS,
+  });
   const [[gazetteers]] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
   return gazetteers;
 }
