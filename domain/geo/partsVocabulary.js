@@ -22,7 +22,8 @@ export const PARTS_VOCABULARY = [
       kingpin, landing gear, landing leg, strap, ratchet, chain, tarp, curtain, engine, gearbox,
       transmission, clutch, axle, differential, driveshaft, propshaft, steering, valve, pump,
       solenoid, actuator, switch, relay, turbocharger, intercooler, manifold, throttle, glow plug,
-      fuel line, heater, catalyst`),
+      fuel line, heater, catalyst, catalytic converter, sender, fuel cap, water separator, cooler,
+      regulator, intake, torque converter, gear selector, ignition coil`),
   },
   {
     categories: ['repair'],

@@ -12,6 +12,7 @@ import { getPlaceTitle } from '../../components/places/describePlace.js';
 import { MAX_LIST_LENGTH, NearbyList } from '../../components/places/NearbyList.js';
 import { NearbyScreen } from '../../components/places/NearbyScreen.js';
 import { PlaceDetails } from '../../components/places/PlaceDetails.js';
+import { PumpPriceReport } from '../../components/places/PumpPriceReport.js';
 import { Banner, CheckRow, Chips, EmptyState } from '../../components/ui/index.js';
 import { useNearby } from '../../hooks/useNearby.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -85,7 +86,11 @@ export function ServicesScreen({ navigation, route }) {
     [category, matchesAttributes],
   );
   const labels = PLACE_CATEGORY_LABELS[region];
-  const renderDetails = (place) => <PlaceDetails place={place} position={nearby.position} />;
+  const renderDetails = (place) => (
+    <PlaceDetails place={place} position={nearby.position}>
+      <PumpPriceReport place={place} placeFile={nearby.placeFile} />
+    </PlaceDetails>
+  );
   const viewProps = { nearby, search, renderDetails };
 
   const controls = (

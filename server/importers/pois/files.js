@@ -1,6 +1,6 @@
-import { readdir, stat } from 'node:fs/promises';
-import { extname, join, parse } from 'node:path';
+import { parse } from 'node:path';
 import { readCsvRows } from '../csv.js';
+import { expandPaths, hasExtension } from '../paths.js';
 import { listItemValues, readGeoItems } from './geoItems.js';
 import { parsePoi, POI_COLUMNS } from './row.js';
 import { RowError } from './rowError.js';
@@ -8,21 +8,10 @@ import { RowError } from './rowError.js';
 const JSON_EXTENSIONS = ['.json', '.geojson'];
 const EXTENSIONS = ['.csv', '.tsv', ...JSON_EXTENSIONS];
 
-const hasExtension = (path, extensions) => extensions.includes(extname(path).toLowerCase());
-
-async function expandPath(path) {
-  if (!(await stat(path)).isDirectory()) return [path];
-  const names = (await readdir(path)).filter(
-    (name) => !name.startsWith('.') && hasExtension(name, EXTENSIONS),
-  );
-  if (names.length === 0) throw new Error(`${path} has no ${EXTENSIONS.join(', ')} file.`);
-  return names.sort().map((name) => join(path, name));
-}
-
 /** Returns `{ path, source }` for each file in `paths`, which can name directories. */
 export async function listPoiFiles(paths) {
   const pathsBySource = new Map();
-  for (const path of (await Promise.all(paths.map(expandPath))).flat()) {
+  for (const path of await expandPaths(paths, EXTENSIONS)) {
     const source = parse(path).name;
     if (pathsBySource.has(source)) {
       throw new Error(`${pathsBySource.get(source)} and ${path} are both the source "${source}".`);
