@@ -12,6 +12,7 @@ export const REGION_TERMS = {
     weighbridge: 'weighbridge',
     exhaustFluid: 'AdBlue',
     operator: 'operator',
+    infringement: 'infringement',
   },
   US: {
     inspection: 'DVIR',
@@ -22,5 +23,6 @@ export const REGION_TERMS = {
     weighbridge: 'weigh station',
     exhaustFluid: 'DEF',
     operator: 'carrier',
+    infringement: 'violation',
   },
 };

@@ -1,5 +1,6 @@
 // A flag is the `{ tone, label }` of a badge. Each list has the gravest flag first.
 import { countBy } from 'es-toolkit';
+import { REGION_TERMS } from '../accounts/regions.js';
 import { getDueStatus } from '../deadlines/status.js';
 import { formatCount } from '../values/text.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../values/time.js';
@@ -10,14 +11,14 @@ const createCountFlag = (tone, count, ...nouns) =>
   count > 0 ? [{ tone, label: formatCount(count, ...nouns) }] : [];
 
 /** `row` is a driver's or a vehicle's row of the dashboard. A row without flags is compliant. */
-export const listFleetFlags = (row) => [
+export const listFleetFlags = (row, terms = REGION_TERMS.UK_EU) => [
   ...createFlag('danger', row.name ? 'Vehicle off the road' : 'Off the road', row.isOffRoad),
   ...createFlag('danger', 'Drove with no inspection', row.uninspectedDayCount > 0),
   ...createCountFlag('danger', row.overdueCount, 'overdue deadline'),
-  ...createCountFlag('danger', row.seriousInfringementCount, 'serious infringement'),
+  ...createCountFlag('danger', row.seriousInfringementCount, `serious ${terms.infringement}`),
   ...createFlag('warning', 'Out of drive time', row.isOutOfHours),
   ...createFlag('warning', 'Not synced lately', row.isStale),
-  ...createCountFlag('warning', row.minorInfringementCount, 'minor infringement'),
+  ...createCountFlag('warning', row.minorInfringementCount, `minor ${terms.infringement}`),
   ...createCountFlag('warning', row.openDefectCount, 'open defect'),
   ...createCountFlag('warning', row.dueSoonCount, 'deadline due soon', 'deadlines due soon'),
   ...createFlag('warning', 'Hours log incomplete', row.isUnconfirmed),

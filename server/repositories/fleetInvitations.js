@@ -80,3 +80,7 @@ export async function deleteInvitation(database, fleetId, id) {
 
 export const deleteInvitationsByEmail = (database, email) =>
   database.query('delete from fleet_invitations where email = $1', [email]);
+
+/** The owner has a month to see that an invitation expired. Then its address is removed. */
+export const deleteOldInvitations = (database) =>
+  database.query(`delete from fleet_invitations where expires_at < now() - interval '30 days'`);

@@ -87,11 +87,18 @@ export const listFleetInspections = (database, fleetId, { start, end }) =>
 export const deleteExpiredInspections = (database) =>
   database.query('delete from retained_inspections where get_retention_end(region, at) <= now()');
 
+/** An invoiced job is paid when its invoice is. */
 export const listDriverJobs = (database, driver, cursor) =>
   queryRecordPage(
     database,
-    `select *, row_number() over (order by created_at, id) as cursor
-     from fleet_jobs where fleet_id = $1 and user_id = $2`,
+    `select id, ref, broker_name, pickup, "drop", rate, currency, cost_sheet, state, created_at,
+       started_at, closed_at, is_cancelled, cancellation_fee, cancellation_costs, corrected_rate,
+       corrected_costs, row_number() over (order by created_at, id) as cursor,
+       case when invoice_id is null then job.paid_on else invoiced.paid_on end as paid_on
+     from fleet_jobs as job
+     left join invoiced_records as invoiced
+       on (invoiced.fleet_id, invoiced.user_id, kind, record_id) = ($1, $2, 'job', id)
+     where job.fleet_id = $1 and job.user_id = $2`,
     [driver.fleetId, driver.userId],
     cursor,
   );

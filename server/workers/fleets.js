@@ -1,3 +1,4 @@
+import { deleteOldInvitations } from '../repositories/fleetInvitations.js';
 import { deleteExpiredInspections } from '../repositories/fleetRecords.js';
 import { sendInvitation } from '../services/fleet/invitations.js';
 import { refreshDriverSummary, refreshOutdatedSummaries } from '../services/fleet/summaries.js';
@@ -13,5 +14,10 @@ export const fleetTasks = [
     name: 'deleteExpiredInspections',
     run: ({ pool }) => deleteExpiredInspections(pool),
     schedule: '20 3 * * *',
+  },
+  {
+    name: 'deleteOldInvitations',
+    run: ({ pool }) => deleteOldInvitations(pool),
+    schedule: '25 3 * * *',
   },
 ];

@@ -3,6 +3,7 @@ import {
   CURRENCY_SYMBOLS,
   formatDay,
   formatJobRoute,
+  formatMoney,
   jobCorrectionSchema,
 } from '@haulworthy/domain';
 import { compact } from 'es-toolkit';
@@ -24,6 +25,7 @@ function CorrectionDialog({ driverId, job, onClose }) {
     rate: correctedRate ?? '',
     costs: correctedCosts ?? '',
   });
+  const formatHint = (amount) => amount && `Driver’s figure: ${formatMoney(amount, job.currency)}`;
   const unit = CURRENCY_SYMBOLS[job.currency];
   return (
     <FormDialog
@@ -39,13 +41,13 @@ function CorrectionDialog({ driverId, job, onClose }) {
         name="rate"
         label={job.isCancelled ? 'Cancellation fee' : 'Rate'}
         unit={unit}
-        placeholder={correctedRate ? undefined : revenue}
+        hint={formatHint(!correctedRate && revenue)}
       />
       <NumberField
         name="costs"
         label="Total costs"
         unit={unit}
-        placeholder={correctedCosts ? undefined : costs}
+        hint={formatHint(!correctedCosts && costs)}
       />
     </FormDialog>
   );

@@ -2,6 +2,7 @@ import { formatSyncAge } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
+import { SearchBox } from '../../components/form/SearchBox.js';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import { AppText, Button, Card, EmptyState, ListRow } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
@@ -10,7 +11,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { formatDriverStatus } from './describeDriver.js';
 import { FlagBadges } from './FlagBadges.js';
 import { FleetTotals } from './FleetTotals.js';
-import { SearchBox } from './SearchBox.js';
 
 export function DriverState({ driver, query }) {
   const now = useNow();
@@ -48,7 +48,7 @@ export function DriverList({ header }) {
           {header}
           {totals && !search && <FleetTotals totals={totals} />}
           <NotificationPermissionBanner subject="alerts of unsafe defects" />
-          {!isFleetEmpty && <SearchBox onSearch={setSearch} />}
+          {!isFleetEmpty && <SearchBox placeholder="Driver or vehicle" onSearch={setSearch} />}
         </>
       }
       renderItem={(driver) => (

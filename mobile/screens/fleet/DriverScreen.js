@@ -26,7 +26,8 @@ const RECORD_LINKS = [
 ];
 
 function ComplianceCards({ driver }) {
-  const { region } = useSettings().settings;
+  const { settings, terms } = useSettings();
+  const { region } = settings;
   const today = useToday();
   const { uninspectedDates, infringements, deadlines, limits, timeZone } = driver;
   const format = { region, timeZone };
@@ -40,7 +41,7 @@ function ComplianceCards({ driver }) {
         />
       )}
       {infringements.length > 0 && (
-        <Card title="Infringements in 28 days">
+        <Card title={`Recent ${terms.infringement}s`}>
           {infringements.map((infringement) => (
             <InfringementRow key={infringement.id} infringement={infringement} format={format} />
           ))}

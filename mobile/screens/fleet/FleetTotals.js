@@ -1,6 +1,7 @@
 import { formatCount, formatNumber } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Badge, Banner, Card, Row, Stack } from '../../components/ui/index.js';
+import { useSettings } from '../../hooks/useSettings.js';
 
 function listTotalBadges(totals) {
   const { driverCount, urgentCount, compliantCount } = totals;
@@ -29,11 +30,12 @@ function DefectsBanner({ totals: { offRoadCount, openDefectCount } }) {
 }
 
 export function FleetTotals({ totals }) {
+  const { terms } = useSettings();
+  const infringementsText = formatCount(totals.infringementCount, terms.infringement);
   const details = [
     `${formatNumber(totals.drivingCount)} driving`,
     formatCount(totals.vehicleCount, 'vehicle'),
     formatCount(totals.overdueCount, 'overdue deadline'),
-    `${formatCount(totals.infringementCount, 'infringement')} in 28 days`,
   ];
   return (
     <>
@@ -47,7 +49,7 @@ export function FleetTotals({ totals }) {
               ))}
             </Row>
             <AppText variant="caption" color="muted">
-              {details.join(' · ')}
+              {`${details.join(' · ')}\n${infringementsText} in 28 days`}
             </AppText>
           </Stack>
         </Card>

@@ -1,13 +1,13 @@
 import { VEHICLE_TYPE_LABELS } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { SearchBox } from '../../components/form/SearchBox.js';
 import { Button, Card, EmptyState, ListRow } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { useFleetVehicles } from '../../hooks/useFleetDashboard.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { getVehicleIcon } from '../vehicles/describeVehicle.js';
 import { FlagBadges } from './FlagBadges.js';
-import { SearchBox } from './SearchBox.js';
 
 export function VehicleList({ header }) {
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ export function VehicleList({ header }) {
       header={
         <>
           {header}
-          <SearchBox onSearch={setSearch} />
+          <SearchBox placeholder="Driver or vehicle" onSearch={setSearch} />
         </>
       }
       renderItem={(vehicle) => (
