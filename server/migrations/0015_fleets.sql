@@ -200,6 +200,10 @@ returns boolean language sql stable as $$
   where user_id = author_id and id = record_id and collection = collection_name
 $$;
 
+create index on repairs (defect_id);
+create index on repair_reviews (defect_id);
+create index on defects (id);
+
 create view fleet_repairs as
 select fleet_id, user_id, id, defect_id, outcome, description, repairer_name, repaired_at, at,
   signature_file_id

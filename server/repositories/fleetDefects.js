@@ -1,22 +1,48 @@
 import { queryRow, queryRows } from '../database/queries.js';
-import { queryRecords } from './fleetRecords.js';
+import { queryRecords, selectFromView } from './fleetRecords.js';
 import { describeTable } from './records.js';
 
-/** Returns `{ defects, repairs, repairReviews }` that `viewerId` may see, in one fleet or in all. */
-export async function readSharedDefectRecords(database, viewerId, fleetId) {
-  function listRecords(collectionName) {
-    const { table, columnList } = describeTable(collectionName);
-    return queryRecords(
-      database,
-      `select distinct id, ${columnList}, user_id = viewer_id as is_own from shared_${table}
-       where viewer_id = $1 and fleet_id = coalesce($2, fleet_id)`,
-      [viewerId, fleetId],
-    );
-  }
+/** Returns the argument of `joinDefectRecords` for the owner of `fleetId`. */
+export async function readFleetDefectRecords(database, fleetId) {
+  const listRecords = (collectionName) =>
+    queryRecords(database, `${selectFromView(collectionName)} where fleet_id = $1`, [fleetId]);
   return {
     defects: await listRecords('defects'),
     repairs: await listRecords('repairs'),
     repairReviews: await listRecords('repairReviews'),
+  };
+}
+
+const buildUnsignedCondition = (view) => `(fleet_id, id) not in (
+  select fleet_id, defect_id from ${view}
+  where at < $2 and fleet_id in (select fleet_id from fleet_periods where user_id = $1)
+)`;
+
+/**
+ * Returns the argument of `joinDefectRecords` for `viewerId`. It leaves out other users' defects
+ * that had their repair, and in `reviewRegions` their review, before the instant `since`.
+ */
+export async function readSharedDefectRecords(database, viewerId, { since, reviewRegions }) {
+  function listRecords(collectionName, condition, values) {
+    const { table, columnList } = describeTable(collectionName);
+    return queryRecords(
+      database,
+      `select distinct id, ${columnList}, user_id = viewer_id as is_own from shared_${table}
+       where viewer_id = $1 and (${condition}) order by id`,
+      [viewerId, ...values],
+    );
+  }
+  const defects = await listRecords(
+    'defects',
+    `user_id = $1 or ${buildUnsignedCondition('fleet_repairs')}
+     or region = any($3) and ${buildUnsignedCondition('fleet_repair_reviews')}`,
+    [since, reviewRegions],
+  );
+  const defectIds = defects.map(({ id }) => id);
+  return {
+    defects,
+    repairs: await listRecords('repairs', 'defect_id = any($2)', [defectIds]),
+    repairReviews: await listRecords('repairReviews', 'defect_id = any($2)', [defectIds]),
   };
 }
 

@@ -13,7 +13,7 @@ async function queryRecordPage(database, sql, values, cursor) {
   return { ...page, items: page.items.map(omitEmptyFields) };
 }
 
-function selectFromView(collectionName) {
+export function selectFromView(collectionName) {
   const { table, columnList } = describeTable(collectionName);
   return `select id, ${columnList} from fleet_${table}`;
 }

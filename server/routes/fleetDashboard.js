@@ -85,7 +85,7 @@ export function createFleetDashboardRouter(dependencies) {
 
   router.get('/fleet/drivers/:id/reports/:reportId', requireDriver, async (request, response) => {
     const reportId = parseIdParameter(request, 'reportId');
-    response.json(await getDriverReport(dependencies, request.fleet, request.driver, reportId));
+    response.json(await getDriverReport(dependencies, request.driver, reportId));
   });
 
   router.get(

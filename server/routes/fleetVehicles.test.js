@@ -98,6 +98,15 @@ test('the owner’s repair puts the truck back on the road and shows on the repo
   assert.equal((await driver.http.get(`/files/${repair.signatureFileId}`)).status, 200);
 });
 
+test('an old repaired defect reaches other drivers only while it needs a review', async () => {
+  for (const [region, expectedCount] of Object.entries({ UK_EU: 0, US: 1 })) {
+    const { owner, driver } = await createFleet(backend, { region });
+    const at = subtractHours(30 * 24);
+    await pushRepair(owner, (await pushReport(owner, { at, defect: {} })).defect, { at });
+    assert.equal((await getShared(driver)).defects.length, expectedCount, region);
+  }
+});
+
 test('a stranger who reuses the id of a fleet vehicle affects and sees nothing', async () => {
   const { owner, driver } = await createFleet(backend);
   const { photoFileId } = await pushReport(driver, { defect: { isSafeToDrive: true } });

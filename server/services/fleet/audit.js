@@ -1,7 +1,7 @@
 import { formatAuditCsv, joinDefectRecords, toDateTime, toInstant } from '@haulworthy/domain';
 import { sortBy } from 'es-toolkit';
 import { createFieldError } from '../../httpError.js';
-import { readSharedDefectRecords } from '../../repositories/fleetDefects.js';
+import { readFleetDefectRecords } from '../../repositories/fleetDefects.js';
 import { listFleetDrivers } from '../../repositories/fleetMemberships.js';
 import { listFleetInspections } from '../../repositories/fleetRecords.js';
 import { listDriverDays } from './hours.js';
@@ -11,7 +11,7 @@ const MAX_DRIVER_DAY_COUNT = 31_000;
 
 async function listRepairs(database, fleet, { start, end }) {
   const isInRange = (record) => record?.at >= start && record.at < end;
-  const records = await readSharedDefectRecords(database, fleet.ownerId, fleet.id);
+  const records = await readFleetDefectRecords(database, fleet.id);
   return joinDefectRecords(records).filter(
     (defect) => isInRange(defect) || isInRange(defect.repair),
   );

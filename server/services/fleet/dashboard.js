@@ -12,7 +12,7 @@ import {
 } from '@haulworthy/domain';
 import { groupBy, omit, orderBy, pick } from 'es-toolkit';
 import { HttpError } from '../../httpError.js';
-import { listOpenDefects, readSharedDefectRecords } from '../../repositories/fleetDefects.js';
+import { listOpenDefects, readFleetDefectRecords } from '../../repositories/fleetDefects.js';
 import { findDriverReport } from '../../repositories/fleetRecords.js';
 import {
   findDriverRow,
@@ -102,10 +102,10 @@ async function getInspection(database, driver, inspectionId) {
   return inspection;
 }
 
-export async function getDriverReport({ pool }, fleet, driver, inspectionId) {
+export async function getDriverReport({ pool }, driver, inspectionId) {
   const inspection = await getInspection(pool, driver, inspectionId);
   const links = await listVehicleLinks(pool, driver);
-  const records = await readSharedDefectRecords(pool, fleet.ownerId, fleet.id);
+  const records = await readFleetDefectRecords(pool, driver.fleetId);
   // The report has the id of a merged vehicle as the driver knew it.
   const toReportVehicleId = (id) =>
     inspection.vehicles.find((vehicle) =>

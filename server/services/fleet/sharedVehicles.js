@@ -1,11 +1,12 @@
 // What a phone stores of its fleet for use offline.
 import {
+  CHECKLISTS,
   DAY_MS,
   findLatestOdometer,
-  isDefectOpen,
   joinDefectRecords,
   listVehicleMatches,
-  needsRepairReview,
+  REGIONS,
+  toInstant,
 } from '@haulworthy/domain';
 import { compact, keyBy, omit } from 'es-toolkit';
 import { createFieldError, HttpError } from '../../httpError.js';
@@ -23,6 +24,7 @@ import {
 import { enqueueSummaryRefresh, refreshOpenDefects } from './updates.js';
 
 const RECENT_REPAIR_MS = 7 * DAY_MS;
+const REVIEW_REGIONS = REGIONS.filter((region) => CHECKLISTS[region].requiresRepairReview);
 
 export async function getCurrentMembership(database, userId) {
   const membership = await findCurrentMembership(database, userId);
@@ -39,11 +41,13 @@ async function listVehiclesWithOdometers(database, fleetId) {
   });
 }
 
-const isDefectRelevant = (defect) =>
-  defect.isOwn ||
-  isDefectOpen(defect) ||
-  needsRepairReview(defect) ||
-  Date.now() - Date.parse((defect.review ?? defect.repair).at) < RECENT_REPAIR_MS;
+async function listSharedDefects(database, userId) {
+  const options = {
+    since: toInstant(Date.now() - RECENT_REPAIR_MS),
+    reviewRegions: REVIEW_REGIONS,
+  };
+  return joinDefectRecords(await readSharedDefectRecords(database, userId, options));
+}
 
 /** A vehicle that the user has merged has their own id throughout, so the phone needs no mapping. */
 export async function getSharedVehicles({ pool }, userId) {
@@ -69,8 +73,7 @@ export async function getSharedVehicles({ pool }, userId) {
     }
   }
 
-  const records = await readSharedDefectRecords(pool, userId);
-  const defects = joinDefectRecords(records).filter(isDefectRelevant);
+  const defects = await listSharedDefects(pool, userId);
   return {
     memberships: memberships.filter(({ fleetId }) => fleetId !== ownedFleet?.id),
     vehicles,
