@@ -51,6 +51,24 @@ test('the week is unconfirmed until the opening balance is given', () => {
   assert.equal(checkSteps('drive 1', { openingBalance: {} }).remainingTimes.isUnconfirmed, false);
 });
 
+for (const rule of ['eu_daily_driving', 'eu_daily_rest']) {
+  test(`${rule} is unconfirmed while the exceptions used before the log are unknown`, () => {
+    assert.equal(getLimit(rule, 'drive 1').isUnconfirmed, true);
+  });
+}
+
+test('the time from the set-up to the first entry is a gap', () => {
+  const logStart = '2027-01-01T06:00:00.000Z';
+  assert.deepEqual(checkSteps('drive 1', { openingBalance: { logStart } }).gaps, [
+    { start: logStart, end: MONDAY_MORNING },
+  ]);
+});
+
+test('a first entry minutes after the set-up leaves no gap', () => {
+  const openingBalance = { logStart: '2027-01-04T05:55:00.000Z' };
+  assert.deepEqual(checkSteps('drive 1', { openingBalance }).gaps, []);
+});
+
 test('a declared daily rest starts the shift before the first entry', () => {
   const openingBalance = { dailyRestEnd: '2027-01-04T04:00:00Z' };
   assert.equal(getLimit('eu_daily_rest', 'drive 1', { openingBalance }).remainingMinutes, 12 * 60);

@@ -18,10 +18,10 @@ function findEditError(stored, edited) {
   return 'A logged entry can only be changed by a correction with a reason.';
 }
 
-/** Two phones ended one entry at different times. Driving beyond the stored end is kept. */
+/** Two phones ended one entry at different times. Duty beyond the stored end is kept. */
 function resolveConflict(local, stored) {
-  const isLongerDrive = local.status === 'drive' && Date.parse(local.end) > Date.parse(stored.end);
-  return isLongerDrive ? [{ ...local, start: stored.end }] : [];
+  const isLongerDuty = local.status !== 'rest' && Date.parse(local.end) > Date.parse(stored.end);
+  return isLongerDuty ? [{ ...local, start: stored.end }] : [];
 }
 
 export const hoursCollections = [

@@ -5,11 +5,11 @@ import { RULES } from './catalogue.js';
 import { hasOverlap } from './spans.js';
 
 // Directive 2006/22/EC, Annex III.
-const BANDS_BY_GRAVITY = ['MSI', 'VSI', 'SI'];
+const BANDS_BY_SEVERITY = ['MSI', 'VSI', 'SI'];
 
-/** Returns the gravest band whose threshold satisfies `isReached`. */
+/** Returns the most severe band whose threshold satisfies `isReached`. */
 export const findBand = (thresholds, isReached) =>
-  BANDS_BY_GRAVITY.find((band) => band in thresholds && isReached(thresholds[band])) ?? 'MI';
+  BANDS_BY_SEVERITY.find((band) => band in thresholds && isReached(thresholds[band])) ?? 'MI';
 
 export const getExcessBand = (totalMs, thresholdHours) =>
   findBand(thresholdHours, (hours) => totalMs >= hours * HOUR_MS);
@@ -31,8 +31,8 @@ function gradeFinding({ rule, excessMs, officialBand = null }) {
     const usBand = getUsBand(excessMs);
     return { officialBand: usBand, isSerious: usBand !== 'nominal' };
   }
-  const isGrave = officialBand ? officialBand !== 'MI' : excessMs >= HOUR_MS;
-  return { officialBand, isSerious: isGrave || rule === 'eu_break' };
+  const isSerious = officialBand ? officialBand !== 'MI' : excessMs >= HOUR_MS;
+  return { officialBand, isSerious: isSerious || rule === 'eu_break' };
 }
 
 export function toInfringement(log, finding) {

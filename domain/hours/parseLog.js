@@ -4,10 +4,14 @@ import { findPeriodAt, listRulePeriods } from './rulePeriods.js';
 import { listActivities, listGaps, listMatchingSpans, listSegments } from './timeline.js';
 import { RULE_SETS } from './vocabulary.js';
 
+// The first entry may follow the set-up by this long without leaving a gap.
+const SETUP_TOLERANCE_MS = 15 * MINUTE_MS;
+
 const parseInstant = (instant) => (instant ? Date.parse(instant) : undefined);
 
 function parseOpeningBalance({ days = [], ...balance } = {}) {
   return {
+    logStart: parseInstant(balance.logStart),
     dailyRestEnd: parseInstant(balance.dailyRestEnd),
     weeklyRestEnd: parseInstant(balance.weeklyRestEnd),
     weeklyRestMs: balance.weeklyRestMinutes && balance.weeklyRestMinutes * MINUTE_MS,
@@ -18,6 +22,11 @@ function parseOpeningBalance({ days = [], ...balance } = {}) {
       workMs: (driveMinutes + otherMinutes) * MINUTE_MS,
     })),
   };
+}
+
+function getLogStart({ dailyRestEnd, logStart }, firstEntryStart) {
+  if (dailyRestEnd !== undefined) return Math.min(dailyRestEnd, firstEntryStart);
+  return firstEntryStart - logStart > SETUP_TOLERANCE_MS ? logStart : firstEntryStart;
 }
 
 /** Computes once what every rule reads. `input` is the argument of `checkHours`. */
@@ -31,10 +40,12 @@ export function parseLog({ timeZone = 'UTC', multiManning = false, ...input }) {
 
   const opening = parseOpeningBalance(input.openingBalance);
   const firstEntryStart = segments[0]?.start ?? now;
-  const start = Math.min(firstEntryStart, opening.dailyRestEnd ?? now);
+  const start = getLogStart(opening, firstEntryStart);
   const activities = listActivities(segments, start, now);
   // The driver declared that a shift began before the first entry.
-  if (start < firstEntryStart) activities.unshift({ status: 'other', start, end: start });
+  if (opening.dailyRestEnd < firstEntryStart) {
+    activities.unshift({ status: 'other', start, end: start });
+  }
 
   const markedSegments = segments.filter(
     ({ entry }) => multiManning || entry.statusQualifier || entry.details || entry.multiManning,

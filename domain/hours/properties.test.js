@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sortBy, sumBy } from 'es-toolkit';
+import { omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { DateTime, Settings } from 'luxon';
 import { addMinutes, buildLog, MONDAY_MORNING } from '../../tests/support/hours.js';
@@ -91,65 +91,90 @@ test('the order of overlapping entries changes nothing', () => {
   fc.assert(property, OPTIONS);
 });
 
-/** Sums the excess, under the rules that limit driving, after `minutes` more of driving. */
-function sumExcessAfterDriving(input, minutes) {
-  const now = addMinutes(input.now, minutes);
-  const entries = [...input.entries, { id: 'more', status: 'drive', start: input.now }];
-  const { infringements } = checkHours({ ...input, entries, now });
-  // These are judged when a shift or a week ends, whether or not the driver is then driving.
-  const isJudgedLater = ({ rule, explanation }) =>
-    ['wt_break_total', 'eu_weekly_rest_compensation'].includes(rule) ||
-    explanation.startsWith('Any two weeks');
-  return sumBy(
-    infringements.filter(
-      (infringement) => !isJudgedLater(infringement) && !infringement.isProvisional,
-    ),
-    ({ excessMinutes }) => excessMinutes,
+/** Moves `now` back by up to four days, so that it also falls inside daily and weekly rests. */
+const truncatedInput = fc
+  .tuple(defineInput(0, 6), fc.noBias(fc.nat(4 * 24 * 60)))
+  .map(([input, minutes]) => {
+    const now = addMinutes(input.now, -minutes);
+    const entries = input.entries
+      .filter(({ start }) => start < now)
+      .map((entry) => ({ ...entry, end: entry.end < now ? entry.end : now }));
+    return { ...input, entries, now };
+  });
+
+/** A US drive is followed by a reset, which decides every outstanding sleeper pair. */
+function listInfringementsAfterDriving(input, minutes) {
+  const resetHours = input.ruleSet.startsWith('us_') ? 10 : 0;
+  const { entries, now } = buildLog(`drive 0:${minutes}, rest ${resetHours}`, input.now);
+  return checkHours({ ...input, entries: [...input.entries, ...entries], now }).infringements;
+}
+
+/** Returns the infringements that appear or grow when a drive lasts `toMinutes`, not `fromMinutes`. */
+function listAddedInfringements(input, fromMinutes, toMinutes) {
+  const earlier = listInfringementsAfterDriving(input, fromMinutes);
+  return listInfringementsAfterDriving(input, toMinutes).filter(
+    ({ id, excessMinutes }) =>
+      !earlier.some((other) => other.id === id && other.excessMinutes >= excessMinutes),
   );
 }
 
 test('driving exactly the time left adds no infringement', () => {
-  const property = fc.property(shortInput, (input) => {
+  const property = fc.property(truncatedInput, (input) => {
     const { driveMinutes } = checkHours(input).remainingTimes;
-    assert.ok(sumExcessAfterDriving(input, driveMinutes) <= sumExcessAfterDriving(input, 0));
+    // Compensation has its own warning, hours before the end of the week in which it is due.
+    const isDueLater = ({ rule, at }) => rule === 'eu_weekly_rest_compensation' && at > input.now;
+    const added = listAddedInfringements(input, 0, driveMinutes);
+    assert.deepEqual(
+      added.filter((infringement) => !isDueLater(infringement)),
+      [],
+    );
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, { ...OPTIONS, numRuns: 600 });
 });
 
 test('driving one minute more than the time left adds one', () => {
-  const property = fc.property(shortInput, (input) => {
-    const { driveMinutes } = checkHours(input).remainingTimes;
-    fc.pre(driveMinutes > 0);
-    const listInfringementsAfter = (minutes) =>
-      checkHours({
-        ...input,
-        entries: [...input.entries, { id: 'more', status: 'drive', start: input.now }],
-        now: addMinutes(input.now, minutes),
-      }).infringements.map(({ id, isProvisional }) => `${id}/${isProvisional}`);
-    const atLimit = listInfringementsAfter(driveMinutes);
-    assert.ok(listInfringementsAfter(driveMinutes + 1).some((key) => !atLimit.includes(key)));
+  const property = fc.property(truncatedInput, (input) => {
+    // During a ferry rest the time left assumes that the rest is completed, so it can be too low.
+    const dayAgo = addMinutes(input.now, -24 * 60);
+    const entries = input.entries.map((entry) =>
+      entry.statusQualifier === 'ferry' && entry.end > dayAgo
+        ? omit(entry, ['statusQualifier'])
+        : entry,
+    );
+    const { driveMinutes } = checkHours({ ...input, entries }).remainingTimes;
+    assert.notDeepEqual(
+      listAddedInfringements({ ...input, entries }, driveMinutes, driveMinutes + 1),
+      [],
+    );
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, { ...OPTIONS, numRuns: 600 });
 });
 
 test('the months loaded at start-up give the same remaining times as the whole log', () => {
   const { startupMonthCount } = getCollection('dutyEntries');
-  const property = fc.property(defineInput(45, 55), ({ ruleSet, timeZone, entries, now }) => {
+  const periodStart = fc.constantFrom(undefined, '2027-01-04', '2027-04-05');
+  const property = fc.property(defineInput(45, 55), periodStart, (input, agreedPeriodStart) => {
+    const { ruleSet, timeZone, entries, now } = input;
     const firstMonth = DateTime.fromISO(now, { zone: 'utc' })
       .minus({ months: startupMonthCount - 1 })
       .toFormat('yyyy-MM');
-    const ruleChanges = [{ id: 'rules', effectiveFrom: entries[0].start, ruleSet, timeZone }];
+    const logStart = entries[0].start;
+    const ruleChanges = [
+      { id: 'rules', effectiveFrom: logStart, ruleSet, timeZone, agreedPeriodStart },
+    ];
+    const openingBalance = { logStart, days: [] };
     const dutyLog = {
       entries: entries.filter(({ start }) => start >= firstMonth),
       ruleChanges,
+      openingBalance,
       settings: { region: ruleSet.startsWith('us_') ? 'US' : 'UK_EU', timeZone },
     };
     assert.deepEqual(
       checkHours(toHoursInput(dutyLog, now)).remainingTimes,
-      checkHours({ ruleChanges, entries, now }).remainingTimes,
+      checkHours({ ruleChanges, openingBalance, entries, now }).remainingTimes,
     );
   });
-  fc.assert(property, { ...OPTIONS, numRuns: OPTIONS.numRuns / 10 });
+  fc.assert(property, { ...OPTIONS, numRuns: 40 });
 });
 
 test('the time zone of the phone changes nothing', (context) => {

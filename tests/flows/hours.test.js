@@ -143,7 +143,7 @@ test('a removed entry leaves unlogged time and stays on record', async () => {
 test('multi-manning lengthens the shift', async () => {
   await openHours('drive 2');
   await press('Multi-manning');
-  await expectLabel('End of shift: 19 h left');
+  await expectLabel('End of shift: 19 h left, unconfirmed');
 });
 
 test('new rules leave a past infringement', async () => {

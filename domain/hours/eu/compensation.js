@@ -16,36 +16,36 @@ const DUE_WEEK_COUNT = 3;
 // How many weeks on each side of a rest decide where it is counted.
 const CONTEXT_WEEK_COUNT = 2;
 
-function listNearbyCredits({ credits, surplusCredits }, credit) {
-  const { start } = UTC_CALENDAR.getWeek(credit.firstWeek - CONTEXT_WEEK_COUNT);
-  const { end } = UTC_CALENDAR.getWeek(credit.lastWeek + CONTEXT_WEEK_COUNT);
-  return listOverlapping(credits, start, end).filter((other) => !surplusCredits.has(other));
+function listNearbyPeriods({ periods, surplusPeriods }, period) {
+  const { start } = UTC_CALENDAR.getWeek(period.firstWeek - CONTEXT_WEEK_COUNT);
+  const { end } = UTC_CALENDAR.getWeek(period.lastWeek + CONTEXT_WEEK_COUNT);
+  return listOverlapping(periods, start, end).filter((other) => !surplusPeriods.has(other));
 }
 
-/** True if more pairs of weeks fail when `replacements` stand in for `credit`. */
-function addsFailure(ledger, credit, replacements) {
-  const credits = listNearbyCredits(ledger, credit);
+/** True if more pairs of weeks fail when `replacements` stand in for `period`. */
+function addsFailure(context, period, replacements) {
+  const periods = listNearbyPeriods(context, period);
   const countFailures = (candidates) =>
     countFailedPairs(
-      ledger.log,
+      context.log,
       candidates,
-      credit.firstWeek - CONTEXT_WEEK_COUNT,
-      credit.lastWeek + CONTEXT_WEEK_COUNT,
+      period.firstWeek - CONTEXT_WEEK_COUNT,
+      period.lastWeek + CONTEXT_WEEK_COUNT,
     );
   const failureCount = countFailures(
-    credits.flatMap((other) => (other === credit ? replacements : other)),
+    periods.flatMap((other) => (other === period ? replacements : other)),
   );
-  return failureCount > 0 && failureCount > countFailures(credits);
+  return failureCount > 0 && failureCount > countFailures(periods);
 }
 
 /**
- * True if the weeks around `credit` pass without it, with every rest counted where it starts, or
- * every rest where it ends. Mixing the two would make each weekend across Sunday look spare.
+ * True if the weeks around `period` pass without it, with every rest counted where it starts, or
+ * every rest where it ends. Mixing the two would make each weekend across Sunday a surplus.
  */
-function isSurplus(ledger, credit) {
-  const others = listNearbyCredits(ledger, credit).filter((other) => other !== credit);
+function isSurplus(context, period) {
+  const others = listNearbyPeriods(context, period).filter((other) => other !== period);
   return ['firstWeek', 'lastWeek'].some((side) =>
-    [credit[side] - 1, credit[side]].every((week) =>
+    [period[side] - 1, period[side]].every((week) =>
       satisfiesWeekPair(others.filter((other) => other[side] === week || other[side] === week + 1)),
     ),
   );
@@ -54,131 +54,141 @@ function isSurplus(ledger, credit) {
 const getDue = (weekIndex) => UTC_CALENDAR.getWeek(weekIndex + DUE_WEEK_COUNT).end;
 
 /** `latestDue` is later than `due` for a rest that could be counted in the later of two weeks. */
-const createDebt = (credit) => ({
-  credit,
-  due: getDue(credit.firstWeek),
-  latestDue: getDue(credit.lastWeek),
-  owedMs: REGULAR_WEEKLY_REST_MS - credit.restMs,
+const createReduction = (period) => ({
+  period,
+  due: getDue(period.firstWeek),
+  latestDue: getDue(period.lastWeek),
+  owedMs: REGULAR_WEEKLY_REST_MS - period.restMs,
   isConsecutive: false,
 });
 
 /** After reduced rests in two weeks in a row, abroad, both are due with the next weekly rest. */
-function markConsecutiveDebts({ log, credits, surplusCredits }, debts) {
-  for (const [index, second] of debts.slice(1).entries()) {
-    const first = debts[index];
-    const between = listOverlapping(credits, first.credit.start, second.credit.end);
-    if (between.some((credit) => credit.isRegular)) continue;
-    const next = listOverlapping(credits, second.credit.end, second.due).find(
-      (credit) => !surplusCredits.has(credit) && !credit.rest.isOngoing,
+function markConsecutiveReductions({ log, periods, surplusPeriods }, reductions) {
+  for (const [index, second] of reductions.slice(1).entries()) {
+    const first = reductions[index];
+    const between = listOverlapping(periods, first.period.start, second.period.end);
+    if (between.some((period) => period.isRegular)) continue;
+    const next = listOverlapping(periods, second.period.end, second.due).find(
+      (period) => !surplusPeriods.has(period) && !period.rest.isOngoing,
     );
-    for (const debt of [first, second]) {
-      debt.isConsecutive = true;
-      if (!next || !log.getRulesAt(second.credit.end).isInternational) continue;
-      debt.due = Math.min(debt.due, next.rest.end);
-      debt.latestDue = Math.min(debt.latestDue, next.rest.end);
+    for (const reduction of [first, second]) {
+      reduction.isConsecutive = true;
+      if (!next || !log.getRulesAt(second.period.end).isInternational) continue;
+      reduction.due = Math.min(reduction.due, next.rest.end);
+      reduction.latestDue = Math.min(reduction.latestDue, next.rest.end);
     }
   }
 }
 
-function listDebts(ledger) {
-  const { log, credits, surplusCredits } = ledger;
-  const reducedCredits = credits.filter(
+function listReductions(context) {
+  const { log, periods, surplusPeriods } = context;
+  const reducedPeriods = periods.filter(
     ({ restMs, rest }) =>
       restMs < REGULAR_WEEKLY_REST_MS && !rest.isOngoing && log.getFamilyAt(rest.end) === 'eu',
   );
-  for (const credit of sortBy(reducedCredits, [
+  for (const period of sortBy(reducedPeriods, [
     ({ rest }) => Number(!rest.isRegularWeekly),
     'restMs',
   ])) {
     // The time beyond 45 h is a second weekly rest only where a pair of weeks needs one.
     const isUnneeded =
-      isSurplus(ledger, credit) ||
-      (credit.rest.isRegularWeekly && !addsFailure(ledger, credit, []));
-    if (isUnneeded) surplusCredits.add(credit);
+      isSurplus(context, period) ||
+      (period.rest.isRegularWeekly && !addsFailure(context, period, []));
+    if (isUnneeded) surplusPeriods.add(period);
   }
-  const debts = reducedCredits.filter((credit) => !surplusCredits.has(credit)).map(createDebt);
-  markConsecutiveDebts(ledger, debts);
-  return debts;
+  const reductions = reducedPeriods
+    .filter((period) => !surplusPeriods.has(period))
+    .map(createReduction);
+  markConsecutiveReductions(context, reductions);
+  return reductions;
 }
 
-/** Returns how much of `rest` is not needed as a daily or weekly rest, or for an earlier debt. */
-function getSpareMs(ledger, rest) {
-  const credits = listOverlapping(ledger.credits, rest.start, rest.end).filter(
-    (credit) => !ledger.surplusCredits.has(credit),
+/** Returns how much of `rest` is not needed as a daily or weekly rest, or for an earlier reduction. */
+function getSurplusMs(context, rest) {
+  const periods = listOverlapping(context.periods, rest.start, rest.end).filter(
+    (period) => !context.surplusPeriods.has(period),
   );
-  if (credits.some((credit) => !credit.isRegular) && !(rest.isOngoing && rest.isRegularWeekly))
+  if (periods.some((period) => !period.isRegular) && !(rest.isOngoing && rest.isRegularWeekly))
     return 0;
-  const neededMs = credits.length > 0 ? REGULAR_WEEKLY_REST_MS : REDUCED_DAILY_REST_MS;
-  return rest.restMs - neededMs - (ledger.paidByRest.get(rest) ?? 0);
+  const neededMs = periods.length > 0 ? REGULAR_WEEKLY_REST_MS : REDUCED_DAILY_REST_MS;
+  return rest.restMs - neededMs - (context.attachedMsByRest.get(rest) ?? 0);
 }
 
-/** Pays `debt` from a later rest if one can, and returns whether it is paid. */
-function payFromRest(ledger, { credit, due, owedMs }) {
+/** Attaches `owedMs` to the first later rest that is long enough. Returns false if there is none. */
+function attachToRest(context, { period, due, owedMs }) {
   const latestStart = due - owedMs;
-  const rests = listOverlapping(ledger.rests, credit.end, latestStart + 1);
-  const findPayer = () => rests.find((rest) => getSpareMs(ledger, rest) >= owedMs);
+  const rests = listOverlapping(context.rests, period.end, latestStart + 1);
+  const findCompensatingRest = () => rests.find((rest) => getSurplusMs(context, rest) >= owedMs);
 
-  let payer = findPayer();
-  if (!payer) {
-    const spareCredit = listOverlapping(ledger.credits, credit.end, latestStart + 1).find(
-      (other) => other.isRegular && !ledger.surplusCredits.has(other) && isSurplus(ledger, other),
+  let compensatingRest = findCompensatingRest();
+  if (!compensatingRest) {
+    const surplusPeriod = listOverlapping(context.periods, period.end, latestStart + 1).find(
+      (other) => other.isRegular && !context.surplusPeriods.has(other) && isSurplus(context, other),
     );
-    if (spareCredit) ledger.surplusCredits.add(spareCredit);
-    payer = spareCredit && findPayer();
+    if (surplusPeriod) context.surplusPeriods.add(surplusPeriod);
+    compensatingRest = surplusPeriod && findCompensatingRest();
   }
-  if (payer) ledger.paidByRest.set(payer, (ledger.paidByRest.get(payer) ?? 0) + owedMs);
-  return Boolean(payer);
+  if (compensatingRest)
+    context.attachedMsByRest.set(
+      compensatingRest,
+      (context.attachedMsByRest.get(compensatingRest) ?? 0) + owedMs,
+    );
+  return Boolean(compensatingRest);
 }
 
 /** A later reduced rest can give up its time beyond 24 h, and then owes that time itself. */
-function moveToLaterDebt(debts, { credit, due, owedMs }) {
+function moveToLaterReduction(reductions, { period, due, owedMs }) {
   const maxOwedMs = REGULAR_WEEKLY_REST_MS - REDUCED_WEEKLY_REST_MS;
-  const laterDebt = debts.find(
+  const laterReduction = reductions.find(
     (other) =>
-      other.credit.start >= credit.end &&
-      other.credit.start + owedMs <= due &&
+      other.period.start >= period.end &&
+      other.period.start + owedMs <= due &&
       other.owedMs + owedMs <= maxOwedMs,
   );
-  if (laterDebt) laterDebt.owedMs += owedMs;
-  return Boolean(laterDebt);
+  if (laterReduction) laterReduction.owedMs += owedMs;
+  return Boolean(laterReduction);
 }
 
-function payDebt(ledger, debts, debt) {
-  if (payFromRest(ledger, debt)) return true;
-  const { credit, latestDue } = debt;
-  const laterCredit = { ...credit, firstWeek: credit.lastWeek };
-  if (latestDue > debt.due && !addsFailure(ledger, credit, [laterCredit])) {
-    debt.due = latestDue;
-    if (payFromRest(ledger, debt)) return true;
+function compensateReduction(context, reductions, reduction) {
+  if (attachToRest(context, reduction)) return true;
+  const { period, latestDue } = reduction;
+  const laterPeriod = { ...period, firstWeek: period.lastWeek };
+  if (latestDue > reduction.due && !addsFailure(context, period, [laterPeriod])) {
+    reduction.due = latestDue;
+    if (attachToRest(context, reduction)) return true;
   }
-  return debt.due <= ledger.log.now && moveToLaterDebt(debts, debt);
+  return reduction.due <= context.log.now && moveToLaterReduction(reductions, reduction);
 }
 
-const createFinding = ({ credit, due, owedMs, isConsecutive }) => ({
+const createFinding = ({ period, due, owedMs, isConsecutive }) => ({
   rule: 'eu_weekly_rest_compensation',
   at: due,
-  start: credit.start,
+  start: period.start,
   end: due,
   excessMs: owedMs,
   officialBand: isConsecutive ? 'VSI' : null,
   explanation: `A weekly rest that counted as ${formatRested(REGULAR_WEEKLY_REST_MS - owedMs)} left ${formatWorked(owedMs)} to pay back. It had to be added in time, in one block, to a rest of at least 9 h.`,
 });
 
-export function checkCompensation(log, rests, credits) {
-  const ledger = { log, rests, credits, surplusCredits: new Set(), paidByRest: new Map() };
-  const debts = listDebts(ledger);
+/** `overdueMs` is the compensation past its due time that the ongoing rest can still provide. */
+export function checkCompensation(log, rests, periods) {
+  const context = { log, rests, periods, surplusPeriods: new Set(), attachedMsByRest: new Map() };
+  const reductions = listReductions(context);
   const lastRest = rests.at(-1);
   const findings = [];
   const compensation = [];
-  for (const debt of debts) {
-    if (payDebt(ledger, debts, debt)) continue;
-    const mayBePaying = lastRest.isOngoing && lastRest.start + debt.owedMs <= debt.due;
-    if (debt.due <= log.now && !mayBePaying) findings.push(createFinding(debt));
-    else
-      compensation.push({
-        minutes: Math.ceil(debt.owedMs / MINUTE_MS),
-        dueAt: toInstant(debt.due),
-      });
+  let overdueMs = 0;
+  for (const reduction of reductions) {
+    if (compensateReduction(context, reductions, reduction)) continue;
+    const { due, owedMs } = reduction;
+    const isUnderWay = lastRest.isOngoing && lastRest.start + owedMs <= due;
+    if (due <= log.now && !isUnderWay) {
+      findings.push(createFinding(reduction));
+      continue;
+    }
+    compensation.push({ minutes: Math.ceil(owedMs / MINUTE_MS), dueAt: toInstant(due) });
+    if (due <= log.now) overdueMs += owedMs;
   }
-  return { findings, allowances: { compensation } };
+  if (overdueMs > 0) overdueMs += context.attachedMsByRest.get(lastRest) ?? 0;
+  return { findings, overdueMs, allowances: { compensation } };
 }

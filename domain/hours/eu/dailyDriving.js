@@ -52,7 +52,7 @@ export function checkDailyDriving(log, shifts) {
     counts: 'drive',
     limitMs: allowance.limitMs,
     remainingMs: allowance.limitMs - driveMs,
-    since: allowance === EXTENDED ? Math.min(since, Math.max(week.start, log.start)) : since,
+    since: allowance === EXTENDED ? Math.min(since, week.start) : since,
   };
   const extensionsLeft = Math.max(0, MAX_EXTENSION_COUNT - extensionCount);
   return { findings, limits: [limit], allowances: { extensionsLeft } };

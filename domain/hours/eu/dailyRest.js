@@ -5,6 +5,7 @@ import {
   REDUCED_DAILY_REST_MS,
   REGULAR_DAILY_REST_MS,
   SPLIT_REST_FIRST_PART_MS,
+  SPLIT_REST_SECOND_PART_MS,
   REDUCED_WEEKLY_REST_MS,
 } from './restLengths.js';
 import { hasOverlap } from '../spans.js';
@@ -69,12 +70,19 @@ function listFindings(log, shifts) {
   const isAfterFerry = hasOverlap(log.listQualifiedSpans('ferry'), log.now - DAY_MS, log.now);
   if (!isAfterFerry || getCurrentRestMs(log) > 0) return findings;
   const activities = [...log.activities, { status: 'rest', start: log.now, end: log.now }];
-  const lastingFindings = listShortfalls(log, listShifts({ ...log, activities }));
+  const finalFindings = listShortfalls(log, listShifts({ ...log, activities }));
   return findings.map((finding) => {
-    if (lastingFindings.some(({ start }) => start === finding.start)) return finding;
+    if (finalFindings.some(({ start }) => start === finding.start)) return finding;
     const explanation = `${finding.explanation} Finish your ferry rest now, and this clears.`;
     return { ...finding, isProvisional: true, explanation };
   });
+}
+
+/** Reduced rests are counted from the last weekly rest. Returns -Infinity if the log has none. */
+function getWeeklyRestStart(log, shifts) {
+  const shift = shifts.findLast(({ rest }) => rest?.restMs >= REDUCED_WEEKLY_REST_MS);
+  if (shift) return shift.rest.start;
+  return shifts[0].start - log.start >= REDUCED_WEEKLY_REST_MS ? log.start : -Infinity;
 }
 
 function getLimit(log, shifts) {
@@ -85,25 +93,26 @@ function getLimit(log, shifts) {
   const deadline =
     windowEnd - (needsReduction ? REDUCED_DAILY_REST_MS : getRegularRestMs(hasFirstPart));
   // Ending this rest now would make it a reduced rest, and none is left.
-  const isBarred = restedMs >= REDUCED_DAILY_REST_MS;
-  const weeklyRest = shifts.findLast((shift) => shift.rest?.restMs >= REDUCED_WEEKLY_REST_MS)?.rest;
+  const isRestIncomplete = restedMs >= REDUCED_DAILY_REST_MS;
   return {
     rule: RULE,
     counts: 'elapsed',
     limitMs: deadline - start,
-    remainingMs: isBarred ? 0 : deadline - log.now,
-    since: needsReduction ? (weeklyRest?.start ?? log.start) : since,
+    remainingMs: isRestIncomplete ? 0 : deadline - log.now,
+    since: needsReduction ? getWeeklyRestStart(log, shifts) : since,
   };
 }
 
-function listRestOptions(log, { rest, firstPart, requiredRestMs }) {
+function listRestOptions(log, { rest, firstPart, requiredRestMs, windowEnd }) {
   const createOption = (kind, label, requiredMs, benefit, restores = RULES_RESTORED_DAILY) => {
     const outstandingMs = requiredMs - (rest?.restMs ?? getCurrentRestMs(log));
     return { kind, label, requiredMs, outstandingMs, restores, benefit };
   };
   const regularMs = getRegularRestMs(firstPart);
+  const insideMs = rest?.insideMs ?? windowEnd - log.now;
+  const maySplit = !firstPart && insideMs > SPLIT_REST_FIRST_PART_MS + SPLIT_REST_SECOND_PART_MS;
   return [
-    !firstPart &&
+    maySplit &&
       createOption(
         'splitRestPart',
         'First part of a split rest',
@@ -122,7 +131,9 @@ function listRestOptions(log, { rest, firstPart, requiredRestMs }) {
       'dailyRest',
       'Daily rest',
       regularMs,
-      'Starts a new shift with full daily driving',
+      insideMs >= regularMs
+        ? 'Starts a new shift with full daily driving'
+        : 'Starts a new shift, but began too late to count as a full rest',
     ),
   ].filter(Boolean);
 }

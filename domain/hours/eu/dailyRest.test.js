@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createChecker, getInstantAfter, repeatSteps } from '../../../tests/support/hours.js';
 
-const { checkSteps, getAllowances, getLimit, listExcessMinutes, listInfringements } =
+const { checkSteps, getAllowances, getLimit, getRestOption, listExcessMinutes, listInfringements } =
   createChecker('eu_561');
 
 const THREE_REDUCED = repeatSteps(3, 'other 10, rest 9');
@@ -91,4 +91,18 @@ test('driving on and off a ferry counts for the week and not for the day', () =>
 test('a shortfall while driving off a ferry is provisional', () => {
   const steps = 'other 11, rest 2, drive 0:20, rest:ferry 7, drive 0:20';
   assert.equal(listInfringements('eu_daily_rest', steps)[0].isProvisional, true);
+});
+
+test('of two rests of 7 to 9 h, the first already ends the daily driving', () => {
+  const steps = 'drive 6, rest 7, drive 5, rest 8, drive 1';
+  assert.deepEqual(listExcessMinutes('eu_daily_driving', steps, { multiManning: true }), []);
+});
+
+test('a split rest is offered only while both parts fit in the 24 h', () => {
+  const isOffered = (steps) => Boolean(getRestOption('splitRestPart', steps));
+  assert.deepEqual(['other 11, rest 1', 'other 12:01, rest 1'].map(isOffered), [true, false]);
+});
+
+test('11 h of rest after a shift of 14 h are not offered as a full rest', () => {
+  assert.match(getRestOption('dailyRest', 'other 14, rest 1').benefit, /too late/);
 });

@@ -26,36 +26,34 @@ function rankRest(rest, firstPart) {
   return Number(rest.restMs >= REDUCED_DAILY_REST_MS || rest.isOngoing);
 }
 
-const mayMatter = (activity, { now, ferrySpans }) =>
+const isDailyRestCandidate = (activity, { now, ferrySpans }) =>
   getLength(activity) >= SPLIT_REST_FIRST_PART_MS || activity.end === now || ferrySpans.length > 0;
 
-/** Returns the first daily rest from `startIndex`, and the short rests before it. */
+/** Returns the first daily rest from `startIndex`, and the first rest of 7 h before it. */
 function findDailyRest(context, startIndex) {
   const { activities } = context;
-  const shortEnds = [];
+  let shortEnd;
   let firstPart;
   for (let index = startIndex; index < activities.length; index += 1) {
     const activity = activities[index];
-    if (activity.status !== 'rest' || !mayMatter(activity, context)) continue;
+    if (activity.status !== 'rest' || !isDailyRestCandidate(activity, context)) continue;
 
     const earlierPart = firstPart?.end <= activity.start ? firstPart : undefined;
     const plainRest = createRest([activity], context);
     const rests = [plainRest, ...listFerryRests(context, index, earlierPart)];
     const rest = maxBy(rests, (candidate) => rankRest(candidate, earlierPart));
-    if (rankRest(rest, earlierPart) > 0) return { rest, firstPart: earlierPart, shortEnds };
+    if (rankRest(rest, earlierPart) > 0) return { rest, firstPart: earlierPart, shortEnd };
 
-    if (plainRest.restMs >= SHORT_REST_MS)
-      shortEnds.push({ rest: plainRest, firstPart: earlierPart });
+    if (plainRest.restMs >= SHORT_REST_MS) shortEnd ??= { rest: plainRest, firstPart: earlierPart };
     const part = rests.find(({ restMs }) => restMs >= SPLIT_REST_FIRST_PART_MS);
     if (part && !(firstPart?.interruptionCount <= part.interruptionCount)) firstPart = part;
   }
-  return { firstPart, shortEnds };
+  return { firstPart, shortEnd };
 }
 
 /** Returns `{ rest, firstPart }`. `rest` is absent while the shift goes on. */
 export function findShiftEnd(context, startIndex) {
-  const { rest, firstPart, shortEnds } = findDailyRest(context, startIndex);
+  const { rest, firstPart, shortEnd } = findDailyRest(context, startIndex);
   const insideMs = rest ? rest.insideMs : context.windowEnd - context.now;
-  if (insideMs >= REDUCED_DAILY_REST_MS || shortEnds.length === 0) return { rest, firstPart };
-  return maxBy(shortEnds, (shortEnd) => shortEnd.rest.insideMs);
+  return shortEnd && insideMs < REDUCED_DAILY_REST_MS ? shortEnd : { rest, firstPart };
 }

@@ -40,10 +40,10 @@ function createShift(log, ferrySpans, startIndex, since) {
   const start = activities[startIndex]?.start ?? now;
   const findEnd = (windowMs) =>
     findShiftEnd({ activities, ferrySpans, now, windowEnd: start + windowMs }, startIndex);
-  const soloEnd = findEnd(WINDOW_MS);
-  const isMultiManned = hasOverlap(log.multiMannedSpans, start, soloEnd.rest?.start ?? now);
+  const singleDriverEnd = findEnd(WINDOW_MS);
+  const isMultiManned = hasOverlap(log.multiMannedSpans, start, singleDriverEnd.rest?.start ?? now);
   const windowMs = isMultiManned ? MULTI_MANNING_WINDOW_MS : WINDOW_MS;
-  const { rest, firstPart } = isMultiManned ? findEnd(windowMs) : soloEnd;
+  const { rest, firstPart } = isMultiManned ? findEnd(windowMs) : singleDriverEnd;
   const end = rest?.start ?? now;
 
   // A rest that is under way can still turn out to be only a break, so it is included.

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createChecker, MONDAY_MORNING } from '../../../tests/support/hours.js';
 
-const { getAllowances, getLimit, listExcessMinutes, listInfringements } = createChecker('eu_561');
+const { getAllowances, getLimit, getRestOption, listExcessMinutes, listInfringements } =
+  createChecker('eu_561');
 
 /** A week from Monday 06:00 whose rest of `restHours` ends on Saturday at 06:00. */
 const buildWeek = (restHours) => `other ${120 - restHours}, rest ${restHours}, other 48`;
@@ -84,27 +85,27 @@ test('a reduced rest owes what it lacks, by the end of the third week after it',
   ]);
 });
 
-test('unpaid compensation is an infringement', () => {
+test('missed compensation is an infringement', () => {
   const steps = buildWeeks(45, 33, 45, 45, 45);
   assert.deepEqual(listExcessMinutes('eu_weekly_rest_compensation', steps), [12 * 60]);
 });
 
-test('57 h of weekly rest pay 12 h', () => {
+test('57 h of weekly rest compensate 12 h', () => {
   const steps = buildWeeks(45, 33, 45, 45, 57);
   assert.deepEqual(listExcessMinutes('eu_weekly_rest_compensation', steps), []);
 });
 
-test('compensation cannot be paid in parts', () => {
+test('compensation cannot be taken in parts', () => {
   const steps = buildWeeks(45, 33, 51, 51, 45);
   assert.deepEqual(listExcessMinutes('eu_weekly_rest_compensation', steps), [12 * 60]);
 });
 
-test('21 h of daily rest pay 12 h', () => {
+test('21 h of daily rest compensate 12 h', () => {
   const steps = `${buildWeeks(45, 33)}, other 1, rest 21, other 53, rest 45, other 48, ${buildWeeks(45, 45)}`;
   assert.deepEqual(listExcessMinutes('eu_weekly_rest_compensation', steps), []);
 });
 
-test('a second regular rest in one week pays', () => {
+test('a second regular rest in one week is compensation', () => {
   const steps = `${buildWeeks(45, 33, 45)}, other 1, rest 46, other 28, rest 45, other 48, ${buildWeek(45)}`;
   assert.deepEqual(listExcessMinutes('eu_weekly_rest_compensation', steps), []);
 });
@@ -116,4 +117,41 @@ test('an additional reduced rest owes nothing', () => {
 
 test('a long weekend owes nothing', () => {
   assert.deepEqual(getAllowances(buildWeeks(45, 72)).compensation, []);
+});
+
+test('the weekly rest is due on Sunday when two weeks still lack a regular one', () => {
+  const steps = `${buildWeeks(45, 24)}, other 96, rest 24, other 1`;
+  assert.equal(getLimit('eu_weekly_rest', steps).reachedAt, '2027-01-24T23:59:00.000Z');
+});
+
+test('no driving remains until the rest that two weeks need is regular', () => {
+  const getDriveMinutes = (duration) =>
+    getLimit(
+      'eu_weekly_rest',
+      `${buildWeeks(45, 24)}, other 96, rest 24, other 20, rest ${duration}`,
+    ).driveMinutes;
+  assert.deepEqual(['44:59', '45'].map(getDriveMinutes), [0, 144 * 60]);
+});
+
+test('after a week without a weekly rest, the next must count as two', () => {
+  const steps = `${buildWeeks(45, 45)}, other 200`;
+  assert.equal(getAllowances(steps).nextWeeklyRestMinutes, 69 * 60);
+});
+
+const REST_WITH_OVERDUE_COMPENSATION = `${buildWeeks(45, 33, 45, 45)}, other 124, rest 46`;
+
+test('no driving remains while the current rest lacks overdue compensation', () => {
+  assert.equal(getLimit('eu_weekly_rest', REST_WITH_OVERDUE_COMPENSATION).driveMinutes, 0);
+});
+
+test('overdue compensation lengthens the current weekly rest', () => {
+  assert.equal(getRestOption('weeklyRest', REST_WITH_OVERDUE_COMPENSATION).minutes, 57 * 60);
+});
+
+test('a log that begins during a weekend off counts the declared days off', () => {
+  const openingBalance = {
+    weeklyRestEnd: '2026-12-28T06:00:00Z',
+    days: [{ date: '2027-01-01', driveMinutes: 480, otherMinutes: 0 }],
+  };
+  assert.deepEqual(listExcessMinutes('eu_weekly_rest', 'drive 1', { openingBalance }), []);
 });

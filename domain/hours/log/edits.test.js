@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { getInstantAfter, MONDAY_MORNING } from '../../../tests/support/hours.js';
 import { findChangeError, findEditError } from '../../sync/changes.js';
+import { getCollection } from '../../sync/collections.js';
 import { MINUTE_MS } from '../../values/time.js';
 import {
   getReplacedDriveMinutes,
@@ -152,4 +153,12 @@ test('of two revisions in the same instant, the later stands', () => {
   log.applyPlan('1', planShiftDeclaration, MONDAY_MORNING, 'multiManning', true);
   log.applyPlan('1', planShiftDeclaration, MONDAY_MORNING, 'multiManning', false);
   assert.equal(log.listEntries()[0].details, undefined);
+});
+
+test('other work that a second phone ended later is kept', () => {
+  const createEntry = (start, end) => ({ status: 'other', ...createSpan(start, end) });
+  const { resolveConflict } = getCollection('dutyEntries');
+  assert.deepEqual(resolveConflict(createEntry('0', '3'), createEntry('0', '1')), [
+    createEntry('1', '3'),
+  ]);
 });

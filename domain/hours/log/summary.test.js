@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumBy } from 'es-toolkit';
-import { buildLog, getInstantAfter, MONDAY_MORNING } from '../../../tests/support/hours.js';
+import {
+  buildLog,
+  getInstantAfter,
+  MONDAY_MORNING,
+  repeatSteps,
+} from '../../../tests/support/hours.js';
 import { formatHoursCsv } from './csv.js';
 import { attachDayRecords } from './days.js';
 import { parseHoursText } from './durations.js';
@@ -80,6 +85,34 @@ test('a night’s rest is told of its completion, and not woken for the end of t
     dailyRest: getInstantAfter('18'),
     weeklyRest: getInstantAfter('42'),
   });
+});
+
+const getNotificationBody = (id, ...parameters) =>
+  listHoursNotifications(summarizeSteps(...parameters)).find((item) => item.id === id).body;
+
+test('a completed rest says what it gives back', () => {
+  assert.equal(
+    getNotificationBody('dailyRest', 'drive 8, rest 1', US_SETTINGS),
+    'Gives 11 h of driving within 14 h.',
+  );
+});
+
+test('a completed rest names a limit that it does not restore', () => {
+  const steps = `${repeatSteps(4, 'other 14, rest 10')}, other 12, rest 1`;
+  assert.match(getNotificationBody('dailyRest', steps, US_SETTINGS), /may come first: cycle/);
+});
+
+test('a rest that includes a gap is unconfirmed', () => {
+  assert.match(
+    getNotificationBody('dailyRest', 'drive 8, gap 3, rest 1', US_SETTINGS),
+    /^Unconfirmed/,
+  );
+});
+
+test('work is warned before compensation no longer fits', () => {
+  const buildWeek = (restHours) => `other ${120 - restHours}, rest ${restHours}, other 48`;
+  const times = getNotificationTimes([45, 33].map(buildWeek).join(', '), UK_SETTINGS);
+  assert.equal(times['compensation/0/30'], '2027-02-07T11:30:00.000Z');
 });
 
 test('the rows of a day with a clock change add up to 23 h', () => {

@@ -5,7 +5,7 @@ import { getCurrentRestMs } from '../remainingTimes.js';
 import { getLength, sumActivities } from '../spans.js';
 import { RESET_MS } from './shifts.js';
 import { choosePairing, getSecondPeriod, MIN_SLEEPER_MS } from './splitSleeper.js';
-import { STANDARD_DRIVING_MS, STANDARD_WINDOW_MS } from './stretches.js';
+import { STANDARD_DRIVING_MS, STANDARD_WINDOW_MS } from './intervals.js';
 
 const DRIVING_RULE = 'us_driving_11h';
 const WINDOW_RULE = 'us_window_14h';
@@ -25,9 +25,9 @@ function createFinding(rule, { limitMs, violation }, start) {
   return { rule, start, ...violation, explanation };
 }
 
-function listFindings(stretches) {
+function listFindings(intervals) {
   const findings = [];
-  for (const { driving, window, point } of stretches) {
+  for (const { driving, window, point } of intervals) {
     if (driving.violation) findings.push(createFinding(DRIVING_RULE, driving, point));
     if (window.violation) findings.push(createFinding(WINDOW_RULE, window, point));
   }
@@ -47,25 +47,25 @@ function listOpenShiftFindings(context, now) {
   const { pair } = bestCase.at(-1);
   if (!pair) return findings;
 
-  const lastingFindings = listFindings(bestCase);
+  const finalFindings = listFindings(bestCase);
   const remedy = `Take ${formatSecondPeriod(getSecondPeriod(pair.first))} to complete your sleeper pair, and this clears.`;
   return findings.map((finding) => {
-    const isLasting = lastingFindings.some(
+    const isFinal = finalFindings.some(
       ({ rule, at, end }) => rule === finding.rule && at < finding.end && end > finding.at,
     );
-    if (isLasting) return finding;
+    if (isFinal) return finding;
     return { ...finding, isProvisional: true, explanation: `${finding.explanation} ${remedy}` };
   });
 }
 
-function listLimits(shift, stretch) {
-  const since = stretch.previous?.pair.first.start ?? shift.since;
+function listLimits(shift, interval) {
+  const since = interval.previous?.pair.first.start ?? shift.since;
   const createLimit = (rule, counts, { limitMs, totalMs }) => {
     return { rule, counts, limitMs, remainingMs: limitMs - totalMs, since };
   };
   return [
-    createLimit(DRIVING_RULE, 'drive', stretch.driving),
-    createLimit(WINDOW_RULE, 'elapsed', stretch.window),
+    createLimit(DRIVING_RULE, 'drive', interval.driving),
+    createLimit(WINDOW_RULE, 'elapsed', interval.window),
   ];
 }
 
@@ -116,18 +116,18 @@ export function checkShiftLimits(log, shifts) {
   const adverseSpans = log.listSpans(
     (entry) => entry.statusQualifier === 'adverse' || entry.details?.adverse,
   );
-  const closedStretches = [];
+  const closedIntervals = [];
   for (const shift of shifts.slice(0, -1)) {
-    for (const stretch of choosePairing({ shift, adverseSpans }, shift.closingReset))
-      closedStretches.push(stretch);
+    for (const interval of choosePairing({ shift, adverseSpans }, shift.closingReset))
+      closedIntervals.push(interval);
   }
   const context = { shift: shifts.at(-1), adverseSpans };
   // Any later reset pairs with 7 h in the sleeper berth, so those already pause the window.
-  const currentStretch = choosePairing(context, createFutureReset(log.now, 0)).at(-1);
+  const currentInterval = choosePairing(context, createFutureReset(log.now, 0)).at(-1);
   return {
-    calculationPoint: currentStretch.point,
-    findings: [...listFindings(closedStretches), ...listOpenShiftFindings(context, log.now)],
-    limits: listLimits(context.shift, currentStretch),
+    calculationPoint: currentInterval.point,
+    findings: [...listFindings(closedIntervals), ...listOpenShiftFindings(context, log.now)],
+    limits: listLimits(context.shift, currentInterval),
     restOptions: listRestOptions(log, context.shift),
   };
 }

@@ -1,7 +1,7 @@
 // A shift is the time between two resets.
 import { HOUR_MS } from '../../values/time.js';
 import { getLength, listOverlapping } from '../spans.js';
-import { grantShortHaul } from './shortHaul.js';
+import { applyShortHaul } from './shortHaul.js';
 
 // 395.3(a)(1): any mix of off duty and sleeper berth.
 export const RESET_MS = 10 * HOUR_MS;
@@ -48,6 +48,6 @@ export function listShifts(log) {
     shift.activities.push(activity);
     if (restMs >= MIN_PAIRED_REST_MS) shift.rests.push(createRest(activity, sleeperSpans));
   }
-  grantShortHaul(log, shifts);
+  applyShortHaul(log, shifts);
   return shifts;
 }

@@ -3,7 +3,7 @@
 import { HOUR_MS } from '../../values/time.js';
 import { getLength, hasOverlap } from '../spans.js';
 import { RESTART_MS } from './cycle.js';
-import { STANDARD_WINDOW_MS } from './stretches.js';
+import { STANDARD_WINDOW_MS } from './intervals.js';
 
 const LOOKBACK_DAY_COUNT = 7;
 
@@ -18,7 +18,7 @@ const EXCEPTIONS = {
 };
 
 /** Sets `shortHaul`, as `{ windowMs, waivesBreak }`, on each of `shifts` that qualifies. */
-export function grantShortHaul(log, shifts) {
+export function applyShortHaul(log, shifts) {
   for (const [kind, exception] of Object.entries(EXCEPTIONS)) {
     const declaredSpans = log.listSpans((entry) => entry.details?.shortHaul === kind);
     if (declaredSpans.length === 0) continue;

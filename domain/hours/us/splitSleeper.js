@@ -2,7 +2,7 @@
 import { HOUR_MS } from '../../values/time.js';
 import { getLength } from '../spans.js';
 import { MIN_PAIRED_REST_MS, RESET_MS } from './shifts.js';
-import { measureStretch } from './stretches.js';
+import { measureInterval } from './intervals.js';
 
 export const MIN_SLEEPER_MS = 7 * HOUR_MS;
 
@@ -44,45 +44,45 @@ const getTimeLeft = ({ driving, window }) =>
   Math.min(driving.limitMs - driving.totalMs, window.limitMs - window.totalMs);
 
 /** FMCSA's order: the fewest and least severe violations, and then the most time left. */
-const compareStretches = (first, second) =>
+const compareIntervals = (first, second) =>
   first.violationCount - second.violationCount ||
   first.excessMs - second.excessMs ||
   getTimeLeft(second) - getTimeLeft(first) ||
   first.window.totalMs - second.window.totalMs;
 
-const findBest = (stretches) =>
-  stretches.reduce((best, stretch) => (compareStretches(stretch, best) < 0 ? stretch : best));
+const findBest = (intervals) =>
+  intervals.reduce((best, interval) => (compareIntervals(interval, best) < 0 ? interval : best));
 
-/** Returns the best stretch that ends with `pair`, or with the shift, after one of `stretches`. */
-function findBestStretch(context, stretches, pair) {
+/** Returns the best interval that ends with `pair`, or with the shift, after one of `intervals`. */
+function findBestInterval(context, intervals, pair) {
   const candidates = [];
   // No pair that ends by this calculation point can do better, as it was reached without violation.
   let legalPoint = -Infinity;
-  let index = stretches.length - 1;
+  let index = intervals.length - 1;
   for (; index >= 0 && candidates.length < MAX_PREDECESSOR_COUNT; index -= 1) {
-    const previous = stretches[index];
+    const previous = intervals[index];
     const { first, second } = previous.pair;
     if (second.end <= legalPoint) break;
     // A period pairs at most once in each direction.
     if (pair && second.start > pair.first.start) continue;
-    candidates.push(measureStretch(context, previous, pair));
+    candidates.push(measureInterval(context, previous, pair));
     if (previous.violationCount === 0) legalPoint = Math.max(legalPoint, first.end);
   }
-  if (index < 0) candidates.push(measureStretch(context, undefined, pair));
+  if (index < 0) candidates.push(measureInterval(context, undefined, pair));
   return findBest(candidates);
 }
 
-/** Returns the stretches of the best pairing for `context.shift`, oldest first. */
+/** Returns the intervals of the best pairing for `context.shift`, oldest first. */
 export function choosePairing(context, closingReset) {
-  if (context.shift.rests.length === 0) return [measureStretch(context)];
-  const innerStretches = [];
-  const finalStretches = [];
+  if (context.shift.rests.length === 0) return [measureInterval(context)];
+  const innerIntervals = [];
+  const finalIntervals = [];
   for (const pair of listPairs(context.shift, closingReset)) {
-    const stretch = findBestStretch(context, innerStretches, pair);
-    (pair.second === closingReset ? finalStretches : innerStretches).push(stretch);
+    const interval = findBestInterval(context, innerIntervals, pair);
+    (pair.second === closingReset ? finalIntervals : innerIntervals).push(interval);
   }
-  const stretches = [];
-  let stretch = findBest([findBestStretch(context, innerStretches), ...finalStretches]);
-  for (; stretch; stretch = stretch.previous) stretches.push(stretch);
-  return stretches.reverse();
+  const intervals = [];
+  let interval = findBest([findBestInterval(context, innerIntervals), ...finalIntervals]);
+  for (; interval; interval = interval.previous) intervals.push(interval);
+  return intervals.reverse();
 }

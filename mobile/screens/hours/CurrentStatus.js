@@ -53,7 +53,7 @@ export function CurrentStatus() {
   return (
     <Row>
       <Stack gap="none" fill>
-        <AppText variant="label">{`${status} for ${duration}, since ${formatTime(currentEntry.start, settings)}`}</AppText>
+        <AppText variant="label">{`${status}: ${duration}, since ${formatTime(currentEntry.start, settings)}`}</AppText>
       </Stack>
       {canUndoStatusChange(entries, currentEntry, now) && (
         <Button label="Undo" icon="arrow-undo-outline" variant="text" onPress={undoStatusChange} />

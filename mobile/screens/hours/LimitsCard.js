@@ -13,16 +13,27 @@ const isShown = ({ rule, driveMinutes }) =>
 
 const formatOptional = (minutes) => (minutes ? formatDuration(minutes) : undefined);
 
-function Allowances({ allowances }) {
+function Allowances({ allowances, limits }) {
   const { settings } = useSettings();
   const { recap, compensation = [] } = allowances;
   // Compensation is due when a week ends in UTC, which is on the Sunday.
   const formatDueDay = (dueAt) =>
     formatDay(toInstant(Date.parse(dueAt) - 1), { ...settings, timeZone: 'UTC' });
+  // A count of 0 cannot be too high, so it needs no mark.
+  const markUnconfirmed = (value, rule) =>
+    value && limits.find((limit) => limit.rule === rule).isUnconfirmed
+      ? `${value}, unconfirmed`
+      : value;
   return (
     <Stack gap="sm">
-      <DetailRow label="10-hour days left" value={allowances.extensionsLeft} />
-      <DetailRow label="Reduced daily rests left" value={allowances.reducedRestsLeft} />
+      <DetailRow
+        label="10-hour days left"
+        value={markUnconfirmed(allowances.extensionsLeft, 'eu_daily_driving')}
+      />
+      <DetailRow
+        label="Reduced daily rests left"
+        value={markUnconfirmed(allowances.reducedRestsLeft, 'eu_weekly_rest')}
+      />
       <DetailRow
         label="Break still owed this shift"
         value={formatOptional(allowances.breakOwedMinutes)}
@@ -47,7 +58,7 @@ function Allowances({ allowances }) {
       {recap && (
         <DetailRow
           label={`Recap at ${formatTime(recap.at, settings)}`}
-          value={`${formatDuration(recap.minutes)} back`}
+          value={markUnconfirmed(`${formatDuration(recap.minutes)} back`, 'us_cycle')}
         />
       )}
     </Stack>
@@ -61,7 +72,7 @@ export function LimitsCard() {
       {limits.filter(isShown).map((limit) => (
         <LimitGauge key={limit.rule} limit={limit} />
       ))}
-      {Object.keys(allowances).length > 0 && <Allowances allowances={allowances} />}
+      {Object.keys(allowances).length > 0 && <Allowances allowances={allowances} limits={limits} />}
     </Card>
   );
 }

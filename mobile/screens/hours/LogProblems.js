@@ -54,18 +54,19 @@ export function LogProblems() {
   const navigation = useNavigation();
   const { settings } = useSettings();
   const { gaps, conflicts, infringements, now } = useHours();
-  const fresh = infringements.filter(({ at }) => Date.parse(now) - Date.parse(at) < DAY_MS);
-  const gravest = fresh.findLast((item) => getInfringementTone(item) === 'danger') ?? fresh.at(-1);
+  const recent = infringements.filter(({ at }) => Date.parse(now) - Date.parse(at) < DAY_MS);
+  const mostSevere =
+    recent.findLast((item) => getInfringementTone(item) === 'danger') ?? recent.at(-1);
   const conflict = conflicts.at(-1);
   return (
     <>
-      {gravest && (
+      {mostSevere && (
         <Banner
-          tone={getInfringementTone(gravest)}
-          title={formatInfringementHeading(gravest)}
-          message={formatInfringementGrade(gravest)}
+          tone={getInfringementTone(mostSevere)}
+          title={formatInfringementHeading(mostSevere)}
+          message={formatInfringementGrade(mostSevere)}
           onPress={() =>
-            navigation.navigate('Infringement', { id: gravest.id, date: gravest.date })
+            navigation.navigate('Infringement', { id: mostSevere.id, date: mostSevere.date })
           }
         />
       )}

@@ -97,7 +97,7 @@ export function SetupScreen() {
         <DateTimeField
           name="dailyRestEnd"
           label={isUs ? '10-hour rest ended' : 'Daily rest ended'}
-          hint="Leave empty if your shift had not started."
+          hint="Leave empty only if you were fully rested and your shift had not started."
           isClearable
         />
         {ruleSet !== 'gb_domestic' && (
