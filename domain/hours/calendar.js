@@ -1,9 +1,8 @@
 // Days and weeks by index: day 0 is 1970-01-01, and week 0 is the Monday-to-Sunday week around it.
 import { memoize, range } from 'es-toolkit';
-import { IANAZone } from 'luxon';
+import { getZone } from '../values/cachedZone.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js';
 
-const WEEK_MS = 7 * DAY_MS;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 export const toDayIndex = (date) => Date.parse(date) / DAY_MS;
@@ -13,17 +12,9 @@ export const getMondayIndex = (weekIndex) => weekIndex * 7 - 3;
 
 /** Returns a function from a wall-clock time in `timeZone`, written as UTC, to its timestamp. */
 const getZoneConverter = memoize((timeZone) => {
-  const zone = IANAZone.create(timeZone);
+  const zone = getZone(timeZone);
   if (!zone.isValid) throw new RangeError(`timeZone must be an IANA zone, got ${timeZone}.`);
-  const readOffset = (timestamp) => zone.offset(timestamp) * MINUTE_MS;
-  const readWeekOffset = memoize((weekCount) => readOffset(weekCount * WEEK_MS));
-
-  // Intl is slow, so it is asked about single instants only in a week with a clock change.
-  function getOffset(timestamp) {
-    const weekCount = Math.floor(timestamp / WEEK_MS);
-    const offset = readWeekOffset(weekCount);
-    return offset === readWeekOffset(weekCount + 1) ? offset : readOffset(timestamp);
-  }
+  const getOffset = (timestamp) => zone.offset(timestamp) * MINUTE_MS;
 
   // A time that a clock change skips moves forward, and a repeated one means its first occurrence.
   return memoize((wallTime) => {

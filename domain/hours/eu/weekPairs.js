@@ -166,9 +166,11 @@ export function checkWeekPairs(log, periods, ongoingRest) {
 
   const bestCase = includeRest(DOUBLE_REST_MS);
   const findings = listFindings(log, assignUntil(previousWeek, bestCase));
-  const minFailureCount = countFailures(week.index, bestCase);
+  // A rest that began last week leaves time for another rest in this one.
+  const restWeek = ongoingRest?.start < week.start ? previousWeek : week.index;
+  const minFailureCount = countFailures(restWeek, bestCase);
   const requiredMs = REST_LENGTHS_MS.find(
-    (restMs) => countFailures(week.index, includeRest(restMs)) <= minFailureCount,
+    (restMs) => countFailures(restWeek, includeRest(restMs)) <= minFailureCount,
   );
   let deadline = Infinity;
   if (countFailures(previousWeek, periods) > findings.length) deadline = log.now;

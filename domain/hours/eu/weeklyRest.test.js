@@ -138,6 +138,11 @@ test('after a week without a weekly rest, the next must count as two', () => {
   assert.equal(getAllowances(steps).nextWeeklyRestMinutes, 69 * 60);
 });
 
+test('a weekend rest that runs into Monday needs no more than 45 h', () => {
+  const steps = `${buildWeeks(45, 45)}, other 124, rest 44`;
+  assert.equal(getRestOption('weeklyRest', steps).minutes, 45 * 60);
+});
+
 const REST_WITH_OVERDUE_COMPENSATION = `${buildWeeks(45, 33, 45, 45)}, other 124, rest 46`;
 
 test('no driving remains while the current rest lacks overdue compensation', () => {
