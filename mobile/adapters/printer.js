@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import { PAGE_MARGIN_PT, PAPER_SIZES_PT } from '../templates/paper.js';
 
@@ -9,10 +10,13 @@ const margins = {
   left: PAGE_MARGIN_PT,
 };
 
+/** Resolves to the URI of a PDF in the cache directory. */
+async function printToFile({ html, paperSize }) {
+  const { uri } = await Print.printToFileAsync({ html, ...PAPER_SIZES_PT[paperSize], margins });
+  return uri;
+}
+
 export const printer = {
-  /** Resolves to the URI of a PDF in the cache directory. */
-  async printToFile({ html, paperSize }) {
-    const { uri } = await Print.printToFileAsync({ html, ...PAPER_SIZES_PT[paperSize], margins });
-    return uri;
-  },
+  printToFile,
+  printToBytes: async (document) => new File(await printToFile(document)).bytes(),
 };

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -12,10 +12,29 @@ async function clearSharedFiles() {
 /** Copies the file at `uri`, or `content` (text or bytes), to a cached File named `fileName`. */
 export async function createNamedCopy({ fileName, uri, content }) {
   const file = new File(getShareDirectory(), fileName);
+  if (file.uri === uri) return file;
   file.create({ intermediates: true, overwrite: true });
   if (uri) await new File(uri).copy(file, { overwrite: true });
   else file.write(content);
   return file;
+}
+
+/** Creates an empty cached file to write in pieces. `shareFile` shares it without a copy. */
+function createOutputFile(fileName) {
+  const file = new File(getShareDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return {
+    getUri: () => file.uri,
+    remove: () => file.delete(),
+    appendBytes(bytes) {
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
+    },
+  };
 }
 
 export const sharing = {
@@ -27,5 +46,6 @@ export const sharing = {
 
   shareText: (message) => Share.share({ message }),
 
+  createOutputFile,
   clearSharedFiles,
 };

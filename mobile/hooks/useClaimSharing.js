@@ -1,19 +1,16 @@
 import { toDateTime } from '@haulworthy/domain';
-import JSZip from 'jszip';
-import { useAdapters } from '../context/adapters.js';
 import { useAuth } from '../context/auth.js';
 import { useDatabase } from '../context/database.js';
 import { renderDetentionClaim } from '../templates/detentionClaim.js';
 import { useSettings } from './useSettings.js';
-import { toFileName, useSharing } from './useSharing.js';
+import { useSharing } from './useSharing.js';
 import { useVehicles } from './useVehicles.js';
 
 export function useClaimSharing(session, job) {
-  const { sharing } = useAdapters();
   const { email } = useAuth().user;
   const { files } = useDatabase();
   const { settings } = useSettings();
-  const { readImages, sharePdf } = useSharing();
+  const { readImages, sharePdf, shareZip } = useSharing();
   const vehicle = useVehicles().findVehicle(job?.vehicleId);
   const subject = job?.ref ?? session.facility;
 
@@ -23,18 +20,14 @@ export function useClaimSharing(session, job) {
     await sharePdf(`Detention claim ${subject}`, document);
   }
 
-  async function sharePhotos() {
-    const zip = new JSZip();
+  async function* generatePhotoEntries() {
     for (const [index, { at, fileId }] of session.photos.entries()) {
       const time = toDateTime(at, session.timeZone).toFormat('yyyy-LL-dd-HHmm');
-      zip.file(`${time}-${index + 1}.jpg`, await files.readBytes(fileId));
+      yield { path: `${time}-${index + 1}.jpg`, bytes: await files.readBytes(fileId) };
     }
-    await sharing.shareFile({
-      fileName: toFileName(`Detention photos ${subject}`, 'zip'),
-      mimeType: 'application/zip',
-      content: await zip.generateAsync({ type: 'uint8array' }),
-    });
   }
+
+  const sharePhotos = () => shareZip(`Detention photos ${subject}`, generatePhotoEntries());
 
   return { shareClaim, sharePhotos };
 }

@@ -4,6 +4,7 @@ import {
   listDocumentFileIds,
   UserError,
 } from '@haulworthy/domain';
+import { getFileExtension } from '../archives/fileNames.js';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { renderVaultDocument } from '../templates/vaultDocument.js';
@@ -12,10 +13,6 @@ import { toFileName, useSharing } from './useSharing.js';
 import { useVehicles } from './useVehicles.js';
 
 const PAGE_FILE = { name: 'page.jpg', mimeType: 'image/jpeg' };
-
-// A file from a cloud drive can have no extension. Its MIME subtype, such as "pdf", then serves.
-const getExtension = ({ name, mimeType }) =>
-  (/\.([a-z][a-z\d]{1,4})$/i.exec(name) ?? /(\w*)$/.exec(mimeType))[1];
 
 export function useDocumentFiles() {
   const { documentPicker, sharing } = useAdapters();
@@ -36,7 +33,7 @@ export function useDocumentFiles() {
   /** Resolves to `{ uri, fileName, mimeType }` for the file or a page of `document`. */
   async function locateFile(document, fileId) {
     const file = document.file ?? PAGE_FILE;
-    const fileName = toFileName(getDocumentTitle(document), getExtension(file));
+    const fileName = toFileName(getDocumentTitle(document), getFileExtension(file));
     return { uri: await files.getUri(fileId), fileName, mimeType: file.mimeType };
   }
 

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
+import { writeZipFiles } from '../archives/zipFiles.js';
 
 const MAX_BASE_NAME_LENGTH = 80;
 
@@ -39,5 +40,24 @@ export function useSharing() {
   const shareCsv = (name, content) =>
     sharing.shareFile({ fileName: toFileName(name, 'csv'), mimeType: 'text/csv', content });
 
-  return { readImages, sharePdf, shareCsv, shareText: sharing.shareText };
+  /** Resolves to the ZIP files that hold `entries`, each an argument for `shareFile`. */
+  const createZipFiles = (name, entries) =>
+    writeZipFiles(entries, {
+      createOutputFile: sharing.createOutputFile,
+      getFileName: (index) => toFileName(index === 0 ? name : `${name} part ${index + 1}`, 'zip'),
+    });
+
+  async function shareZip(name, entries) {
+    for (const file of await createZipFiles(name, entries)) await sharing.shareFile(file);
+  }
+
+  return {
+    readImages,
+    sharePdf,
+    shareCsv,
+    createZipFiles,
+    shareZip,
+    shareFile: sharing.shareFile,
+    shareText: sharing.shareText,
+  };
 }

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import JSZip from 'jszip';
 import { createUser } from '../../dev/backend/apiUser.js';
 import { buildDetentionSession, buildJob } from '../../dev/seed/jobRecords.js';
 import { fill, findControl, goBack, pickDate, press } from '../support/actions.js';
@@ -12,6 +11,7 @@ import {
   startDetention,
 } from '../support/jobs.js';
 import { launchSignedIn } from '../support/phone.js';
+import { readZipEntries } from '../support/zip.js';
 
 const backend = setUpFlowBackend();
 const job = buildJob({
@@ -138,8 +138,7 @@ test('the photos are shared as a ZIP, named by their time', async () => {
   await press('Take photo');
   await press('Share the photos');
   await waitFor(() => expect(sharedItems).toHaveLength(1));
-  const { files } = await JSZip.loadAsync(sharedItems[0].content);
-  expect(Object.keys(files)).toEqual(['2027-01-05-0800-1.jpg']);
+  expect(Object.keys(readZipEntries(sharedItems[0]))).toEqual(['2027-01-05-0800-1.jpg']);
 });
 
 test('a paid claim shows beside the profit of its job', async () => {

@@ -68,6 +68,11 @@ export function SettingsScreen({ navigation }) {
       <Card title="Your data">
         <ListRow icon="sync-outline" title="Sync" onPress={() => navigation.navigate('Sync')} />
         <ListRow
+          icon="download-outline"
+          title="Export my data"
+          onPress={() => navigation.navigate('Export')}
+        />
+        <ListRow
           icon="trash-outline"
           iconColor="danger"
           title="Delete account"

@@ -1,0 +1,99 @@
+// The contents of "Export my data".
+import { COLLECTIONS, formatCsv, getCollection, UserError } from '@haulworthy/domain';
+import { kebabCase, omit, sortBy, uniqBy } from 'es-toolkit';
+import { strToU8 } from 'fflate';
+import { getFileBytes } from '../api/files.js';
+import { listEntryFileIds } from '../database/recordFormat.js';
+import { getFileExtension } from './fileNames.js';
+
+const NO_SIGNAL_REASON = 'Not on this phone, and there was no signal.';
+const NOT_UPLOADED_REASON = 'Still on the phone that added it.';
+const UNREADABLE_REASON = 'This phone could not read it.';
+
+const createTextEntry = (path, text) => ({ path, bytes: strToU8(text) });
+
+function getFilePath(collectionName, record, fileId) {
+  const directory = `files/${kebabCase(collectionName)}`;
+  if (fileId === record.signatureFileId) return `${directory}/${fileId}.png`;
+  const pickedFile = Object.values(record).find(
+    (value) => value.fileId === fileId && value.mimeType,
+  );
+  return `${directory}/${fileId}.${pickedFile ? getFileExtension(pickedFile) : 'jpg'}`;
+}
+
+const listRecordFiles = (collectionName, record) =>
+  listEntryFileIds({ collectionName, record }).map((fileId) => ({
+    fileId,
+    path: getFilePath(collectionName, record, fileId),
+  }));
+
+/** Loads every month of every collection. Resolves to `collections` and their distinct `files`. */
+export async function loadExportContents({ records }) {
+  const collections = [];
+  for (const { name, partitionField = 'updatedAt' } of COLLECTIONS) {
+    collections.push({ name, records: sortBy(await records.loadRange(name), [partitionField]) });
+  }
+  const files = collections.flatMap(({ name, records: collectionRecords }) =>
+    collectionRecords.flatMap((record) => listRecordFiles(name, record)),
+  );
+  return { collections, files: uniqBy(files, ({ fileId }) => fileId) };
+}
+
+function* generateRecordEntries({ name, records }) {
+  const path = `records/${kebabCase(name)}`;
+  const plainRecords = records.map((record) => omit(record, ['syncState', 'syncMessage']));
+  yield createTextEntry(`${path}.json`, JSON.stringify(plainRecords, undefined, 2));
+
+  const columns = ['id', ...Object.keys(getCollection(name).schema.fields), 'updatedAt'];
+  const toCell = (value) => (typeof value === 'object' ? JSON.stringify(value) : value);
+  const rows = records.map((record) => columns.map((column) => toCell(record[column])));
+  yield createTextEntry(`${path}.csv`, formatCsv(columns, rows));
+}
+
+function describeReadError(error) {
+  if (error.isNoSignal) return NO_SIGNAL_REASON;
+  if (error.status === 404) return NOT_UPLOADED_REASON;
+  return error instanceof UserError ? error.message : UNREADABLE_REASON;
+}
+
+/** Resolves to `{ bytes }`, or to the `{ reason }` why there are none. A download is not stored. */
+async function readExportFile({ files, api }, fileId, hasSignal) {
+  try {
+    if (await files.isOnPhone(fileId)) return { bytes: await files.readBytes(fileId) };
+    if (!hasSignal) return { reason: NO_SIGNAL_REASON };
+    return { bytes: await getFileBytes(api, `/files/${fileId}`) };
+  } catch (error) {
+    return { reason: describeReadError(error) };
+  }
+}
+
+/**
+ * Yields the ZIP entries of `contents`, reading each file only when it is due. Before each file it
+ * calls `onProgress(doneCount)`, and for one that it cannot read `onMissingFile({ path, reason })`.
+ */
+export async function* generateExportEntries(
+  database,
+  contents,
+  { signal, onProgress, onMissingFile },
+) {
+  for (const collection of contents.collections) yield* generateRecordEntries(collection);
+
+  const missingRows = [];
+  // After one request without signal, the others would each wait for their timeout in vain.
+  let hasSignal = true;
+  for (const [index, { fileId, path }] of contents.files.entries()) {
+    if (signal.aborted) throw new UserError('The export was cancelled.');
+    onProgress(index);
+    const { bytes, reason } = await readExportFile(database, fileId, hasSignal);
+    if (bytes) {
+      yield { path, bytes };
+    } else {
+      hasSignal &&= reason !== NO_SIGNAL_REASON;
+      missingRows.push([path, reason]);
+      onMissingFile({ path, reason });
+    }
+  }
+  if (missingRows.length > 0) {
+    yield createTextEntry('missing-files.csv', formatCsv(['File', 'Reason'], missingRows));
+  }
+}
