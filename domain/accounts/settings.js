@@ -1,5 +1,11 @@
 import { object } from 'yup';
-import { defineChoice, defineId, defineText, defineTimeZone } from '../values/fields.js';
+import {
+  defineBoolean,
+  defineChoice,
+  defineId,
+  defineText,
+  defineTimeZone,
+} from '../values/fields.js';
 import { CURRENCIES } from '../values/money.js';
 import { CONSUMPTION_UNITS, DISTANCE_UNITS, FUEL_UNITS } from '../values/units.js';
 import { REGIONS } from './regions.js';
@@ -36,6 +42,7 @@ export function createDefaultSettings(region, phoneTimeZone = '') {
 export const settingsSchema = object({
   name: defineText('Name'),
   company: defineText('Company'),
+  isEmployed: defineBoolean('Employed'),
   region: defineChoice('Region', REGIONS).required(),
   timeZone: defineTimeZone('Home-base time zone').required(),
   currency: defineChoice('Currency', CURRENCIES).required(),

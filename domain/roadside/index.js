@@ -1,1 +1,3 @@
-export {};
+export * from './legalStatus.js';
+export * from './pinLock.js';
+export * from './roadsideRecords.js';

@@ -6,5 +6,8 @@ export class UserError extends Error {
   }
 }
 
+export const createFieldError = (field, message) =>
+  new UserError(message, { fieldErrors: { [field]: message } });
+
 export const getErrorMessage = (error) =>
   error instanceof UserError ? error.message : 'Something went wrong. Try again.';

@@ -23,13 +23,13 @@ const toNavigationTheme = ({ scheme, colors }) => ({
 });
 
 /** The theme, dialogs and toasts around a navigator. `themeName` is system, light or dark. */
-export function NavigationRoot({ themeName = 'system', initialState, children }) {
+export function NavigationRoot({ themeName = 'system', children, ...containerProps }) {
   const systemScheme = useColorScheme();
   const theme = THEMES[themeName === 'system' ? systemScheme : themeName] ?? THEMES.light;
   return (
     <ThemeContext value={theme}>
       <ConfirmProvider>
-        <NavigationContainer theme={toNavigationTheme(theme)} initialState={initialState}>
+        <NavigationContainer theme={toNavigationTheme(theme)} {...containerProps}>
           {children}
         </NavigationContainer>
       </ConfirmProvider>

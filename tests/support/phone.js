@@ -25,9 +25,9 @@ export async function createPhone(backend, { now, timeZone } = {}) {
   proxies.push(proxy);
   const adapters = createFakeAdapters({ apiUrl: proxy.url, readSampleImage, now, timeZone });
 
-  async function launchApp() {
+  async function launchApp(expectedText = 'Haulworthy') {
     render(<App adapters={adapters} />);
-    await screen.findAllByText('Haulworthy');
+    await screen.findAllByText(expectedText);
   }
 
   /** Ends the process: only storage, files and the secure store remain. */

@@ -2,12 +2,14 @@ import { Screen } from '../../components/ui/index.js';
 import { DeadlineCard } from '../calendar/DeadlineCard.js';
 import { HoursCard } from '../hours/HoursCard.js';
 import { JobCard } from '../jobs/JobCard.js';
+import { LegalCard } from '../roadside/LegalCard.js';
 import { VehicleCard } from '../vehicles/VehicleCard.js';
 import { TileGrid } from './TileGrid.js';
 
 export function HomeScreen() {
   return (
     <Screen>
+      <LegalCard />
       <HoursCard />
       <VehicleCard />
       <JobCard />

@@ -1,16 +1,9 @@
-import { describeCorrection, formatDateTime, formatDay, formatDuration } from '@haulworthy/domain';
+import { formatDateTime, formatDay, formatDuration } from '@haulworthy/domain';
 import { DayGraph } from '../../components/hours/DayGraph.js';
-import {
-  AppText,
-  Banner,
-  Button,
-  Card,
-  ListRow,
-  QueryState,
-  Screen,
-} from '../../components/ui/index.js';
+import { AppText, Banner, Button, Card, QueryState, Screen } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { CorrectionsCard } from './CorrectionsCard.js';
 import { EntryRow } from './EntryRow.js';
 import { InfringementsCard } from './InfringementsCard.js';
 import { Totals } from './Totals.js';
@@ -37,26 +30,6 @@ function CertificationBanner({ day: { sheet, isCertified }, format, onPress }) {
       message={message}
       onPress={onPress}
     />
-  );
-}
-
-function CorrectionsCard({ day, format }) {
-  return (
-    <Card title="Corrections">
-      {day.corrections.map((correction) => (
-        <ListRow
-          key={correction.id}
-          title={correction.reason}
-          subtitle={formatDateTime(correction.at, format)}
-        >
-          {describeCorrection(correction, day, format).map((line) => (
-            <AppText key={line} variant="caption">
-              {line}
-            </AppText>
-          ))}
-        </ListRow>
-      ))}
-    </Card>
   );
 }
 

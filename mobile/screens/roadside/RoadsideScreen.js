@@ -1,0 +1,76 @@
+import { noop } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Screen } from '../../components/ui/index.js';
+import { useAuth } from '../../context/auth.js';
+import { useDutyDays } from '../../hooks/useDutyDays.js';
+import { useRoadsideLock } from '../../hooks/useRoadsideLock.js';
+import { useRoadsideRecords } from '../../hooks/useRoadsideRecords.js';
+import { useRoadsideSharing } from '../../hooks/useRoadsideSharing.js';
+import { RoadsideCards } from './RoadsideCards.js';
+
+function RoadsideFooter({ records, lockButtonProps }) {
+  const { days } = useDutyDays(records);
+  const { shareRoadsideRecords } = useRoadsideSharing();
+  return (
+    <Row wrap>
+      <Button variant="secondary" style={styles.button} {...lockButtonProps} />
+      <Button
+        label={records.documents.some(({ file }) => file) ? 'Share ZIP' : 'Share PDF'}
+        icon="share-outline"
+        disabled={!days}
+        onPress={() => shareRoadsideRecords({ ...records, days })}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+export function RoadsideScreen({ navigation }) {
+  const records = useRoadsideRecords();
+  const lockButtonProps = {
+    label: 'Lock',
+    icon: 'lock-closed-outline',
+    onPress: () => navigation.navigate('RoadsideLock'),
+  };
+  return (
+    <Screen footer={<RoadsideFooter records={records} lockButtonProps={lockButtonProps} />}>
+      <RoadsideCards records={records} />
+      <Button
+        label="Choose what to show"
+        icon="options-outline"
+        variant="text"
+        onPress={() => navigation.navigate('RoadsideChoices')}
+      />
+    </Screen>
+  );
+}
+
+/** Ends the lock with the session, so that signing in again is a way out of it. */
+function useLockExpiry() {
+  const { addSignOutCleanup } = useAuth();
+  const { removePin, removeStaleLock } = useRoadsideLock();
+  // Only the PIN goes at sign-out: removing the lock would show Home while the session is closing.
+  const registerExpiry = useEffectEvent(() => {
+    removeStaleLock().catch(noop);
+    return addSignOutCleanup(removePin);
+  });
+  useEffect(() => registerExpiry(), []);
+}
+
+export function LockedRoadsideScreen({ navigation }) {
+  const records = useRoadsideRecords();
+  useLockExpiry();
+  const lockButtonProps = {
+    label: 'Unlock',
+    icon: 'lock-open-outline',
+    onPress: () => navigation.navigate('RoadsideUnlock'),
+  };
+  return (
+    <Screen footer={<RoadsideFooter records={records} lockButtonProps={lockButtonProps} />}>
+      <RoadsideCards records={records} isLocked />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

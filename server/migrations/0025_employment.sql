@@ -1,0 +1,1 @@
+alter table settings add column is_employed boolean;
