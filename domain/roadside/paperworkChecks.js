@@ -7,7 +7,9 @@ import { formatDate, toPlainDate } from '../values/time.js';
 
 const findLatest = (records) => maxBy(records, ({ dueDate }) => Date.parse(dueDate));
 
-const toDeadlineFix = ({ id }) => ({ kind: 'openDeadline', deadlineId: id });
+// A fleet's deadline is `isReadOnly`, and appears only with its vehicle.
+const toDeadlineFix = ({ id, vehicleId, isReadOnly }) =>
+  isReadOnly ? { kind: 'openVehicle', vehicleId } : { kind: 'openDeadline', deadlineId: id };
 
 // GB domestic rules need no tachograph.
 const isExempt = (presetCode, { ruleSet }) =>

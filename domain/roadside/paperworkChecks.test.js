@@ -138,6 +138,12 @@ describe('an employed driver', () => {
     ]);
   });
 
+  test('is led to the vehicle for an overdue deadline of the fleet', () => {
+    const deadlines = [buildDeadline({ type: 'MOT', vehicleId: TRACTOR.id, isReadOnly: true })];
+    const [{ fix }] = listProblems({ isEmployed, deadlines });
+    assert.deepEqual(fix, { kind: 'openVehicle', vehicleId: TRACTOR.id });
+  });
+
   test('fails for an expired document of their own', () => {
     assertProblems({ isEmployed, documents: buildDocuments({ driving_licence: EXPIRED }) }, [
       'failing: Driving licence',

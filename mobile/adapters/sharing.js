@@ -2,11 +2,17 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
-const getShareDirectory = () => new Directory(Paths.cache, 'shared');
+const SHARE_DIRECTORY_NAME = 'shared';
+// The Expo modules of these names leave their own copies of photos and PDFs in the cache.
+const MODULE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
+
+const getShareDirectory = () => new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
 
 async function clearSharedFiles() {
-  const directory = getShareDirectory();
-  if (directory.exists) directory.delete();
+  for (const name of [SHARE_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 /** Copies the file at `uri`, or `content` (text or bytes), to a cached File named `fileName`. */

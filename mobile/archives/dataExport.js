@@ -1,6 +1,6 @@
 // The contents of "Export my data".
 import { COLLECTIONS, formatCsv, getCollection, UserError } from '@haulworthy/domain';
-import { kebabCase, omit, sortBy, uniqBy } from 'es-toolkit';
+import { delay, kebabCase, omit, sortBy, uniqBy } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 import { getFileBytes } from '../api/files.js';
 import { listEntryFileIds } from '../database/recordFormat.js';
@@ -9,6 +9,7 @@ import { getFileExtension } from './fileNames.js';
 const NO_SIGNAL_REASON = 'Not on this phone, and there was no signal.';
 const NOT_UPLOADED_REASON = 'Still on the phone that added it.';
 const UNREADABLE_REASON = 'This phone could not read it.';
+const RATE_LIMIT_RETRY_DELAY_MS = 1000;
 
 const createTextEntry = (path, text) => ({ path, bytes: strToU8(text) });
 
@@ -16,7 +17,7 @@ function getFilePath(collectionName, record, fileId) {
   const directory = `files/${kebabCase(collectionName)}`;
   if (fileId === record.signatureFileId) return `${directory}/${fileId}.png`;
   const pickedFile = Object.values(record).find(
-    (value) => value.fileId === fileId && value.mimeType,
+    (value) => value?.fileId === fileId && value.mimeType,
   );
   return `${directory}/${fileId}.${pickedFile ? getFileExtension(pickedFile) : 'jpg'}`;
 }
@@ -56,12 +57,23 @@ function describeReadError(error) {
   return error instanceof UserError ? error.message : UNREADABLE_REASON;
 }
 
+// On fast Wi-Fi, years of signatures exceed the server's limit of requests a minute.
+async function downloadFile(api, fileId) {
+  try {
+    return await getFileBytes(api, `/files/${fileId}`);
+  } catch (error) {
+    if (error.status !== 429) throw error;
+    await delay(RATE_LIMIT_RETRY_DELAY_MS);
+    return downloadFile(api, fileId);
+  }
+}
+
 /** Resolves to `{ bytes }`, or to the `{ reason }` why there are none. A download is not stored. */
 async function readExportFile({ files, api }, fileId, hasSignal) {
   try {
     if (await files.isOnPhone(fileId)) return { bytes: await files.readBytes(fileId) };
     if (!hasSignal) return { reason: NO_SIGNAL_REASON };
-    return { bytes: await getFileBytes(api, `/files/${fileId}`) };
+    return { bytes: await downloadFile(api, fileId) };
   } catch (error) {
     return { reason: describeReadError(error) };
   }

@@ -8,6 +8,7 @@ import { createHeadlessPhone } from '../../tests/support/headlessPhone.js';
 import { NOW, TRACTOR } from '../../tests/support/inspectionFixtures.js';
 import { buildReport } from '../../tests/support/legalStatus.js';
 import { setUpBackend } from '../../tests/support/serverBackend.js';
+import { ApiError } from '../api/client.js';
 import { generateExportEntries, loadExportContents } from './dataExport.js';
 
 const backend = await setUpBackend();
@@ -109,6 +110,14 @@ test('without signal, one failed request lists all remote files as missing', asy
   const texts = await exportTexts(phone);
   assert.equal(texts['missing-files.csv'].match(/no signal/g).length, 3);
   assert.equal(phone.proxy.getFault.mock.callCount(), 1);
+});
+
+test('a download that meets the rate limit is repeated', async (testContext) => {
+  const { phone, reports } = await createRestoredPhone(testContext, 1);
+  const rateLimitError = new ApiError('Too many attempts.', { status: 429 });
+  mock.method(phone.api, 'get').mock.mockImplementationOnce(() => Promise.reject(rateLimitError));
+  const texts = await exportTexts(phone);
+  assert.equal(texts[`files/inspections/${reports[0].signatureFileId}.png`], 'signature');
 });
 
 test('an aborted export stops', async (testContext) => {

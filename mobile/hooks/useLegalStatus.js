@@ -5,6 +5,7 @@ import { useHours } from './useHours.js';
 import { useInspections } from './useInspections.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
+import { useMembership, useSharedVehicles } from './useSharedVehicles.js';
 import { useVehicles } from './useVehicles.js';
 
 /** Returns `isEmployed` and the result of `checkLegalStatus`. It renders the caller as time passes. */
@@ -13,10 +14,14 @@ export function useLegalStatus() {
   const { currentTruck: truck, currentTrailer: trailer } = useVehicles();
   const { inspections } = useInspections();
   const { defects } = useDefects();
-  const { deadlines } = useDeadlines();
+  const deadlines = [
+    ...useDeadlines().deadlines,
+    ...useSharedVehicles().deadlines.map((deadline) => ({ ...deadline, isReadOnly: true })),
+  ];
   const documents = useRecords('documents');
   const hours = useHours();
-  const isEmployed = settings.isEmployed ?? false;
+  const membership = useMembership();
+  const isEmployed = settings.isEmployed ?? Boolean(membership);
   const records = { truck, trailer, inspections, defects, deadlines, documents };
   return {
     isEmployed,

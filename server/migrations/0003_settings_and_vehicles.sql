@@ -3,6 +3,7 @@ create table settings (
   id uuid not null check (id = '00000000-0000-0000-0000-000000000000'),
   name text,
   company text,
+  is_employed boolean,
   region text not null check (region in ('UK_EU', 'US')),
   time_zone text not null,
   currency text not null check (currency in ('GBP', 'EUR', 'USD')),

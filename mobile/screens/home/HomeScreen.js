@@ -1,5 +1,6 @@
 import { Screen } from '../../components/ui/index.js';
 import { DeadlineCard } from '../calendar/DeadlineCard.js';
+import { FleetInvitationBanner } from '../fleet/FleetInvitationBanner.js';
 import { HoursCard } from '../hours/HoursCard.js';
 import { JobCard } from '../jobs/JobCard.js';
 import { LegalCard } from '../roadside/LegalCard.js';
@@ -9,6 +10,7 @@ import { TileGrid } from './TileGrid.js';
 export function HomeScreen() {
   return (
     <Screen>
+      <FleetInvitationBanner />
       <LegalCard />
       <HoursCard />
       <VehicleCard />

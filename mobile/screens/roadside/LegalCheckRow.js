@@ -4,6 +4,7 @@ import { LEGAL_APPEARANCES } from './LegalAnswer.js';
 
 const FIX_ROUTES = {
   chooseTruck: 'SwapVehicle',
+  openVehicle: 'Vehicle',
   inspect: 'NewInspection',
   openReport: 'Report',
   openDefect: 'Defect',

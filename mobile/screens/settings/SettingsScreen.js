@@ -5,6 +5,7 @@ import {
   THEME_LABELS,
   toOptions,
 } from '@haulworthy/domain';
+import { LegalLinks } from '../../components/LegalLinks.js';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
 import { Button, Card, Chips, ListRow, Screen } from '../../components/ui/index.js';
 import { useAuth } from '../../context/auth.js';
@@ -12,6 +13,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSync } from '../../hooks/useSync.js';
 import { SubscriptionCard } from '../billing/SubscriptionCard.js';
+import { MyFleetRow } from '../fleet/MyFleetRow.js';
 
 function SignOutButton() {
   const { signOut } = useAuth();
@@ -55,6 +57,7 @@ export function SettingsScreen({ navigation }) {
           subtitle={regionSummary}
           onPress={() => navigation.navigate('Preferences')}
         />
+        <MyFleetRow />
       </Card>
       <SubscriptionCard />
       <Card title="Appearance">
@@ -80,6 +83,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Card>
       <SignOutButton />
+      <LegalLinks />
     </Screen>
   );
 }

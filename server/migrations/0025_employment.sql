@@ -1,1 +1,0 @@
-alter table settings add column is_employed boolean;
