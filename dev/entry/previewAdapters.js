@@ -7,6 +7,7 @@ import tyreImage from '../assets/tyre.jpg';
 import { decodeDataUri, encodeDataUri } from '../fakes/fileSystem.js';
 import { createFakeAdapters } from '../fakes/index.js';
 import { DEV_API_PORT } from './ports.js';
+import './previewFontScale.js';
 
 const SAMPLE_IMAGES = {
   'paperwork.jpg': paperworkImage,
