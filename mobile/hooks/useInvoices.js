@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import * as invoicesApi from '../api/invoices.js';
 import { useDatabase } from '../context/database.js';
+import { DASHBOARD_KEY } from './useFleetDashboard.js';
+import { useOwnInvoicePayment } from './useOwnInvoicePayment.js';
 import { usePagedQuery } from './usePagedQuery.js';
 
 const getInvoiceKey = (invoiceId) => ['invoice', invoiceId];
@@ -58,9 +60,11 @@ export function useInvoiceActions(storedInvoiceId) {
   const queryClient = useQueryClient();
   const [newInvoiceId] = useState(() => createUuid());
   const id = storedInvoiceId ?? newInvoiceId;
+  const markOwnRecordsPaid = useOwnInvoicePayment();
 
   function invalidateLists() {
     queryClient.invalidateQueries({ queryKey: ['invoices'] });
+    queryClient.invalidateQueries({ queryKey: [DASHBOARD_KEY] });
   }
 
   function cacheInvoice(invoice) {
@@ -69,8 +73,14 @@ export function useInvoiceActions(storedInvoiceId) {
     return invoice;
   }
 
-  const postAction = async (action, body) =>
-    cacheInvoice(await invoicesApi.postInvoiceAction(api, id, action, body));
+  const postAction = async (action) =>
+    cacheInvoice(await invoicesApi.postInvoiceAction(api, id, action));
+
+  async function recordPayment(payment) {
+    const invoice = await invoicesApi.postInvoiceAction(api, id, 'pay', payment);
+    await markOwnRecordsPaid(invoice);
+    cacheInvoice(invoice);
+  }
 
   async function deleteDraft() {
     await invoicesApi.deleteInvoice(api, id);
@@ -82,7 +92,7 @@ export function useInvoiceActions(storedInvoiceId) {
       cacheInvoice(await invoicesApi.postInvoice(api, { ...fields, id })),
     deleteDraft,
     sendInvoice: () => postAction('send'),
-    recordPayment: (payment) => postAction('pay', payment),
+    recordPayment,
     voidInvoice: () => postAction('void'),
   };
 }

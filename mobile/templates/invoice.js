@@ -118,7 +118,12 @@ const renderPayment = (invoice) =>
     ],
     ['Due by', formatInvoiceDate(invoice, invoice.dueOn)],
     ['Paid on', formatInvoiceDate(invoice, invoice.paidOn)],
-    ['Remit to', renderTextLines(invoice.paymentDetails ?? invoice.supplierAddress)],
+    [
+      'Remit to',
+      renderTextLines(
+        invoice.paymentDetails ?? [invoice.supplierName, invoice.supplierAddress].join('\n'),
+      ),
+    ],
     ['Other terms', renderTextLines(invoice.terms)],
   ]);
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFleetOwner } from '../../dev/backend/fleets.js';
 import { createDraftInvoice, createSentInvoice } from '../../dev/seed/invoiceRecords.js';
 import { buildDetentionSession, buildJob } from '../../dev/seed/jobRecords.js';
-import { fill, goBack, press } from '../support/actions.js';
+import { fill, goBack, pickDate, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { fillAll } from '../support/jobs.js';
 import { launchSignedIn } from '../support/phone.js';
@@ -154,6 +154,36 @@ test('a paid invoice is no longer waiting for payment', async () => {
   await goBack();
   await goBack();
   expect(await screen.findByText('No unpaid invoices.')).toBeOnTheScreen();
+});
+
+test('paying an invoice settles the owner’s own job and claim', async () => {
+  const closedAt = '2026-06-02T16:00:00.000Z';
+  const job = buildJob({ rate: '500.00', currency: 'GBP', closedAt });
+  const session = buildDetentionSession(job, {
+    arriveAt: '2026-06-02T12:30:00.000Z',
+    departAt: closedAt,
+  });
+  await openInvoice(async (owner) => {
+    await owner.pushRecords('jobs', [job]);
+    await owner.pushRecords('detentionSessions', [session]);
+    const lines = Object.entries({ job, claim: session }).map(([kind, { id }]) => ({
+      desc: kind,
+      qty: 1,
+      unit: '75.00',
+      source: { kind, driverId: owner.id, recordId: id },
+    }));
+    await createSentInvoice(owner, { lines });
+  });
+  await press('Mark as paid');
+  await pickDate('Paid on', '2026-07-01');
+  await press('Save');
+  const query =
+    'select jobs.paid_on, claim_status from jobs join detention_sessions on job_id = jobs.id where job_id = $1';
+  await waitFor(async () =>
+    expect(await backend.query(query, [job.id])).toEqual([
+      { paidOn: '2026-07-01', claimStatus: 'paid' },
+    ]),
+  );
 });
 
 test('the PDF of a voided invoice says so', async () => {

@@ -7,11 +7,10 @@ import {
   pumpPriceSchema,
 } from '@haulworthy/domain';
 import { useState } from 'react';
-import { showToast } from '../../hooks/toast.js';
 import { usePumpPriceReport } from '../../hooks/useFuelPrices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { ChoiceField, FormDialog, NumberField, useSchemaForm } from '../form/index.js';
-import { Button, Row } from '../ui/index.js';
+import { Badge, Button, Row } from '../ui/index.js';
 import { getPlaceTitle } from './describePlace.js';
 
 const FUEL_CATEGORIES = ['fuel', 'truck_stop'];
@@ -20,7 +19,7 @@ const PRICE_HINTS = {
   US: 'As on the pump, such as 3.499.',
 };
 
-function PumpPriceDialog({ place, placeFile, onClose }) {
+function PumpPriceDialog({ place, placeFile, onSent, onClose }) {
   const { region } = useSettings().settings;
   const reportPumpPrice = usePumpPriceReport();
   const currency = getPumpCurrency({
@@ -32,9 +31,10 @@ function PumpPriceDialog({ place, placeFile, onClose }) {
     (code) => ({ value: code, label: `${CURRENCY_SYMBOLS[code]} ${code}` }),
   );
 
-  async function sendReport(report) {
-    await reportPumpPrice({ ...report, placeId: place.id });
-    showToast(`Thanks. You reported ${formatFuelPrice(report)}.`);
+  async function sendReport(fields) {
+    const report = { ...fields, placeId: place.id };
+    await reportPumpPrice(report);
+    onSent(report);
   }
 
   return (
@@ -61,11 +61,12 @@ function PumpPriceDialog({ place, placeFile, onClose }) {
 /** A button that opens the price form. Renders nothing for a place that sells no fuel. */
 export function PumpPriceReport({ place, placeFile }) {
   const { region } = useSettings().settings;
-  // The state holds the place, so the report keeps its station if the list recycles this row.
+  // Each state names its station, because the list can recycle this row for another.
+  const [sentReport, setSentReport] = useState();
   const [reportedPlace, setReportedPlace] = useState();
   if (!FUEL_CATEGORIES.includes(place.category)) return null;
   return (
-    <Row>
+    <Row wrap aria-live="polite">
       <Button
         label="Report price"
         aria-label={`Report price at ${getPlaceTitle(place, region)}`}
@@ -73,10 +74,14 @@ export function PumpPriceReport({ place, placeFile }) {
         variant="secondary"
         onPress={() => setReportedPlace(place)}
       />
+      {sentReport?.placeId === place.id && (
+        <Badge tone="success" label={`You reported ${formatFuelPrice(sentReport)}`} />
+      )}
       {reportedPlace && (
         <PumpPriceDialog
           place={reportedPlace}
           placeFile={placeFile}
+          onSent={setSentReport}
           onClose={() => setReportedPlace(undefined)}
         />
       )}

@@ -113,7 +113,7 @@ export function SupplierFields({ format }) {
         <TextField
           {...getFieldProps('supplierVatNumber')}
           {...CODE_INPUT_PROPS}
-          hint="Not registered? Leave this empty and set VAT to 0."
+          hint="Without one, set the VAT rate to 0."
         />
       )}
       <TextField {...getFieldProps('supplierRegistration')} hint={hints.registration} />

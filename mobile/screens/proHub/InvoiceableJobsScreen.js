@@ -23,15 +23,16 @@ function JobCard({ job, onPress }) {
     <Card onPress={onPress}>
       <ListRow
         title={formatJobRoute(job)}
-        subtitle={[job.brokerName, job.ref, formatDate(job.closedAt, settings)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={job.brokerName}
         trailing={
           <AppText variant="heading">
             {formatCurrencyTotals(sumByCurrency(pricedCharges)) || 'No rate'}
           </AppText>
         }
       >
+        <AppText variant="caption" color="muted">
+          {[job.ref, formatDate(job.closedAt, settings)].filter(Boolean).join(' · ')}
+        </AppText>
         {claimCount > 0 && <Badge tone="primary" icon="hourglass-outline" label={claimLabel} />}
         {job.isBillable && job.paidOn ? <Badge tone="success" label="Marked as paid" /> : null}
       </ListRow>

@@ -17,7 +17,7 @@ import { NewInvoiceButton } from './NewInvoiceButton.js';
 const TOOLS = [
   {
     title: 'Invoices',
-    subtitle: 'Send, chase and export',
+    subtitle: 'Send, track and export',
     icon: 'receipt-outline',
     route: 'Invoices',
   },
