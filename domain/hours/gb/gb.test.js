@@ -34,6 +34,11 @@ test('one longer day of driving ends that exemption for the week', () => {
   assert.deepEqual(listExcessMinutes('gb_daily_duty', steps), [120]);
 });
 
+test('driving into the next day of an exempt week with a long day stops at 4 h', () => {
+  const { driveMinutes } = checkSteps('drive 1, other 11, rest 11').remainingTimes;
+  assert.equal(driveMinutes, 60 + 240);
+});
+
 test('no EU rule is reported', () => {
   assert.deepEqual(checkSteps('drive 10').infringements, []);
 });

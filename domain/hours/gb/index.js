@@ -39,16 +39,12 @@ const createFinding = (log, { start, end }, totalMs, { rule, counts, limitMs, ve
   explanation: `You ${verb} ${formatWorked(totalMs)} in the 24 h from the start of duty. The limit is ${formatWorked(limitMs)}.`,
 });
 
-const createLimit = (
-  log,
-  day,
-  { rule, counts, limitMs },
-  remainingMs,
-  drivableMs = remainingMs,
-) => {
-  const driveMs = extendPastReset(drivableMs, day.end - log.now, limitMs);
+/** `drivableMs` is the driving that `day` still allows, and `renewedMs` that of the day after. */
+function createLimit(log, day, { rule, counts, limitMs }, times) {
+  const { remainingMs, drivableMs = remainingMs, renewedMs = limitMs } = times;
+  const driveMs = extendPastReset(drivableMs, day.end - log.now, renewedMs);
   return { rule, counts, limitMs, remainingMs, driveMs, since: day.since };
-};
+}
 
 function checkDriving(log, days) {
   const today = days.at(-1);
@@ -65,7 +61,7 @@ function checkDriving(log, days) {
     findings: days
       .filter((day) => day.driveMs > DRIVING.limitMs)
       .map((day) => createFinding(log, day, day.driveMs, DRIVING)),
-    limits: [createLimit(log, today, DRIVING, DRIVING.limitMs - today.driveMs)],
+    limits: [createLimit(log, today, DRIVING, { remainingMs: DRIVING.limitMs - today.driveMs })],
     restOptions: [restOption],
   };
 }
@@ -81,17 +77,21 @@ function checkDuty(log, days) {
   const today = days.at(-1);
   const remainingMs = DUTY.limitMs - today.dutyMs;
   let drivableMs = remainingMs;
+  let renewedMs = DUTY.limitMs;
   if (!limitedWeeks.has(today.weekIndex)) {
     // Losing the exemption makes an infringement of each long day of this week.
     const exemptMs = LIGHT_DRIVING_MS - today.driveMs;
     const hasLongDay = longDays.at(-1)?.weekIndex === today.weekIndex;
     drivableMs = hasLongDay ? exemptMs : Math.max(exemptMs, remainingMs);
+    const becomesLongDay = remainingMs < today.end - log.now;
+    const isSameWeekTomorrow = log.calendar.getWeekIndex(today.end) === today.weekIndex;
+    if ((hasLongDay || becomesLongDay) && isSameWeekTomorrow) renewedMs = LIGHT_DRIVING_MS;
   }
   return {
     findings: longDays
       .filter((day) => limitedWeeks.has(day.weekIndex))
       .map((day) => createFinding(log, day, day.dutyMs, DUTY)),
-    limits: [createLimit(log, today, DUTY, remainingMs, drivableMs)],
+    limits: [createLimit(log, today, DUTY, { remainingMs, drivableMs, renewedMs })],
   };
 }
 
