@@ -4,7 +4,7 @@ import { getBearing } from './geometry.js';
 
 const PARKING_CATEGORIES = ['truck_stop', 'truck_parking'];
 const ROAD_KM_PER_STRAIGHT_KM = 1.3;
-const AVERAGE_SPEEDS_KMH = { UK_EU: 65, US: 80 };
+export const AVERAGE_SPEEDS_KMH = { UK_EU: 65, US: 80 };
 const HEADING_BEARINGS = { north: 0, east: 90, south: 180, west: 270 };
 const MAX_HEADING_DEVIATION = 60;
 const REPORT_RADIUS_KM = 0.4;

@@ -1,6 +1,7 @@
 // A rule reports limits: `{ rule, counts, limitMs, remainingMs, driveMs, since }`. `counts` is a
 // key of COUNTED_STATUSES. `driveMs`, where it differs from `remainingMs`, is how long driving
-// from now stays within the rule. The result rests on the log from `since`.
+// from now stays within the rule. The result rests on the log from `since`. A limit that returns
+// with time, whatever the driver does, has `renewsAt`.
 import { sortBy } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../values/time.js';
 import { RULES } from './catalogue.js';
@@ -21,7 +22,8 @@ export function getCurrentRestMs({ activities }) {
   return activity?.status === 'rest' ? activity.end - activity.start : 0;
 }
 
-function toLimit(log, { rule, counts, limitMs, remainingMs, driveMs = remainingMs, since }) {
+function toLimit(log, limit) {
+  const { rule, counts, limitMs, remainingMs, driveMs = remainingMs, since, renewsAt } = limit;
   const isDeclared = log.hasOpeningBalance && rule !== AVERAGE_RULE;
   return {
     rule,
@@ -31,6 +33,7 @@ function toLimit(log, { rule, counts, limitMs, remainingMs, driveMs = remainingM
     remainingMinutes: toWholeMinutes(remainingMs),
     driveMinutes: toWholeMinutes(driveMs),
     reachedAt: toInstant(log.now + Math.max(0, driveMs)),
+    renewsAt: renewsAt && toInstant(renewsAt),
     isUnconfirmed: hasOverlap(log.gaps, since, log.now) || (since < log.start && !isDeclared),
   };
 }

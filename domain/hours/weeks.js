@@ -46,5 +46,8 @@ export function checkWeeklyTotal(log, weeks, { rule, limitMs, bands, verb }) {
   const { counts, totalMs, start, end } = weeks.at(-1);
   const remainingMs = limitMs - totalMs;
   const driveMs = extendPastReset(remainingMs, end - log.now, limitMs);
-  return { findings, limits: [{ rule, counts, limitMs, remainingMs, driveMs, since: start }] };
+  return {
+    findings,
+    limits: [{ rule, counts, limitMs, remainingMs, driveMs, since: start, renewsAt: end }],
+  };
 }

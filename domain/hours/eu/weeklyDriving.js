@@ -55,6 +55,7 @@ export function checkWeeklyDriving(log) {
       FORTNIGHT_LIMIT_MS - week.totalMs - untilMondayMs,
     ),
     since: previous.start,
+    renewsAt: week.end,
   };
   return {
     findings: [...weekReport.findings, ...fortnightFindings],

@@ -80,6 +80,7 @@ export function checkCycle(log) {
     remainingMs,
     driveMs: extendPastReset(remainingMs, untilRecapMs, remainingMs - untilRecapMs + recapMs),
     since: Math.max(getCycleStart(log, today.index, cycle), tally.restart?.start ?? -Infinity),
+    renewsAt: today.end,
   };
   const restOption = {
     kind: 'weeklyRest',

@@ -106,7 +106,9 @@ export function checkAverageWeek(log, weeks) {
   const wholeWeeksMs = sumBy(wholeWeeks, ({ week, leaveMs }) => week.totalMs + leaveMs);
   return {
     findings: periods.map((period) => findExcess(log, period)).filter(Boolean),
-    limits: [{ rule: RULE, counts: 'work', limitMs, remainingMs, driveMs, since: start }],
+    limits: [
+      { rule: RULE, counts: 'work', limitMs, remainingMs, driveMs, since: start, renewsAt: end },
+    ],
     allowances:
       wholeWeeks.length > 0
         ? { averageWeekMinutes: toWholeMinutes(wholeWeeksMs / wholeWeeks.length) }

@@ -43,11 +43,19 @@ function findExcess(log, { start }) {
 /** Returns the limit if work from now would break it within the 24 h from the start of `shift`. */
 function findLimit(log, { start, since }) {
   const end = start + DAY_MS;
-  const nightStart =
-    findNightWorkStart(log, start) ?? listNights(log, log.now, end)[0]?.start ?? end;
+  const nightWorkStart = findNightWorkStart(log, start);
+  const [comingNight] = nightWorkStart ? [] : listNights(log, log.now, end);
+  const nightStart = nightWorkStart ?? comingNight?.start ?? end;
   const reachedAt = Math.max(nightStart, log.now + LIMIT_MS - sumWindowWork(log, start));
   if (reachedAt >= end) return undefined;
-  return { rule: RULE, counts: 'work', limitMs: LIMIT_MS, remainingMs: reachedAt - log.now, since };
+  return {
+    rule: RULE,
+    counts: 'work',
+    limitMs: LIMIT_MS,
+    remainingMs: reachedAt - log.now,
+    since,
+    renewsAt: comingNight?.end ?? end,
+  };
 }
 
 export function checkNightWork(log, shifts) {

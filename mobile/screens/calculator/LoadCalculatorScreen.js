@@ -1,7 +1,12 @@
 import { convertLoadToJobFields } from '@haulworthy/domain';
 import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { FormError, submitForm, useDiscardConfirmation } from '../../components/form/index.js';
+import {
+  FieldRow,
+  FormError,
+  submitForm,
+  useDiscardConfirmation,
+} from '../../components/form/index.js';
 import { Button, Screen } from '../../components/ui/index.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { LoadFields } from './LoadFields.js';
@@ -27,6 +32,8 @@ export function LoadCalculatorScreen({ navigation, route }) {
 
   const openNewJob = () => openScreen('NewJob', { initialFields: convertLoadToJobFields(load) });
 
+  const openEvaluation = () => openScreen('LoadEvaluation', { load });
+
   async function saveToJob(job) {
     await updateJob(job, () => convertLoadToJobFields({ ...load, rate: load.rate ?? job.rate }));
     openScreen('Job', { jobId: job.id });
@@ -37,7 +44,14 @@ export function LoadCalculatorScreen({ navigation, route }) {
   const footer = (
     <>
       <FormError />
-      <Button label="Save to job" onPress={() => submitForm(form, chooseJob)} />
+      <FieldRow>
+        <Button
+          label="Save to job"
+          variant="secondary"
+          onPress={() => submitForm(form, chooseJob)}
+        />
+        <Button label="Should I take it?" onPress={() => submitForm(form, openEvaluation)} />
+      </FieldRow>
     </>
   );
   return (

@@ -1,0 +1,55 @@
+import { formatMoney } from '@haulworthy/domain';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Row, Stack } from '../../components/ui/index.js';
+import { SPACING, useTheme } from '../../styles/theme.js';
+import { getVerdictTone } from './tones.js';
+
+const VERDICTS = {
+  take: { title: 'Take it', icon: 'thumbs-up' },
+  negotiate: { title: 'Negotiate', icon: 'chatbubbles' },
+  decline: { title: 'Decline', icon: 'thumbs-down' },
+};
+
+const DECLINE_MESSAGES = {
+  broker: 'The broker has serious warning signs.',
+  hours: 'The trip does not fit your hours.',
+  pay: 'The rate is far too low.',
+};
+
+function formatAdvice({ verdict, askRate, needsCheck, answers }, currency) {
+  if (verdict === 'negotiate') return `Ask for ${formatMoney(askRate, currency, 0)}.`;
+  if (verdict === 'take') {
+    return needsCheck ? 'Check the warnings first.' : 'It pays, and you can make it legally.';
+  }
+  return Object.entries(DECLINE_MESSAGES).find(([name]) => answers[name]?.verdict === verdict)[1];
+}
+
+/** Keeps the verdict in view above the screen in `children`, so that each edit shows its effect. */
+export function VerdictLayout({ evaluation, currency, children }) {
+  const { colors } = useTheme();
+  const { title, icon } = VERDICTS[evaluation.verdict];
+  const tone = getVerdictTone(evaluation);
+  return (
+    <Stack gap="none" fill>
+      <Row
+        gap="lg"
+        accessible
+        aria-live="polite"
+        style={[styles.header, { backgroundColor: colors[`${tone}Surface`] }]}
+      >
+        <Icon name={icon} size={40} color={tone} />
+        <Stack gap="none" fill>
+          <AppText variant="display" color={tone}>
+            {title}
+          </AppText>
+          <AppText variant="label">{formatAdvice(evaluation, currency)}</AppText>
+        </Stack>
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});
