@@ -63,6 +63,13 @@ test('a reset that is nearly complete is finished first', () => {
   );
 });
 
+test('a sleeper pair that the log has begun is completed', () => {
+  assert.equal(
+    formatPlan('us_70_8', 'drive 7, rest:sleeper 8, drive 4', { loadedMinutes: 6 * HOUR }),
+    'sleeperPair 2:00, loaded 6:00',
+  );
+});
+
 test('keeping the pickup appointment comes before an earlier arrival', () => {
   const trip = { deadheadMinutes: HOUR, pickupHours: 1, loadedMinutes: 5 * HOUR };
   assert.match(formatPlan('us_70_8', 'drive 3, rest 9', trip), /^deadhead 1:00/);
@@ -123,6 +130,14 @@ test('an EU weekly rest is reduced after a regular one', () => {
     formatPlan('eu_561', history, { loadedMinutes: 2 * HOUR }),
     'reducedWeeklyRest 4:00, loaded 2:00',
   );
+});
+
+test('compensation that falls due during the trip is taken before it is late', () => {
+  const days = (count) => `${repeatSteps(count - 1, 'available 13, rest 11')}, available 13`;
+  const history = `${days(5)}, rest 24, ${repeatSteps(3, `${days(5)}, rest 45`)}, ${days(3)}`;
+  const { steps, infringements } = planAfter('eu_561', history, { loadedMinutes: 20 * HOUR });
+  assert.ok(steps.some(({ label }) => /with compensation/.test(label)));
+  assert.deepEqual(infringements, []);
 });
 
 test('a GB domestic trip continues 24 h after the start of duty', () => {

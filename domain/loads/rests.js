@@ -1,5 +1,5 @@
 // Reads from the hours check how long work may go on, and which rest lets it continue.
-// A rest is `{ restKind, label, end }`.
+// A rest is `{ restKind, label, end }`, with `requiredMinutes` if a rule sets its length.
 import { maxBy, minBy, sumBy } from 'es-toolkit';
 import { COUNTED_STATUSES } from '../hours/spans.js';
 import { QUALIFIERS } from '../hours/vocabulary.js';
@@ -12,8 +12,9 @@ const UNPLANNED_REST_KINDS = ['workBreak', 'sleeperPair'];
 
 const getRemainingTimes = (schedule) => schedule.getHours().remainingTimes;
 
-const toRest = ({ kind, label, completesAt, needsSleeper }) => ({
+const toRest = ({ kind, label, minutes, completesAt, needsSleeper }) => ({
   restKind: kind,
+  requiredMinutes: minutes,
   label,
   ...(needsSleeper && { label: QUALIFIERS.sleeper.label, statusQualifier: 'sleeper' }),
   end: Date.parse(completesAt),

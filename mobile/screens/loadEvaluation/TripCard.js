@@ -4,6 +4,7 @@ import { Badge, Card, Stack } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { STATUS_ICONS } from '../hours/statusIcons.js';
 
+const NO_BREAK_SPACE = '\u00a0';
 // A rest that the rules require has their label.
 const STEP_LABELS = {
   deadhead: 'Drive to pickup',
@@ -13,8 +14,11 @@ const STEP_LABELS = {
   loaded: 'Drive',
 };
 
-function formatStep({ kind, label = STEP_LABELS[kind], start, end }) {
-  return `${label} · ${formatDuration((Date.parse(end) - Date.parse(start)) / MINUTE_MS)}`;
+function formatStep({ kind, label = STEP_LABELS[kind], requiredMinutes, start, end }) {
+  const minutes = (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
+  const isRestUnderWay = minutes < requiredMinutes;
+  const duration = `${formatDuration(minutes)}${isRestUnderWay ? ' more' : ''}`;
+  return `${label} · ${duration.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 export function TripCard({ offer, plan }) {

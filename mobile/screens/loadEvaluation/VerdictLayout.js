@@ -17,7 +17,10 @@ const DECLINE_MESSAGES = {
 };
 
 function formatAdvice({ verdict, askRate, needsCheck, answers }, currency) {
-  if (verdict === 'negotiate') return `Ask for ${formatMoney(askRate, currency, 0)}.`;
+  if (verdict === 'negotiate') {
+    const rate = formatMoney(askRate, currency, 0);
+    return needsCheck ? `Ask for at least ${rate}, and check the warnings.` : `Ask for ${rate}.`;
+  }
   if (verdict === 'take') {
     return needsCheck ? 'Check the warnings first.' : 'It pays, and you can make it legally.';
   }
