@@ -1,6 +1,12 @@
+// An export checks the hours of every driver, so like a file it gets more time than other requests.
+const AUDIT_TIMEOUT_MS = 2 * 60_000;
+
 /** `path` is below /fleet, such as "drivers". */
 export const getFleetResource = async (api, path, params) =>
   (await api.get(`/fleet/${path}`, { params })).data;
+
+export const getAuditCsv = async (api, params) =>
+  (await api.get('/fleet/audit', { params, timeout: AUDIT_TIMEOUT_MS })).data.csv;
 
 export const postInvitations = async (api, emails) =>
   (await api.post('/fleet/invitations', { emails })).data;

@@ -77,7 +77,7 @@ export function useFleetActions() {
     };
 
   async function exportAudit({ kind, from, to }) {
-    const { csv } = await dashboardApi.getFleetResource(api, 'audit', { kind, from, to });
+    const csv = await dashboardApi.getAuditCsv(api, { kind, from, to });
     await shareCsv(`Fleet ${kind} ${from} to ${to}`, csv);
   }
 

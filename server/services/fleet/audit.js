@@ -6,7 +6,7 @@ import { listFleetDrivers } from '../../repositories/fleetMemberships.js';
 import { listFleetInspections } from '../../repositories/fleetRecords.js';
 import { listDriverDays } from './hours.js';
 
-// About 15 months of 60 drivers, which is built within the phone's request timeout.
+// Bounds the memory of one export: 15 months of 67 drivers, or a month of 1,000.
 const MAX_DRIVER_DAY_COUNT = 31_000;
 
 async function listRepairs(database, fleet, { start, end }) {
