@@ -134,8 +134,8 @@ test('an EU weekly rest is reduced after a regular one', () => {
 
 test('compensation that falls due during the trip is taken before it is late', () => {
   const days = (count) => `${repeatSteps(count - 1, 'available 13, rest 11')}, available 13`;
-  const history = `${days(5)}, rest 24, ${repeatSteps(3, `${days(5)}, rest 45`)}, ${days(3)}`;
-  const { steps, infringements } = planAfter('eu_561', history, { loadedMinutes: 20 * HOUR });
+  const history = `${days(5)}, rest 24, ${repeatSteps(3, `${days(5)}, rest 45`)}, available 13`;
+  const { steps, infringements } = planAfter('eu_561', history, { loadedMinutes: 30 * HOUR });
   assert.ok(steps.some(({ label }) => /with compensation/.test(label)));
   assert.deepEqual(infringements, []);
 });

@@ -56,15 +56,15 @@ function getAllowedMinutes({ rule, counts, remainingMinutes, driveMinutes }, sta
 
 /** Compensation for a reduced weekly rest stops work at the last moment at which it still fits. */
 function listCompensationConstraints(schedule) {
-  const { compensation: debts = [] } = getRemainingTimes(schedule).allowances;
-  if (debts.length === 0) return [];
+  const { compensation: reductions = [] } = getRemainingTimes(schedule).allowances;
+  if (reductions.length === 0) return [];
   const options = ['dailyRest', 'weeklyRest'].map((kind) => findRestOption(schedule, kind));
   const restStart = Date.parse(options[1].completesAt) - options[1].minutes * MINUTE_MS;
-  const owedMs = sumBy(debts, ({ minutes }) => minutes) * MINUTE_MS;
+  const owedMs = sumBy(reductions, ({ minutes }) => minutes) * MINUTE_MS;
   const rests = options.map(toRest).map(({ restKind, label, end }) => {
     return { restKind, label: `${label} with compensation`, end: end + owedMs };
   });
-  return debts
+  return reductions
     .map(({ dueAt, minutes }) => Date.parse(dueAt) - minutes * MINUTE_MS)
     .filter((latestStart) => latestStart >= restStart && rests.at(-1).end > schedule.now)
     .map((latestStart) => ({
