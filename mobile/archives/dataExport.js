@@ -86,13 +86,13 @@ async function readExportFile({ files, api }, fileId, hasSignal) {
 export async function* generateExportEntries(
   database,
   contents,
-  { signal, onProgress, onMissingFile },
+  { isOffline, signal, onProgress, onMissingFile },
 ) {
   for (const collection of contents.collections) yield* generateRecordEntries(collection);
 
   const missingRows = [];
   // After one request without signal, the others would each wait for their timeout in vain.
-  let hasSignal = true;
+  let hasSignal = !isOffline;
   for (const [index, { fileId, path }] of contents.files.entries()) {
     if (signal.aborted) throw new UserError('The export was cancelled.');
     onProgress(index);

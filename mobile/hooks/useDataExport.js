@@ -28,10 +28,11 @@ export function useDataExport() {
     // An earlier export can fill gigabytes of the cache.
     await sharing.clearSharedFiles();
     await database.sync.runRecords();
-    const isSynced = !database.store.getState().sync.records.errorMessage;
+    const { errorMessage, isNoSignal } = database.store.getState().sync.records;
     const contents = await loadExportContents(database);
     const missingFiles = [];
     const entries = generateExportEntries(database, contents, {
+      isOffline: isNoSignal,
       signal,
       onProgress: (doneCount) => setProgress({ doneCount, totalCount: contents.files.length }),
       onMissingFile: (file) => missingFiles.push(file),
@@ -42,7 +43,7 @@ export function useDataExport() {
       recordCount: sumBy(contents.collections, ({ records }) => records.length),
       fileCount: contents.files.length - missingFiles.length,
       missingFiles,
-      isSynced,
+      isSynced: !errorMessage,
     };
   }
 

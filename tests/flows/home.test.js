@@ -4,7 +4,7 @@ import { buildJob } from '../../dev/seed/jobRecords.js';
 import { findControl, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { NOW } from '../support/inspectionFixtures.js';
-import { completeInspection } from '../support/inspections.js';
+import { completeInspection, createDriver } from '../support/inspections.js';
 import { launchSignedIn } from '../support/phone.js';
 import { createLegalDriver } from '../support/roadside.js';
 
@@ -56,6 +56,12 @@ describe('the legal answer', () => {
     await press('I drive for an employer');
     expect(await findAnswer('Yes, by your records')).toBeOnTheScreen();
     await phone.waitUntilSynced();
+  });
+
+  test('keeps the remaining first steps after a vehicle is added', async () => {
+    await launchSignedIn(backend, await createDriver(backend));
+    await press('Photograph your licence');
+    expect(await screen.findByText('Driving licence')).toBeOnTheScreen();
   });
 
   test('invites a new account to add a vehicle', async () => {

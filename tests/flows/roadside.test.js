@@ -167,6 +167,13 @@ describe('the PIN lock', () => {
     await expectUnlocked();
   });
 
+  test('opens from the header', async () => {
+    await launchLocked();
+    await press('Enter the PIN');
+    await submitUnlock('PIN', PIN);
+    await expectUnlocked();
+  });
+
   test('refuses even the right PIN for a minute after five wrong ones, across a restart', async () => {
     const { phone } = await launchLocked();
     await press('Unlock');

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Row, Screen } from '../../components/ui/index.js';
+import { Button, IconButton, Row, Screen } from '../../components/ui/index.js';
 import { useAuth } from '../../context/auth.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useRoadsideLock } from '../../hooks/useRoadsideLock.js';
@@ -70,6 +71,19 @@ export function LockedRoadsideScreen({ navigation }) {
     <Screen footer={<RoadsideFooter records={records} lockButtonProps={lockButtonProps} />}>
       <RoadsideCards records={records} isLocked />
     </Screen>
+  );
+}
+
+/** The header is outside the screen's error boundary, so a crash cannot leave the driver locked in. */
+export function UnlockHeaderButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="keypad-outline"
+      label="Enter the PIN"
+      color="onBrand"
+      onPress={() => navigation.navigate('RoadsideUnlock')}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { RoadsideDayScreen } from './RoadsideDayScreen.js';
 import { RoadsideDocumentScreen } from './RoadsideDocumentScreen.js';
 import { RoadsideHoursScreen } from './RoadsideHoursScreen.js';
 import { RoadsideDefectScreen, RoadsideReportScreen } from './RoadsideReportScreens.js';
-import { LockedRoadsideScreen, RoadsideScreen } from './RoadsideScreen.js';
+import { LockedRoadsideScreen, RoadsideScreen, UnlockHeaderButton } from './RoadsideScreen.js';
 
 const TITLE = 'Roadside mode';
 
@@ -27,7 +27,12 @@ export const roadsideRoutes = [
 
 /** The only routes that exist while the PIN lock is on. */
 export const lockedRoadsideRoutes = [
-  { name: 'LockedRoadside', component: LockedRoadsideScreen, title: TITLE },
+  {
+    name: 'LockedRoadside',
+    component: LockedRoadsideScreen,
+    title: TITLE,
+    options: { headerRight: () => <UnlockHeaderButton /> },
+  },
   { name: 'RoadsideUnlock', component: UnlockScreen, title: 'Unlock Haulworthy' },
   { name: 'ForgottenPin', component: ForgottenPinScreen, title: 'Forgotten PIN' },
   ...readOnlyRoutes,
