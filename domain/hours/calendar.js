@@ -46,9 +46,17 @@ function createCalendar(getDayStart) {
 
 export const UTC_CALENDAR = createCalendar((dayIndex) => dayIndex * DAY_MS);
 
-/** A day starts by the rules in force before it began, so no change of rules moves a past day. */
-export const createLocalCalendar = (getRulesAt) =>
-  createCalendar((dayIndex) => {
-    const { timeZone, dayStartHour = 0 } = getRulesAt(dayIndex * DAY_MS - MAX_UTC_OFFSET_MS);
-    return getZoneConverter(timeZone)(dayIndex * DAY_MS + dayStartHour * HOUR_MS);
-  });
+export function createLocalCalendar(getRulesAt) {
+  /** New `rules` move the start of a day only if it has passed under neither the old nor the new. */
+  function getDayStart(dayIndex, rules) {
+    const { timeZone, dayStartHour = 0, start: changedAt = -Infinity } = rules;
+    const start = getZoneConverter(timeZone)(dayIndex * DAY_MS + dayStartHour * HOUR_MS);
+    if (changedAt <= dayIndex * DAY_MS - MAX_UTC_OFFSET_MS) return start;
+    const oldRules = getRulesAt(changedAt - 1);
+    if (oldRules === rules) return start;
+    const oldStart = getDayStart(dayIndex, oldRules);
+    return changedAt <= Math.min(start, oldStart) ? start : oldStart;
+  }
+  // Two days after midnight UTC, a day has started in every time zone.
+  return createCalendar((dayIndex) => getDayStart(dayIndex, getRulesAt((dayIndex + 2) * DAY_MS)));
+}

@@ -8,6 +8,7 @@ import { getCollection } from '../sync/collections.js';
 import { createLocalCalendar, toDayIndex } from './calendar.js';
 import { checkHours } from './checkHours.js';
 import { toHoursInput } from './log/summary.js';
+import { RULE_SETS } from './vocabulary.js';
 
 const OPTIONS = { seed: 395, numRuns: 200 };
 const TIME_ZONES = ['Europe/London', 'Europe/Athens', 'America/Chicago'];
@@ -175,6 +176,33 @@ test('the months loaded at start-up give the same remaining times as the whole l
     );
   });
   fc.assert(property, { ...OPTIONS, numRuns: 40 });
+});
+
+test('rules that apply from now change no infringement', () => {
+  const newRules = fc.record({
+    ruleSet: fc.constantFrom(...Object.keys(RULE_SETS)),
+    timeZone: fc.constantFrom(...TIME_ZONES),
+    dayStartHour: fc.nat(23),
+    hasNightWorkAgreement: fc.boolean(),
+    isInternational: fc.boolean(),
+  });
+  const property = fc.property(
+    truncatedInput,
+    newRules,
+    ({ ruleSet, timeZone, ...input }, rules) => {
+      const listInfringements = (...ruleChanges) =>
+        checkHours({ ...input, ruleChanges })
+          .infringements.filter(({ at }) => at < input.now)
+          // `to` can be the end of the current week, which a new time zone moves.
+          .map((infringement) => omit(infringement, ['to']));
+      const oldRules = { effectiveFrom: MONDAY_MORNING, ruleSet, timeZone };
+      assert.deepEqual(
+        listInfringements(oldRules, { ...rules, effectiveFrom: input.now }),
+        listInfringements(oldRules),
+      );
+    },
+  );
+  fc.assert(property, OPTIONS);
 });
 
 test('the time zone of the phone changes nothing', (context) => {

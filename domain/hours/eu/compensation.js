@@ -1,5 +1,6 @@
 // Article 8(6b) and 8(7): what a reduced weekly rest lacks of 45 h is added, in one block, to a
-// rest of at least 9 h, before the end of the third week after it.
+// rest of at least 9 h, before the end of the third week after it. That shortfall is a
+// reduction. A surplus period is one that no pair of weeks needs, and it has no reduction.
 import { sortBy } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../../values/time.js';
 import { UTC_CALENDAR } from '../calendar.js';
@@ -103,40 +104,41 @@ function listReductions(context) {
   return reductions;
 }
 
+const getAttachedMs = (context, rest) => context.attachedMsByRest.get(rest) ?? 0;
+
 /** Returns how much of `rest` is not needed as a daily or weekly rest, or for an earlier reduction. */
 function getSurplusMs(context, rest) {
   const periods = listOverlapping(context.periods, rest.start, rest.end).filter(
     (period) => !context.surplusPeriods.has(period),
   );
-  if (periods.some((period) => !period.isRegular) && !(rest.isOngoing && rest.isRegularWeekly))
-    return 0;
+  const isCountedAsReduced = periods.some((period) => !period.isRegular);
+  if (isCountedAsReduced && !(rest.isOngoing && rest.isRegularWeekly)) return 0;
   const neededMs = periods.length > 0 ? REGULAR_WEEKLY_REST_MS : REDUCED_DAILY_REST_MS;
-  return rest.restMs - neededMs - (context.attachedMsByRest.get(rest) ?? 0);
+  return rest.restMs - neededMs - getAttachedMs(context, rest);
+}
+
+/** A regular rest that no pair of weeks needs is a daily rest of 9 h, and the remainder surplus. */
+function markSurplusRegularPeriod(context, start, end) {
+  const period = listOverlapping(context.periods, start, end).find(
+    (other) => other.isRegular && !context.surplusPeriods.has(other) && isSurplus(context, other),
+  );
+  if (period) context.surplusPeriods.add(period);
 }
 
 /** Attaches `owedMs` to the first later rest that is long enough. Returns false if there is none. */
 function attachToRest(context, { period, due, owedMs }) {
   const latestStart = due - owedMs;
   const rests = listOverlapping(context.rests, period.end, latestStart + 1);
-  const findCompensatingRest = () => rests.find((rest) => getSurplusMs(context, rest) >= owedMs);
+  const findLongEnoughRest = () => rests.find((rest) => getSurplusMs(context, rest) >= owedMs);
 
-  let compensatingRest = findCompensatingRest();
-  if (!compensatingRest) {
-    const surplusPeriod = listOverlapping(context.periods, period.end, latestStart + 1).find(
-      (other) => other.isRegular && !context.surplusPeriods.has(other) && isSurplus(context, other),
-    );
-    if (surplusPeriod) context.surplusPeriods.add(surplusPeriod);
-    compensatingRest = surplusPeriod && findCompensatingRest();
-  }
-  if (compensatingRest)
-    context.attachedMsByRest.set(
-      compensatingRest,
-      (context.attachedMsByRest.get(compensatingRest) ?? 0) + owedMs,
-    );
-  return Boolean(compensatingRest);
+  if (!findLongEnoughRest()) markSurplusRegularPeriod(context, period.end, latestStart + 1);
+  const rest = findLongEnoughRest();
+  if (!rest) return false;
+  context.attachedMsByRest.set(rest, getAttachedMs(context, rest) + owedMs);
+  return true;
 }
 
-/** A later reduced rest can give up its time beyond 24 h, and then owes that time itself. */
+/** The time beyond 24 h of a later reduced rest can be compensation, which adds to its reduction. */
 function moveToLaterReduction(reductions, { period, due, owedMs }) {
   const maxOwedMs = REGULAR_WEEKLY_REST_MS - REDUCED_WEEKLY_REST_MS;
   const laterReduction = reductions.find(
@@ -189,6 +191,6 @@ export function checkCompensation(log, rests, periods) {
     compensation.push({ minutes: Math.ceil(owedMs / MINUTE_MS), dueAt: toInstant(due) });
     if (due <= log.now) overdueMs += owedMs;
   }
-  if (overdueMs > 0) overdueMs += context.attachedMsByRest.get(lastRest) ?? 0;
+  if (overdueMs > 0) overdueMs += getAttachedMs(context, lastRest);
   return { findings, overdueMs, allowances: { compensation } };
 }

@@ -157,6 +157,15 @@ test('the carrier sets the start of the day', () => {
   assert.equal(getAllowances('other 1', { ruleChanges }).recap.at, '2027-01-04T18:00:00.000Z');
 });
 
+test('a new start of the day moves the next recap', () => {
+  const rules = { ruleSet: 'us_70_8', timeZone: 'America/Chicago' };
+  const ruleChanges = [
+    { ...rules, effectiveFrom: MONDAY_MORNING },
+    { ...rules, effectiveFrom: getInstantAfter('15'), dayStartHour: 12 },
+  ];
+  assert.equal(getAllowances('other 16', { ruleChanges }).recap.at, '2027-01-05T18:00:00.000Z');
+});
+
 test('declared days count from the declared restart', () => {
   const days = ['2026-12-30', '2027-01-02'].map((date) => ({
     date,
