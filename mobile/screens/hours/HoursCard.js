@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, Touchable } from '../../components/ui/index.js';
 import { CurrentStatus } from './CurrentStatus.js';
 import { LiveDriveTime } from './LiveDriveTime.js';
-import { SetupBanner } from './SetupBanner.js';
 import { StatusButtons } from './StatusButtons.js';
 
 export function HoursCard() {
@@ -14,7 +13,6 @@ export function HoursCard() {
       </Touchable>
       <StatusButtons />
       <CurrentStatus />
-      <SetupBanner />
     </Card>
   );
 }
