@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { AppText, Banner, Button, Row, Stack } from '../../components/ui/index.js';
+import { AppText, Banner, Button, ListRow, Row, Stack } from '../../components/ui/index.js';
 import { useDutyActions } from '../../hooks/useDutyActions.js';
 import { useDutyEntries } from '../../hooks/useDutyEntries.js';
 import { useHours } from '../../hooks/useHours.js';
@@ -51,13 +51,19 @@ export function CurrentStatus() {
     );
   }
   return (
-    <Row>
-      <Stack gap="none" fill>
-        <AppText variant="label">{`${status}: ${duration}, since ${formatTime(currentEntry.start, settings)}`}</AppText>
-      </Stack>
-      {canUndoStatusChange(entries, currentEntry, now) && (
-        <Button label="Undo" icon="arrow-undo-outline" variant="text" onPress={undoStatusChange} />
-      )}
-    </Row>
+    <ListRow
+      title={`Now: ${status}`}
+      subtitle={`${duration}, since ${formatTime(currentEntry.start, settings)}`}
+      trailing={
+        canUndoStatusChange(entries, currentEntry, now) && (
+          <Button
+            label="Undo"
+            icon="arrow-undo-outline"
+            variant="text"
+            onPress={undoStatusChange}
+          />
+        )
+      }
+    />
   );
 }

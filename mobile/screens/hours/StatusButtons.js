@@ -7,12 +7,12 @@ import { useDutyEntries } from '../../hooks/useDutyEntries.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+const MAX_SINGLE_ROW_FONT_SCALE = 1.05;
 
 export function StatusButtons() {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%';
+  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 'auto';
   const { currentEntry } = useDutyEntries();
   const { run } = useAction(useDutyActions().changeStatus);
   return (
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.input,
   },
 });
