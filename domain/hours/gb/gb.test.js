@@ -42,3 +42,7 @@ test('driving into the next day of an exempt week with a long day stops at 4 h',
 test('no EU rule is reported', () => {
   assert.deepEqual(checkSteps('drive 10').infringements, []);
 });
+
+test('the first day is unconfirmed until the opening balance is given', () => {
+  assert.equal(checkSteps('drive 1').remainingTimes.isUnconfirmed, true);
+});

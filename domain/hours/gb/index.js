@@ -14,7 +14,7 @@ const DUTY = {
   verb: 'were on duty for',
 };
 // The duty limit is lifted for a fixed week in which no day has more driving than this.
-const LIGHT_DRIVING_MS = 4 * HOUR_MS;
+const EXEMPT_DRIVING_MS = 4 * HOUR_MS;
 
 /** Returns at least one day. The last is the one that duty now would belong to. */
 function listDutyDays({ activities, calendar, start: logStart, now }) {
@@ -22,7 +22,7 @@ function listDutyDays({ activities, calendar, start: logStart, now }) {
   let end = logStart;
   while (end <= now) {
     const start = findExcessStart(activities, 'duty', end, 0) ?? now;
-    const since = Math.max(logStart, start - DAY_MS);
+    const since = start - DAY_MS;
     end = start + DAY_MS;
     const { driveMs, dutyMs } = sumActivities(activities, start, end);
     days.push({ start, end, since, driveMs, dutyMs, weekIndex: calendar.getWeekIndex(start) });
@@ -67,10 +67,10 @@ function checkDriving(log, days) {
 }
 
 function checkDuty(log, days) {
-  const isHeavy = (day) => day.driveMs > LIGHT_DRIVING_MS;
+  const exceedsExemption = (day) => day.driveMs > EXEMPT_DRIVING_MS;
   const limitedWeeks = new Set([
-    ...days.filter(isHeavy).map((day) => day.weekIndex),
-    ...log.opening.days.filter(isHeavy).map((day) => toWeekIndex(day.index)),
+    ...days.filter(exceedsExemption).map((day) => day.weekIndex),
+    ...log.opening.days.filter(exceedsExemption).map((day) => toWeekIndex(day.index)),
   ]);
   const longDays = days.filter((day) => day.dutyMs > DUTY.limitMs && day.driveMs > 0);
 
@@ -80,12 +80,12 @@ function checkDuty(log, days) {
   let renewedMs = DUTY.limitMs;
   if (!limitedWeeks.has(today.weekIndex)) {
     // Losing the exemption makes an infringement of each long day of this week.
-    const exemptMs = LIGHT_DRIVING_MS - today.driveMs;
+    const exemptMs = EXEMPT_DRIVING_MS - today.driveMs;
     const hasLongDay = longDays.at(-1)?.weekIndex === today.weekIndex;
     drivableMs = hasLongDay ? exemptMs : Math.max(exemptMs, remainingMs);
     const becomesLongDay = remainingMs < today.end - log.now;
     const isSameWeekTomorrow = log.calendar.getWeekIndex(today.end) === today.weekIndex;
-    if ((hasLongDay || becomesLongDay) && isSameWeekTomorrow) renewedMs = LIGHT_DRIVING_MS;
+    if ((hasLongDay || becomesLongDay) && isSameWeekTomorrow) renewedMs = EXEMPT_DRIVING_MS;
   }
   return {
     findings: longDays

@@ -33,28 +33,28 @@ function sumCycle(totals, dayIndex, { dayCount }) {
 const getCycleStart = (log, dayIndex, { dayCount }) =>
   log.calendar.getDay(dayIndex - dayCount + 1).start;
 
-/** Adds `day` to `tally`, and returns a finding if any of its driving was beyond the limit. */
-function tallyDay(log, tally, day) {
+/** Adds `day` to `state`, and returns a finding if any of its driving was beyond the limit. */
+function addDay(log, state, day) {
   let finding;
   for (const activity of listOverlapping(log.activities, day.start, day.end)) {
     if (activity.status === 'rest') {
       if (getLength(activity) < RESTART_MS) continue;
-      tally.totals.clear();
-      tally.restart = activity;
+      state.totals.clear();
+      state.restart = activity;
       continue;
     }
     const start = Math.max(activity.start, day.start);
     const end = Math.min(activity.end, day.end);
-    tally.totals.set(day.index, (tally.totals.get(day.index) ?? 0) + end - start);
+    state.totals.set(day.index, (state.totals.get(day.index) ?? 0) + end - start);
     if (activity.status !== 'drive') continue;
 
     const cycle = getCycleAt(log, start);
-    const excessMs = sumCycle(tally.totals, day.index, cycle) - cycle.limitMs;
+    const excessMs = sumCycle(state.totals, day.index, cycle) - cycle.limitMs;
     if (excessMs <= 0) continue;
     finding = {
       rule: RULE,
       at: finding?.at ?? Math.max(start, end - excessMs),
-      start: Math.max(getCycleStart(log, day.index, cycle), tally.restart?.end ?? -Infinity),
+      start: Math.max(getCycleStart(log, day.index, cycle), state.restart?.end ?? -Infinity),
       end,
       excessMs,
       explanation: `You drove with ${formatWorked(cycle.limitMs + excessMs)} on duty in ${cycle.dayCount} days. Driving must stop at ${formatWorked(cycle.limitMs)}.`,
@@ -64,14 +64,14 @@ function tallyDay(log, tally, day) {
 }
 
 export function checkCycle(log) {
-  const tally = { totals: getOpeningTotals(log), restart: undefined };
+  const state = { totals: getOpeningTotals(log), restart: undefined };
   const days = log.calendar.listDays(log.start, log.now);
-  const findings = days.map((day) => tallyDay(log, tally, day)).filter(Boolean);
+  const findings = days.map((day) => addDay(log, state, day)).filter(Boolean);
 
   const today = days.at(-1);
   const cycle = getCycleAt(log, log.now);
-  const remainingMs = cycle.limitMs - sumCycle(tally.totals, today.index, cycle);
-  const recapMs = tally.totals.get(today.index - cycle.dayCount + 1) ?? 0;
+  const remainingMs = cycle.limitMs - sumCycle(state.totals, today.index, cycle);
+  const recapMs = state.totals.get(today.index - cycle.dayCount + 1) ?? 0;
   const untilRecapMs = today.end - log.now;
   const limit = {
     rule: RULE,
@@ -79,7 +79,7 @@ export function checkCycle(log) {
     limitMs: cycle.limitMs,
     remainingMs,
     driveMs: extendPastReset(remainingMs, untilRecapMs, remainingMs - untilRecapMs + recapMs),
-    since: Math.max(getCycleStart(log, today.index, cycle), tally.restart?.start ?? -Infinity),
+    since: Math.max(getCycleStart(log, today.index, cycle), state.restart?.start ?? -Infinity),
     renewsAt: today.end,
   };
   const restOption = {

@@ -2,11 +2,16 @@ import { formatDuration } from '@haulworthy/domain';
 import { AppText, Badge, Row, Stack } from '../ui/index.js';
 import { getRemainingTone } from './LimitGauge.js';
 
+function formatReason({ rule, label, driveMinutes }) {
+  if (driveMinutes > 0) return `First limit: ${label.toLowerCase()}`;
+  return rule.includes('_break') ? 'Break due now' : `Limit reached: ${label.toLowerCase()}`;
+}
+
 /** The answer to "how long may I still drive?", and the limit that decides it. */
 export function DriveTimeLeft({ remainingTimes: { driveMinutes, isUnconfirmed, limits } }) {
   const tone = getRemainingTone(driveMinutes);
   const duration = formatDuration(driveMinutes);
-  const reason = `${driveMinutes === 0 ? 'Limit reached' : 'First limit'}: ${limits[0].label.toLowerCase()}`;
+  const reason = formatReason(limits[0]);
   return (
     <Stack
       gap="none"
