@@ -10,7 +10,7 @@ function assessFields({ authority, sharedContacts = [], payScore = {}, offer, ..
   return assessBroker({ mc: '123456', snapshot, sharedContacts, payScore }, { now: NOW, offer });
 }
 
-const withBond = (fields) => ({ authority: { coverages: [{ ...BOND, ...fields }] } });
+const buildBondFields = (fields) => ({ authority: { coverages: [{ ...BOND, ...fields }] } });
 const CONTACT_CHANGE = {
   label: 'Registered phone',
   from: '1',
@@ -22,12 +22,12 @@ const CONTACT_CHANGE = {
 for (const [expectedCode, expectedVerdict, fields] of [
   ['inactiveAuthority', 'unsound', { authority: { status: 'inactive' } }],
   ['carrierOnly', 'unsound', { authority: { type: 'carrier' } }],
-  ['noBond', 'unsound', withBond({ isOnFile: false })],
-  ['noBond', 'unsound', withBond({ amount: '10000.00' })],
+  ['noBond', 'unsound', buildBondFields({ isOnFile: false })],
+  ['noBond', 'unsound', buildBondFields({ amount: '10000.00' })],
   ['inactiveRegistration', 'unsound', { registration: { status: 'inactive' } }],
   ['outOfService', 'unsound', { outOfServiceOrders: [{ date: '2027-03-01' }] }],
   ['offerMismatch', 'unsound', { offer: { dotNumber: '7654321' } }],
-  ['bondCancellation', 'caution', withBond({ cancellationDate: '2027-04-01' })],
+  ['bondCancellation', 'caution', buildBondFields({ cancellationDate: '2027-04-01' })],
   ['suspension', 'caution', { authority: { suspensionDate: '2027-04-01' } }],
   ['newAuthority', 'caution', { authority: { grantDate: '2026-09-12' } }],
   ['reinstatement', 'caution', { authority: { reinstatementDate: '2027-02-01' } }],

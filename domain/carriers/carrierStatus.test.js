@@ -4,26 +4,27 @@ import { createAuthority, createSnapshot, LIABILITY } from '../../tests/support/
 import { listCarrierChanges, listCarrierDeadlines, summarizeCarrier } from './carrierStatus.js';
 import { mergeCarrierSnapshots } from './snapshots.js';
 
-const withAuthority = (fields) => ({ authorities: [createAuthority(fields)] });
-const withLiability = (fields) => withAuthority({ coverages: [{ ...LIABILITY, ...fields }] });
+const buildAuthorityFields = (fields) => ({ authorities: [createAuthority(fields)] });
+const buildLiabilityFields = (fields) =>
+  buildAuthorityFields({ coverages: [{ ...LIABILITY, ...fields }] });
 const LEGACY_FIELDS = { source: 'legacy', asOf: '2026-05-14' };
 const ORDER = { date: '2027-03-01', asOf: '2027-03-09' };
 
 const PROBLEMS = [
-  [withAuthority({ status: 'inactive' }), 'Carrier authority is inactive', 'Inactive'],
+  [buildAuthorityFields({ status: 'inactive' }), 'Carrier authority is inactive', 'Inactive'],
   [
-    withAuthority({ suspensionDate: '2027-04-01' }),
+    buildAuthorityFields({ suspensionDate: '2027-04-01' }),
     'Suspension due Apr 1, 2027',
     'Suspension due Apr 1, 2027',
   ],
-  [withLiability({ isOnFile: false }), 'No liability insurance on file', 'None on file'],
+  [buildLiabilityFields({ isOnFile: false }), 'No liability insurance on file', 'None on file'],
   [
-    withLiability({ amount: '300000.00' }),
+    buildLiabilityFields({ amount: '300000.00' }),
     'Liability insurance is too low',
     '$300,000, below the minimum',
   ],
   [
-    withLiability({ cancellationDate: '2027-04-01' }),
+    buildLiabilityFields({ cancellationDate: '2027-04-01' }),
     'Liability insurance cancels Apr 1, 2027',
     'Cancels Apr 1, 2027',
   ],
@@ -64,20 +65,23 @@ test('a firm with no listed authority is not called unauthorized', () => {
 });
 
 test('an authority from the frozen datasets carries their date', () => {
-  const { title } = summarizeCarrier(createSnapshot(withAuthority(LEGACY_FIELDS)));
+  const { title } = summarizeCarrier(createSnapshot(buildAuthorityFields(LEGACY_FIELDS)));
   assert.equal(title, 'Active as of May 14, 2026');
 });
 
 test('a new insurer for the same amount is no change', () => {
   assert.deepEqual(
-    listCarrierChanges(createSnapshot(), createSnapshot(withLiability({ insurer: 'Other' }))),
+    listCarrierChanges(
+      createSnapshot(),
+      createSnapshot(buildLiabilityFields({ insurer: 'Other' })),
+    ),
     [],
   );
 });
 
 for (const [description, fields] of [
   ['a missing authority', { authorities: [] }],
-  ['an older source', withAuthority({ ...LEGACY_FIELDS, status: 'inactive' })],
+  ['an older source', buildAuthorityFields({ ...LEGACY_FIELDS, status: 'inactive' })],
   ['a missing census row', { registration: { source: 'motus', status: undefined } }],
 ]) {
   test(`${description} leaves the stored snapshot as it is`, () => {
@@ -90,7 +94,7 @@ for (const [description, fields] of [
 
 test('a pending cancellation is a deadline', () => {
   assert.deepEqual(
-    listCarrierDeadlines(createSnapshot(withLiability({ cancellationDate: '2027-04-01' }))),
+    listCarrierDeadlines(createSnapshot(buildLiabilityFields({ cancellationDate: '2027-04-01' }))),
     [
       {
         key: 'MC123456/liability',
@@ -103,7 +107,10 @@ test('a pending cancellation is a deadline', () => {
 });
 
 for (const [description, storedFields] of [
-  ['pending cancellation', withLiability({ insurer: 'Insurer', cancellationDate: '2027-04-01' })],
+  [
+    'pending cancellation',
+    buildLiabilityFields({ insurer: 'Insurer', cancellationDate: '2027-04-01' }),
+  ],
   ['out-of-service order', { outOfServiceOrders: [ORDER] }],
   ['safety rating', { registration: { safetyRating: 'conditional' } }],
 ]) {

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { isNil, minBy, sortBy } from 'es-toolkit';
 import { HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js';
-import { roundAmount, sumByCurrency, toQuantity } from './amounts.js';
+import { roundAmount, toQuantity } from './amounts.js';
 
 export const DETENTION_NOTICE_MINUTES = 30;
 
@@ -75,17 +75,6 @@ export const isClaimUnsent = (session) =>
 
 export const isDetentionOpen = (session) =>
   !session.departAt || session.claimStatus === 'sent' || isClaimUnsent(session);
-
-/** Returns `{ amount, currency }` for each currency in which claims of `sessions` were paid. */
-export const sumPaidClaims = (sessions) =>
-  sumByCurrency(
-    sessions
-      .filter((session) => session.claimStatus === 'paid' && session.ratePerHour)
-      .map((session) => ({
-        amount: calculateSessionClaim(session).claimAmount,
-        currency: session.currency,
-      })),
-  );
 
 /** Returns `{ kind, at, ... }` for the arrival, each photo and note, and the departure, in order. */
 export function listDetentionEvents(session) {

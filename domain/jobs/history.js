@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { toDateTime, toInstant } from '../values/time.js';
 import { sumByCurrency } from './amounts.js';
-import { sumPaidClaims } from './detention.js';
+import { calculateSessionClaim } from './detention.js';
+import { omitDuplicateSessions } from './duplicateSessions.js';
 import { calculateJobProfit } from './jobProfit.js';
 
 /** Returns the instants `{ from, to }` of the week (from Monday) or month `offset` after `now`. */
@@ -22,6 +23,17 @@ export function listClosedJobs(jobs, period) {
     [(job) => -Date.parse(job.closedAt)],
   );
 }
+
+/** Returns `{ amount, currency }` for each currency in which claims of `sessions` were paid. */
+export const sumPaidClaims = (sessions) =>
+  sumByCurrency(
+    omitDuplicateSessions(sessions)
+      .filter((session) => session.claimStatus === 'paid' && session.ratePerHour)
+      .map((session) => ({
+        amount: calculateSessionClaim(session).claimAmount,
+        currency: session.currency,
+      })),
+  );
 
 /** Each total is a list of `{ amount, currency }`. Unpriced jobs are counted, and never summed. */
 export function calculateJobTotals(jobs, sessions) {

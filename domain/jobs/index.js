@@ -1,5 +1,6 @@
 export { sumByCurrency } from './amounts.js';
 export * from './detention.js';
+export * from './duplicateSessions.js';
 export * from './history.js';
 export * from './jobInspection.js';
 export * from './jobProfit.js';

@@ -9,22 +9,23 @@ export const isJobUnpaid = (job) =>
   job.state === 'closed' && !job.paidOn && Number(getJobRevenue(job)) > 0;
 
 function calculateJobCosts(job) {
-  if (job.isCancelled) return Big(job.cancellationCosts ?? 0);
-  return job.costSheet && calculateTripCosts(job.costSheet).totalCost;
+  if (job.isCancelled) return { totalCost: Big(job.cancellationCosts ?? 0) };
+  return job.costSheet && calculateTripCosts(job.costSheet);
 }
 
 /**
- * Returns `{ revenue, costs, profit }` in `job.currency`. An unpriced job has no `revenue` or
- * `profit`, and a job without a cost sheet no `costs`. A cancelled job did not run as its cost
- * sheet planned, so its fee and actual costs count instead.
+ * Returns `{ revenue, costs, fuelCost, profit }` in `job.currency`. An unpriced job has no
+ * `revenue` or `profit`, and a job without a cost sheet no costs. A cancelled job did not run as
+ * its cost sheet planned, so its fee and actual costs count instead.
  */
 export function calculateJobProfit(job) {
   const revenue = getJobRevenue(job);
-  const costs = calculateJobCosts(job);
+  const { totalCost, fuelCost } = calculateJobCosts(job) ?? {};
   return {
     revenue,
-    costs: costs && roundAmount(costs),
-    profit: revenue && roundAmount(Big(revenue).minus(costs ?? 0)),
+    costs: totalCost && roundAmount(totalCost),
+    fuelCost: fuelCost && roundAmount(fuelCost),
+    profit: revenue && roundAmount(Big(revenue).minus(totalCost ?? 0)),
   };
 }
 

@@ -17,6 +17,7 @@ test('an unpriced job has costs and no profit', () => {
   assert.deepEqual(calculateJobProfit(buildJob({ costSheet: SAMPLE_COST_SHEET })), {
     revenue: undefined,
     costs: '419.23',
+    fuelCost: '369.23',
     profit: undefined,
   });
 });

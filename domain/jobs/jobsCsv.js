@@ -1,10 +1,8 @@
 import { groupBy } from 'es-toolkit';
 import { formatCsv } from '../values/csv.js';
 import { toPlainDate } from '../values/time.js';
-import { roundAmount } from './amounts.js';
-import { sumPaidClaims } from './detention.js';
+import { sumPaidClaims } from './history.js';
 import { calculateJobProfit } from './jobProfit.js';
-import { calculateTripCosts } from './loadProfit.js';
 import { formatCurrencyTotals } from './text.js';
 
 const COLUMN_HEADERS = {
@@ -40,16 +38,14 @@ function formatPaidClaims(job, sessions) {
 export function formatJobsCsv({ jobs, sessions, vehicles, timeZone }) {
   const sessionsByJobId = groupBy(sessions, (session) => session.jobId);
   const rows = jobs.map((job) => {
-    const costSheet = job.isCancelled ? undefined : job.costSheet;
     const values = {
       ...job,
-      ...costSheet,
+      ...(!job.isCancelled && job.costSheet),
       ...calculateJobProfit(job),
       closedOn: toPlainDate(job.closedAt, timeZone),
       vehicleReg: vehicles.find(({ id }) => id === job.vehicleId)?.reg,
       outcome: job.isCancelled ? 'Cancelled' : 'Delivered',
-      fuelCost: costSheet && roundAmount(calculateTripCosts(costSheet).fuelCost),
-      paidClaims: formatPaidClaims(job, sessionsByJobId[job.id] ?? []),
+      paidClaims: sessionsByJobId[job.id] && formatPaidClaims(job, sessionsByJobId[job.id]),
     };
     return Object.keys(COLUMN_HEADERS).map((field) => values[field]);
   });

@@ -3,6 +3,7 @@ import { getAgeInDays } from '../carriers/values.js';
 import { toPlainDate } from '../values/time.js';
 import { sumByCurrency } from './amounts.js';
 import { calculateSessionClaim } from './detention.js';
+import { omitDuplicateSessions } from './duplicateSessions.js';
 import { getJobRevenue, isJobUnpaid } from './jobProfit.js';
 
 /**
@@ -20,7 +21,7 @@ export function listReceivables(jobs, sessions) {
       currency: job.currency,
       owedSince: job.closedAt,
     }));
-  const claims = sessions
+  const claims = omitDuplicateSessions(sessions)
     .filter((session) => session.claimStatus === 'sent')
     .map((session) => ({
       id: session.id,

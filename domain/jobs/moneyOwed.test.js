@@ -11,10 +11,10 @@ const listDebts = (jobs, sessions = []) =>
 
 test('a broker owes its unpaid loads and sent claims', () => {
   const job = buildUnpaidJob();
-  const sessions = ['draft', 'sent', 'paid', 'refused'].map((claimStatus) =>
+  const sessions = ['draft', 'sent', 'paid', 'refused'].map((claimStatus, index) =>
     buildDetentionSession(job, {
-      arriveAt: '2027-01-06T14:30:00.000Z',
-      departAt: now,
+      arriveAt: `2027-01-0${index + 1}T14:30:00.000Z`,
+      departAt: `2027-01-0${index + 1}T18:00:00.000Z`,
       sentAt: now,
       claimStatus,
     }),

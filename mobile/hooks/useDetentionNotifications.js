@@ -3,6 +3,7 @@ import {
   DETENTION_NOTICE_MINUTES,
   formatTime,
   MINUTE_MS,
+  omitDuplicateSessions,
   toInstant,
 } from '@haulworthy/domain';
 import { useRecords } from './useRecords.js';
@@ -25,7 +26,8 @@ function createNotification(session, region) {
 /** Warns before the free time of each running detention clock ends. */
 export function useDetentionNotifications() {
   const { region } = useSettings().settings;
-  const runningSessions = useRecords('detentionSessions').filter((session) => !session.departAt);
+  const sessions = omitDuplicateSessions(useRecords('detentionSessions'));
+  const runningSessions = sessions.filter((session) => !session.departAt);
   useScheduledNotifications(
     'detention',
     runningSessions.map((session) => createNotification(session, region)),

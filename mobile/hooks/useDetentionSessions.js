@@ -2,9 +2,13 @@ import {
   createDetentionSession,
   findRunningSession,
   getDetentionSiteFields,
+  markDuplicateSessions,
+  mergeDuplicateSession,
   toPlainDate,
   UserError,
 } from '@haulworthy/domain';
+import { keyBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { showToast } from './toast.js';
@@ -14,12 +18,19 @@ import { useSettings } from './useSettings.js';
 
 const COLLECTION_NAME = 'detentionSessions';
 
+const toSessionEntry = (record) => ({ collectionName: COLLECTION_NAME, record });
+
+function useMarkedSessions() {
+  const storedSessions = useRecords(COLLECTION_NAME);
+  return useMemo(() => markDuplicateSessions(storedSessions), [storedSessions]);
+}
+
 /** `sessions` are the loaded sessions: recent ones, and all running, unsent or unpaid ones. */
 export function useDetentionSessions() {
   const { clock, haptics, location } = useAdapters();
   const { records } = useDatabase();
   const { settings } = useSettings();
-  const sessions = useRecords(COLLECTION_NAME);
+  const sessions = useMarkedSessions();
 
   /** Merges `getFields(storedSession)` into the session. */
   const updateSession = ({ id }, getFields) => records.update(COLLECTION_NAME, id, getFields);
@@ -42,15 +53,23 @@ export function useDetentionSessions() {
       }
       const phoneTimeZone = clock.getTimeZone();
       const record = createDetentionSession({ job, sessions: storedSessions, now, phoneTimeZone });
-      return [{ collectionName: COLLECTION_NAME, record }];
+      return [toSessionEntry(record)];
     });
     haptics.playSuccess();
     addPosition(session, ({ lat, lng }) => ({ lat, lng }));
   }
 
+  // A second clock that another phone started offline stops too.
+  const stopJobClocks = (jobId, departAt) =>
+    records.transact(() =>
+      records
+        .list(COLLECTION_NAME)
+        .filter((session) => session.jobId === jobId && !session.departAt)
+        .map((session) => toSessionEntry({ ...session, departAt })),
+    );
+
   async function stopDetention(session) {
-    const departAt = clock.getNow();
-    await updateSession(session, () => ({ departAt }));
+    await stopJobClocks(session.jobId, clock.getNow());
     haptics.playSuccess();
     addPosition(session, ({ lat, lng }) => ({ departLat: lat, departLng: lng }));
   }
@@ -75,6 +94,15 @@ export function useDetentionSessions() {
       };
     });
 
+  const mergeDuplicate = ({ id, duplicateOfId }) =>
+    records.transact(() => {
+      const sessionsById = keyBy(records.list(COLLECTION_NAME), (session) => session.id);
+      return [
+        mergeDuplicateSession(sessionsById[duplicateOfId], sessionsById[id]),
+        { id, deleted: true },
+      ].map(toSessionEntry);
+    });
+
   return {
     sessions,
     findRunningSession: (job) => findRunningSession(sessions, job),
@@ -83,6 +111,7 @@ export function useDetentionSessions() {
     stopDetention,
     correctStop,
     setClaimStatus,
+    mergeDuplicate,
     changeSite: (session, job, site) =>
       updateSession(session, () => getDetentionSiteFields(job, site, clock.getTimeZone())),
     addNote: (session, text) =>
@@ -93,7 +122,7 @@ export function useDetentionSessions() {
 
 /** Returns a loaded session and its job. Either is undefined once it has been deleted. */
 export function useDetentionSession(sessionId) {
-  const session = useRecords(COLLECTION_NAME).find(({ id }) => id === sessionId);
+  const session = useMarkedSessions().find(({ id }) => id === sessionId);
   const { job } = useJob(session?.jobId);
   return { session, job };
 }

@@ -31,7 +31,7 @@ test('a scan lists each device once, with likely dongles first', async () => {
   );
 });
 
-test('the error of a scan outlasts its end', async () => {
+test('the error status of a scan persists after the scan ends', async () => {
   const { status } = await runScan(({ onError }) => onError('location_off'));
   assert.equal(status, 'location_off');
 });

@@ -126,7 +126,7 @@ test('a dongle without J1939 is named as the problem in a truck', async (context
   assert.equal(state.protocolNumber, undefined);
 });
 
-test('a dongle without J1939 is not blamed in a known van', async (context) => {
+test('a known van does not get the status no_j1939', async (context) => {
   const options = { protocolNumber: '6', vehicle: { isIgnitionOn: false } };
   const { dongle, waitForStatus } = startSession(context, 'clone', options);
   await waitForStatus('ignition_off');

@@ -17,7 +17,7 @@ const requestBroker = (number, user = proUser) =>
   user.http.get(`/brokers/${encodeURIComponent(number)}`);
 const getBroker = async (number) => readBody(await requestBroker(number)).broker;
 const getRatingCount = async (mc) => (await getBroker(mc)).payScore.ratingCount;
-const assessNow = (broker) => assessBroker(broker, { now: new Date().toISOString() });
+const getCurrentAssessment = (broker) => assessBroker(broker, { now: new Date().toISOString() });
 
 afterEach(() => fmcsaServer.setFault());
 
@@ -37,7 +37,7 @@ test('text that is no number gets 422', async () => {
 });
 
 test("FMCSA's rows become the broker's signals", async () => {
-  const { signals } = assessNow(await getBroker('900105'));
+  const { signals } = getCurrentAssessment(await getBroker('900105'));
   assert.deepEqual(
     signals.map(({ code }) => code),
     ['newAuthority', 'priorRevocation', 'sharedContact'],
@@ -49,11 +49,14 @@ test('a phone number that changed since the last lookup is a signal', async () =
   await getBroker(mc);
   fmcsaServer.putFirm({ dotNumber, phone: '4695550199' });
   await expireSnapshot(backend, dotNumber);
-  assert.equal(assessNow(await getBroker(mc)).signals[0].title, 'Registered phone changed');
+  assert.equal(
+    getCurrentAssessment(await getBroker(mc)).signals[0].title,
+    'Registered phone changed',
+  );
 });
 
 test('an unlisted MC number is unknown', async () => {
-  assert.equal(assessNow(await getBroker('42')).verdict, 'unknown');
+  assert.equal(getCurrentAssessment(await getBroker('42')).verdict, 'unknown');
 });
 
 test('a fresh record is served without asking FMCSA', async () => {

@@ -18,28 +18,31 @@ const listing = await publishListing(backend, owner);
 
 const MAX_ATTEMPT_COUNT = 100;
 
-async function countUntilLimited(sendRequest) {
+async function countAcceptedRequests(sendRequest) {
   let count = 0;
   while (count < MAX_ATTEMPT_COUNT && (await sendRequest()).status !== 429) count += 1;
   return count;
 }
 
 test('a user can save 20 listings a day', async () => {
-  assert.equal(await countUntilLimited(() => user.http.post('/leases', createListingBody())), 20);
+  assert.equal(
+    await countAcceptedRequests(() => user.http.post('/leases', createListingBody())),
+    20,
+  );
 });
 
 test('a user can send 20 reports a day', async () => {
   const postReport = () => user.http.post(`/leases/${listing.id}/reports`, { reason: 'scam' });
-  assert.equal(await countUntilLimited(postReport), 20);
+  assert.equal(await countAcceptedRequests(postReport), 20);
 });
 
 test('a user can send 20 message requests a day', async () => {
   const body = createRequestBody(listing);
-  assert.equal(await countUntilLimited(() => user.http.post('/conversations', body)), 20);
+  assert.equal(await countAcceptedRequests(() => user.http.post('/conversations', body)), 20);
 });
 
 test('a user can send 60 messages in 10 minutes', async () => {
   const conversationId = await postRequest(await createUser(backend), listing);
   await putAnswer(owner, conversationId, 'accepted');
-  assert.equal(await countUntilLimited(() => postMessage(owner, conversationId, 'Hello')), 60);
+  assert.equal(await countAcceptedRequests(() => postMessage(owner, conversationId, 'Hello')), 60);
 });

@@ -18,7 +18,7 @@ async function createRecipient(errors) {
   return { user, token };
 }
 
-const enqueueFor = (user, content, { dependencies } = backend) =>
+const enqueueUserPush = (user, content, { dependencies } = backend) =>
   enqueuePush(dependencies.pool, { userId: user.id, ...CONTENT, ...content });
 
 const isRegistered = async (token) =>
@@ -31,7 +31,7 @@ const waitForMessage = (token) => waitUntil(() => pushServer.listMessages(token)
 
 /** Sends a message, and dates it and the token's registration 15 minutes back. */
 async function sendOldMessage({ user, token }) {
-  await enqueueFor(user);
+  await enqueueUserPush(user);
   await waitUntil(async () => (await listStoredMessages(token))[0].sentAt);
   await backend.query(
     `with tokens as (
@@ -44,21 +44,21 @@ async function sendOldMessage({ user, token }) {
 
 test('a push carries its text and the screen to open', async () => {
   const { user, token } = await createRecipient();
-  await enqueueFor(user);
+  await enqueueUserPush(user);
   const { title, body, data } = await waitForMessage(token);
   assert.deepEqual({ title, body, ...data }, CONTENT);
 });
 
 test("a long text is shortened to fit Expo's size limit", async () => {
   const { user, token } = await createRecipient();
-  await enqueueFor(user, { title: '🚚'.repeat(2000), body: '🚚'.repeat(2000) });
+  await enqueueUserPush(user, { title: '🚚'.repeat(2000), body: '🚚'.repeat(2000) });
   assert.match((await waitForMessage(token)).body, /^🚚+\.\.\.$/u);
 });
 
 test('a push is sent once after an outage of the push service', async () => {
   const { user, token } = await createRecipient();
   pushServer.setOutage(503);
-  await enqueueFor(user);
+  await enqueueUserPush(user);
   await waitUntil(
     async () =>
       (await backend.query("select from graphile_worker.jobs where last_error like '%503%'"))[0],
@@ -73,14 +73,14 @@ test('two backends in one process each reach their own push server', async (cont
   context.after(otherBackend.stop);
   const user = await createUser(otherBackend);
   const token = await registerPushToken(user);
-  await enqueueFor(user, {}, otherBackend);
+  await enqueueUserPush(user, {}, otherBackend);
   await waitUntil(() => otherBackend.pushServer.listMessages(token)[0]);
   assert.deepEqual(pushServer.listMessages(token), []);
 });
 
 test('a DeviceNotRegistered ticket deletes the token', async () => {
   const { user, token } = await createRecipient({ ticketError: 'DeviceNotRegistered' });
-  await enqueueFor(user);
+  await enqueueUserPush(user);
   await waitUntil(async () => (await listStoredMessages(token)).length === 0);
   assert.equal(await isRegistered(token), false);
 });
@@ -124,7 +124,7 @@ test('signing out deletes the token', async () => {
 test("a phone that changes accounts gets none of the first account's messages", async () => {
   const { user, token } = await createRecipient();
   await registerPushToken(await createUser(backend), token);
-  await enqueueFor(user);
+  await enqueueUserPush(user);
   assert.deepEqual(await listStoredMessages(token), []);
 });
 

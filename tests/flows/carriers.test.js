@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createUser } from '../../dev/backend/apiUser.js';
 import { getDateInDays } from '../../dev/backend/fmcsa/firms.js';
 import { rateBrokers } from '../../dev/seed/brokerRatings.js';
-import { fill, pickDate, press } from '../support/actions.js';
+import { fill, goBack, pickDate, press } from '../support/actions.js';
 import { createDotNumber, createWatcher, expireSnapshot } from '../support/carriers.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { createPhone, launchSignedIn } from '../support/phone.js';
@@ -41,6 +41,14 @@ test('a pending cancellation is a deadline until it is withdrawn', async () => {
   await backend.runTask('checkWatchedCarriers');
   await phone.returnToForeground();
   await waitUntil(async () => (await user.pullRecords('deadlines')).length === 0);
+});
+
+test('going back asks before it discards a typed USDOT number', async () => {
+  await launchSignedIn(backend, await createUser(backend, { region: 'US' }));
+  await press('Carrier Check');
+  await fill('USDOT number', '1234567');
+  await goBack();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('an FMCSA outage leaves the record on screen with its date', async () => {

@@ -6,7 +6,7 @@ const MAX_PACKET_SIZE = 20;
 const NOISE_LINES = ['\xfc\xff#', '41 0C 0', '7E8 04 41 0C FF FF <DATA ERROR'];
 
 /**
- * Each entry of `faults` spoils one response, in order:
+ * Each entry of `faults` injects a fault into one response, in order:
  * - disconnect: the link drops in mid-response
  * - no_data: the response is NO DATA
  * - noise: the response has garbled lines and NUL bytes

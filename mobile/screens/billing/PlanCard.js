@@ -5,7 +5,7 @@ import { SPACING, useTheme } from '../../styles/theme.js';
 
 const TIER_FEATURES = {
   pro: [
-    'Broker fraud alerts and pay scores',
+    'US broker checks and pay scores',
     'Detention clock and claims',
     'Live engine data and fault codes',
   ],

@@ -4,11 +4,13 @@ import { Badge, Stack } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { Figure } from '../jobs/figures.js';
+import { DUPLICATE_BADGE } from './describeSession.js';
 
 const TICK_INTERVAL_MS = 1000;
 
 function ChargeBadge({ session, now }) {
   const { region } = useSettings().settings;
+  if (session.duplicateOfId) return <Badge {...DUPLICATE_BADGE} />;
   const { timeZone, currency } = session;
   const { freeEndAt, claimAmount } = calculateSessionClaim(session, now);
   if (Date.parse(now) < Date.parse(freeEndAt)) {

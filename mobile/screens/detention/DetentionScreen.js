@@ -27,11 +27,12 @@ function SessionRow({ session, region, onPress }) {
     );
   }
   const { badge, amount, duration } = describeSession(session);
+  const date = formatDate(session.arriveAt, { region, timeZone: session.timeZone });
   return (
     <Card onPress={onPress}>
       <ListRow
         title={session.facility}
-        subtitle={`${formatDate(session.arriveAt, { region, timeZone: session.timeZone })} · ${duration}`}
+        subtitle={[date, duration].filter(Boolean).join(' · ')}
         trailing={<AppText variant="label">{amount}</AppText>}
       >
         <Badge {...badge} />
@@ -46,22 +47,26 @@ export function DetentionScreen({ navigation }) {
   const { sessions } = useDetentionSessions();
   const query = useRecordRange('detentionSessions');
 
-  const footer = (
+  const header = (
     <>
-      <AppText variant="caption" color="muted" align="center">
-        {activeJob ? formatJobRoute(activeJob) : 'The clock needs an active job to claim against.'}
-      </AppText>
-      {activeJob ? (
-        <DetentionButton job={activeJob} startVariant="primary" />
-      ) : (
-        <Button label="Start a job" onPress={() => navigation.navigate('NewJob')} />
-      )}
+      <UpgradeBanner tier="pro" />
+      <ListRow
+        icon="cube-outline"
+        iconColor="muted"
+        title={activeJob ? formatJobRoute(activeJob) : 'No active job'}
+        subtitle={activeJob ? 'Active job' : 'Start one to use the clock.'}
+      />
     </>
+  );
+  const footer = activeJob ? (
+    <DetentionButton job={activeJob} startVariant="primary" />
+  ) : (
+    <Button label="Start a job" onPress={() => navigation.navigate('NewJob')} />
   );
   return (
     <ListScreen
       items={orderBy(sessions, ['arriveAt'], ['desc'])}
-      header={<UpgradeBanner tier="pro" />}
+      header={header}
       renderItem={(session) => (
         <SessionRow
           session={session}

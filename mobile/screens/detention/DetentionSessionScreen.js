@@ -5,6 +5,7 @@ import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { MissingRecordScreen } from '../jobs/MissingRecordScreen.js';
 import { ClaimCard } from './ClaimCard.js';
 import { DetentionClock } from './DetentionClock.js';
+import { DuplicateSessionScreen } from './DuplicateSessionScreen.js';
 import { EvidenceCard } from './EvidenceCard.js';
 import { MainSessionAction, SecondarySessionActions } from './SessionActions.js';
 import { TermsCard } from './TermsCard.js';
@@ -14,6 +15,7 @@ export function DetentionSessionScreen({ navigation, route }) {
   const { session, job } = useDetentionSession(sessionId);
   const hasPro = useEntitlement().hasTier('pro');
   if (!session) return <MissingRecordScreen subject="detention" />;
+  if (session.duplicateOfId) return <DuplicateSessionScreen session={session} />;
   // A claim that has gone to the broker keeps its figures until it is a draft again.
   const isEditable = hasPro && session.claimStatus === 'draft';
   const needsRate = isEditable && !session.ratePerHour;

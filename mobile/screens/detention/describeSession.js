@@ -13,8 +13,11 @@ const CLAIM_STATUS_BADGES = {
   refused: { tone: 'danger' },
 };
 
+export const DUPLICATE_BADGE = { label: 'Timed twice, not counted', tone: 'warning' };
+
 /** Returns the props of the session's `badge`, and the texts `amount`, `duration` and `summary`. */
 export function describeSession(session) {
+  if (session.duplicateOfId) return { badge: DUPLICATE_BADGE, summary: DUPLICATE_BADGE.label };
   if (!session.departAt) {
     return {
       badge: { label: 'Clock running', tone: 'primary', icon: 'hourglass' },

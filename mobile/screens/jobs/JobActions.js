@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Button } from '../../components/ui/index.js';
+import { Button, Card, ListRow, Stack } from '../../components/ui/index.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { CancelJobDialog } from './CancelJobDialog.js';
 import { PaymentDialog } from './PaymentDialog.js';
@@ -39,6 +40,7 @@ export function SecondaryJobActions({ job }) {
   const confirm = useConfirm();
   const { updateJob, deleteJob } = useJobs();
   const [isCancelling, setIsCancelling] = useState(false);
+  const { run: markUnpaid } = useAction(() => updateJob(job, () => ({ paidOn: null })));
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
@@ -54,28 +56,32 @@ export function SecondaryJobActions({ job }) {
 
   return (
     <>
-      <Button
-        label="Edit job"
-        variant="secondary"
-        onPress={() => navigation.navigate('EditJob', { jobId: job.id })}
-      />
-      {job.brokerMc ? (
-        <Button
-          label="Check this broker"
-          variant="secondary"
-          onPress={() => navigation.navigate('BrokerCheck', { mc: job.brokerMc })}
-        />
-      ) : null}
-      {job.state !== 'closed' && (
-        <Button label="Cancel job" variant="secondary" onPress={() => setIsCancelling(true)} />
-      )}
-      {job.paidOn ? (
-        <Button
-          label="Mark as unpaid"
-          variant="secondary"
-          onPress={() => updateJob(job, () => ({ paidOn: null }))}
-        />
-      ) : null}
+      <Card>
+        <Stack gap="none">
+          <ListRow
+            icon="create-outline"
+            title="Edit job"
+            onPress={() => navigation.navigate('EditJob', { jobId: job.id })}
+          />
+          {job.brokerMc ? (
+            <ListRow
+              icon="search-outline"
+              title="Check this broker"
+              onPress={() => navigation.navigate('BrokerCheck', { mc: job.brokerMc })}
+            />
+          ) : null}
+          {job.state !== 'closed' && (
+            <ListRow
+              icon="close-circle-outline"
+              title="Cancel job"
+              onPress={() => setIsCancelling(true)}
+            />
+          )}
+          {job.paidOn ? (
+            <ListRow icon="arrow-undo-outline" title="Mark as unpaid" onPress={markUnpaid} />
+          ) : null}
+        </Stack>
+      </Card>
       <Button label="Delete job" variant="danger" onPress={confirmDelete} />
       {isCancelling && <CancelJobDialog job={job} onClose={() => setIsCancelling(false)} />}
     </>

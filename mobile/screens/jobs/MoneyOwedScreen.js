@@ -6,6 +6,7 @@ import {
   isClaimUnsent,
   listBrokerDebts,
   listReceivables,
+  omitDuplicateSessions,
   sumByCurrency,
 } from '@haulworthy/domain';
 import { useMemo } from 'react';
@@ -88,7 +89,7 @@ export function MoneyOwedScreen({ navigation }) {
       ]),
     [receivables, now, timeZone],
   );
-  const unsentClaimCount = sessions.filter(isClaimUnsent).length;
+  const unsentClaimCount = omitDuplicateSessions(sessions).filter(isClaimUnsent).length;
 
   const openReceivable = ({ id, kind }) =>
     kind === 'claim'
