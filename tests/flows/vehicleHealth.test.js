@@ -70,6 +70,15 @@ test('a driver pairs, reads a truck fault, loses the connection, recovers and sa
   });
 });
 
+test('the verdict names the most urgent fault', async () => {
+  const { dongle } = await signInProDriver();
+  dongle.vehicle.ecus[0].codes.push({ spn: 100, fmi: 1 });
+  await pairDongle();
+  expect(
+    await screen.findByLabelText(new RegExp(`^Stop now. ${OIL_FAULT}, and 1 more`)),
+  ).toBeOnTheScreen();
+});
+
 test('a new fault saves one snapshot without signal, which syncs later', async () => {
   const { user, phone, dongle } = await signInProDriver();
   Object.assign(dongle.vehicle.ecus[0], { codes: [{ spn: 100, fmi: 1 }], lamps: ['red_stop'] });

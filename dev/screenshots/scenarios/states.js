@@ -1,8 +1,9 @@
-// Opens every tab and tile of a new account, then those that read the server under each failure.
+// Opens every tab and tile of a new account, then each screen that reads the server while the
+// server is slow, failing or out of reach.
 import { API_HEADER } from '@haulworthy/domain';
 import { TILE_GROUPS } from '@haulworthy/mobile/screens/home/tiles.js';
 import { kebabCase, noop } from 'es-toolkit';
-import { createUser } from '../../backend/apiUser.js';
+import { createFleetOwner } from '../../backend/fleets.js';
 
 const SERVER_ERROR = {
   status: 500,
@@ -14,48 +15,63 @@ const SERVER_ERROR = {
   json: { message: 'Something went wrong on our side. Try again.' },
 };
 
-const TILE_LABELS = TILE_GROUPS.flatMap(({ tiles }) => tiles.map(({ label }) => label));
-const ONLINE_TILE_LABELS = [
-  'Stop Check',
-  'Services',
-  'Parts Finder',
-  'Carrier Check',
-  'Lease & Hire',
-  'Fleet Dashboard',
-  'Pro Hub',
-];
-
 const ROUTE_HANDLERS = {
   loading: noop,
   failed: (route) => route.fulfill(SERVER_ERROR),
   offline: (route) => route.abort(),
 };
 
-export async function runScenario({ backend, openPhone }) {
-  const user = await createUser(backend, { region: 'US', tier: 'fleet', settings: {} });
-  const { page, press, goBack, signIn, capture } = await openPhone();
+const TILE_LABELS = TILE_GROUPS.flatMap(({ tiles }) => tiles.map(({ label }) => label));
+const ONLINE_TILE_LABELS = [
+  'Stop Check',
+  'Services',
+  'Carrier Check',
+  'Lease & Hire',
+  'Fleet Dashboard',
+];
+const PRO_HUB_LABELS = ['Invoices', 'Lane rates', 'Fuel prices', 'Broker pay scores'];
 
-  async function captureTiles(state, labels) {
+async function captureScreens({ press, goBack, capture }, state, tileLabels) {
+  const options = { isLoading: state === 'loading' };
+
+  async function captureEach(labels) {
     for (const label of labels) {
       await press(label);
-      await capture(`state-${state}-${kebabCase(label)}`, { isLoading: state === 'loading' });
+      await capture(`state-${state}-${kebabCase(label)}`, options);
       await goBack();
     }
   }
 
-  await signIn(user);
-  for (const tab of ['Hours', 'Reports', 'Jobs', 'Home']) {
-    await press(`${tab} tab`);
-    await capture(`state-empty-${kebabCase(tab)}`);
+  await captureEach(tileLabels);
+  await capture(`state-${state}-home`, options);
+  await press('Pro Hub');
+  await captureEach(PRO_HUB_LABELS);
+}
+
+export async function runScenario({ backend, openPhone, usDriver }) {
+  const user = await createFleetOwner(backend, { region: 'US' });
+
+  // Each state gets a new phone, whose query cache is empty and whose place file is current.
+  async function openSignedInPhone() {
+    const phone = await openPhone();
+    await Promise.all([
+      phone.page.waitForResponse('**/place-files/US/content'),
+      phone.signIn({ email: user.email, base: usDriver.base }),
+    ]);
+    return phone;
   }
-  await captureTiles('empty', TILE_LABELS);
+
+  const onlinePhone = await openSignedInPhone();
+  for (const tab of ['Hours', 'Reports', 'Jobs']) {
+    await onlinePhone.press(`${tab} tab`);
+    await onlinePhone.capture(`state-empty-${kebabCase(tab)}`);
+  }
+  await onlinePhone.press('Home tab');
+  await captureScreens(onlinePhone, 'empty', TILE_LABELS);
 
   for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
-    await page.route(`${backend.url}/**`, handleRoute);
-    // Reloading empties the cache of the previous state.
-    await page.reload();
-    await page.getByLabel('Home tab').waitFor();
-    await capture(`state-${state}-home`, { isLoading: state === 'loading' });
-    await captureTiles(state, ONLINE_TILE_LABELS);
+    const phone = await openSignedInPhone();
+    await phone.page.route(`${backend.url}/**`, handleRoute);
+    await captureScreens(phone, state, ONLINE_TILE_LABELS);
   }
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card, DetailRow, Row } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { SPACING } from '../../styles/theme.js';
 import { Gauge } from './Gauge.js';
 import { getMetrics } from './metrics.js';
 
@@ -51,4 +52,4 @@ export function ReadingsCard({ vehicle, getReading }) {
   );
 }
 
-const styles = StyleSheet.create({ gauges: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ gauges: { alignItems: 'flex-start', rowGap: SPACING.xl } });

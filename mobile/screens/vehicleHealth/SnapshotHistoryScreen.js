@@ -14,13 +14,8 @@ import { useObdSnapshots } from '../../hooks/useObdSnapshots.js';
 import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
-import { describeHealth } from './describeHealth.js';
+import { describeHealth, summarizeFaults } from './describeHealth.js';
 import { TrendCard } from './TrendCard.js';
-
-function summarizeFaults([firstFault, ...otherFaults]) {
-  if (otherFaults.length === 0) return firstFault?.meaning;
-  return `${firstFault.meaning}, and ${otherFaults.length} more`;
-}
 
 function SnapshotRow({ snapshot, onPress }) {
   const { settings } = useSettings();

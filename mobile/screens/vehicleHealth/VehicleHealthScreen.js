@@ -48,8 +48,8 @@ export function VehicleHealthScreen({ navigation }) {
           icon="truck"
           title="Add your truck first"
           message="Each truck keeps its own dongle and health history."
-          actionLabel="Go to Vehicles"
-          onAction={() => navigation.navigate('Vehicles')}
+          actionLabel="Add vehicle"
+          onAction={() => navigation.navigate('VehicleForm')}
         />
       </Screen>
     );

@@ -1,7 +1,6 @@
 import {
   describeFaults,
   FAULT_URGENCY_LABELS,
-  formatCount,
   getHighestUrgency,
   WARNING_LAMPS,
 } from '@haulworthy/domain';
@@ -20,12 +19,17 @@ const URGENCY_ADVICE = {
   monitor: 'Have it checked at the next service.',
 };
 
+export function summarizeFaults([firstFault, ...otherFaults]) {
+  if (otherFaults.length === 0) return firstFault?.meaning;
+  return `${firstFault.meaning}, and ${otherFaults.length} more`;
+}
+
 /** Returns `{ title, tone, message, faults }`. `codes` is undefined if the vehicle reported none. */
 export function describeHealth({ codes, lamps = [] }, region) {
   const faults = describeFaults(codes ?? [], region);
   const urgency = getHighestUrgency([...faults, ...lamps.map((lamp) => WARNING_LAMPS[lamp])]);
   if (urgency) {
-    const cause = faults.length > 0 ? formatCount(faults.length, 'fault code') : 'Warning lamp on';
+    const cause = faults[0]?.urgency === urgency ? summarizeFaults(faults) : 'Warning lamp on';
     const message = `${cause}. ${URGENCY_ADVICE[urgency]}`;
     return { title: FAULT_URGENCY_LABELS[urgency], tone: URGENCY_TONES[urgency], message, faults };
   }
