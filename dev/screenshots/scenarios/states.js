@@ -43,7 +43,6 @@ async function captureScreens({ press, goBack, capture }, state, tileLabels) {
   }
 
   await captureEach(tileLabels);
-  await capture(`state-${state}-home`, options);
   await press('Pro Hub');
   await captureEach(PRO_HUB_LABELS);
 }
@@ -62,11 +61,10 @@ export async function runScenario({ backend, openPhone, usDriver }) {
   }
 
   const onlinePhone = await openSignedInPhone();
-  for (const tab of ['Hours', 'Reports', 'Jobs']) {
+  for (const tab of ['Hours', 'Reports', 'Jobs', 'Home']) {
     await onlinePhone.press(`${tab} tab`);
     await onlinePhone.capture(`state-empty-${kebabCase(tab)}`);
   }
-  await onlinePhone.press('Home tab');
   await captureScreens(onlinePhone, 'empty', TILE_LABELS);
 
   for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
