@@ -1,11 +1,11 @@
 import {
+  createFieldError,
   getCurrentVehicleField,
   getTravellingHeight,
   isTruck,
   mergeFleetVehicles,
   normalizeRegistration,
   SINGLETON_ID,
-  UserError,
 } from '@haulworthy/domain';
 import { compact, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -15,9 +15,6 @@ import { useDatabase } from '../context/database.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
 import { useSharedVehicles } from './useSharedVehicles.js';
-
-const createFieldError = (field, message) =>
-  new UserError(message, { fieldErrors: { [field]: message } });
 
 /** `vehicles` are those in use; `allVehicles` includes the retired ones. A fleet's are `isReadOnly`. */
 export function useVehicles() {

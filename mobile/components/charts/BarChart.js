@@ -19,7 +19,7 @@ export function Bar({ label, value, text, scale, tone = value < 0 ? 'danger' : '
   };
   return (
     <Stack gap="xs" accessible aria-label={`${label}: ${text}`}>
-      <Row spread>
+      <Row wrap spread gap="xs">
         <AppText style={styles.label}>{label}</AppText>
         <AppText variant="label">{text}</AppText>
       </Row>

@@ -7,7 +7,7 @@ import { MoneyCards } from './MoneyCards.js';
 const PERIOD_OPTIONS = [
   { value: 1, label: 'This month' },
   { value: 3, label: '3 months' },
-  { value: 12, label: '12 months' },
+  { value: 12, label: '1 year' },
 ];
 
 export function MoneyView({ header }) {
