@@ -37,7 +37,7 @@ export function LoadFields({ isCurrencyFixed }) {
   ];
   return (
     <Card>
-      <NumberField name="rate" label="Rate" unit={symbol} placeholder="For the whole load" />
+      <NumberField name="rate" label="Rate" unit={symbol} placeholder="Whole load" />
       <FieldRow>
         <NumberField name="loadedDist" label="Loaded" unit={distanceUnit} />
         <NumberField name="deadheadDist" label="Deadhead" unit={distanceUnit} placeholder="0" />

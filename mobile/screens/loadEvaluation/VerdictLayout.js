@@ -1,8 +1,11 @@
 import { formatMoney } from '@haulworthy/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Icon, Row, Stack } from '../../components/ui/index.js';
 import { SPACING, useTheme } from '../../styles/theme.js';
 import { getVerdictTone } from './tones.js';
+
+// The header does not scroll, so from this scale on it uses smaller text styles.
+const LARGE_FONT_SCALE = 1.4;
 
 const VERDICTS = {
   take: { title: 'Take it', icon: 'thumbs-up' },
@@ -31,6 +34,7 @@ function formatAdvice({ verdict, askRate, needsCheck, answers }, currency) {
 export function VerdictLayout({ evaluation, currency, children }) {
   const { colors } = useTheme();
   const { title, icon } = VERDICTS[evaluation.verdict];
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const tone = getVerdictTone(evaluation);
   return (
     <Stack gap="none" fill>
@@ -42,10 +46,12 @@ export function VerdictLayout({ evaluation, currency, children }) {
       >
         <Icon name={icon} size={40} color={tone} />
         <Stack gap="none" fill>
-          <AppText variant="display" color={tone}>
+          <AppText variant={isTextLarge ? 'title' : 'display'} color={tone}>
             {title}
           </AppText>
-          <AppText variant="label">{formatAdvice(evaluation, currency)}</AppText>
+          <AppText variant={isTextLarge ? 'badge' : 'label'}>
+            {formatAdvice(evaluation, currency)}
+          </AppText>
         </Stack>
       </Row>
       {children}
