@@ -1,5 +1,4 @@
 import { createUser, readBody } from '../../backend/apiUser.js';
-import { importExamplePlaces, importPoiDirectory } from '../../backend/places.js';
 import { createExamplePlaces } from '../examplePlaces.js';
 
 async function seedReports(backend, driver) {
@@ -24,13 +23,8 @@ async function seedReports(backend, driver) {
   }
 }
 
-async function seedExamples(backend, drivers) {
-  await importExamplePlaces(backend, drivers.flatMap(createExamplePlaces));
-  for (const driver of drivers) await seedReports(backend, driver);
-}
-
-export async function seedFeature({ backend, ukDriver, usDriver }) {
-  const { POI_DIRECTORY } = process.env;
-  if (POI_DIRECTORY) await importPoiDirectory(backend, POI_DIRECTORY);
-  else await seedExamples(backend, [ukDriver, usDriver]);
+export async function seedFeature({ backend, placesImport, ukDriver, usDriver }) {
+  const { hasExamples } = await placesImport;
+  if (!hasExamples) return;
+  for (const driver of [ukDriver, usDriver]) await seedReports(backend, driver);
 }
