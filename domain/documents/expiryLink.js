@@ -24,7 +24,7 @@ function createExpiryDeadline(document, deadlines) {
     remindDays = DEFAULT_REMIND_DAYS,
   } = findDeadlinePreset(presetCode) ?? {};
   const vehicleId = document.vehicleId ?? undefined;
-  // A deadline that the user already keeps for the same thing is linked, not duplicated.
+  // An existing deadline with the same `presetCode` and `vehicleId` is linked, not duplicated.
   const isSameSubject = (deadline) =>
     presetCode && deadline.presetCode === presetCode && deadline.vehicleId === vehicleId;
   const stored =

@@ -28,7 +28,7 @@ const MOT = {
 const getDeadlineRecord = (entries) =>
   entries.find(({ collectionName }) => collectionName === 'deadlines').record;
 
-test('a document links to the deadline that the user keeps for the same thing', () => {
+test('a document links to an existing deadline with the same preset and vehicle', () => {
   const { id, docId, remindDays } = getDeadlineRecord(planDocumentSave(CERTIFICATE, [MOT]));
   assert.deepEqual(
     { id, docId, remindDays },

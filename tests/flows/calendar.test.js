@@ -72,6 +72,25 @@ test('Renewed sets the next date and its reminder', async () => {
   await waitForPendingTimes(notifications, ['2027-11-23T08:00:00.000Z']);
 });
 
+test('the form warns when every reminder day has passed', async () => {
+  await launchWithDeadlines([MOT]);
+  await openMot();
+  await press('Edit deadline');
+  await pickDate('Due date', '2026-11-13');
+  expect(await screen.findByText(/These days have passed/)).toBeOnTheScreen();
+});
+
+test('closing an edited dialog asks first, and Keep editing keeps the input', async () => {
+  const { notifications } = await launchWithReminder();
+  await openMot();
+  await press('Renewed');
+  await pickDate('Next due date', '2027-12-15');
+  await press('Close');
+  await press('Keep editing');
+  await press('Save');
+  await waitForPendingTimes(notifications, ['2027-12-08T08:00:00.000Z']);
+});
+
 test('an edit replaces the reminder', async () => {
   const { notifications } = await launchWithReminder();
   await openMot();

@@ -1,8 +1,9 @@
-import { formatCount } from '@haulworthy/domain';
+import { countDaysUntil, formatCount } from '@haulworthy/domain';
 import { union, xor } from 'es-toolkit';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Field } from '../../components/form/index.js';
-import { Chip, Row } from '../../components/ui/index.js';
+import { Banner, Chip, Row } from '../../components/ui/index.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const OFFERED_DAY_COUNTS = [90, 60, 30, 14, 7, 3, 1, 0];
 
@@ -15,10 +16,14 @@ export const formatRemindDays = (remindDays) =>
 
 export function RemindDaysField() {
   const { field, fieldState } = useController({ name: 'remindDays' });
+  const dueDate = useWatch({ name: 'dueDate' });
+  const today = useToday();
+  const daysUntilDue = dueDate ? countDaysUntil(dueDate, today) : Infinity;
+  const hasFutureReminder = field.value.some((dayCount) => dayCount <= daysUntilDue);
   return (
     <Field
       label="Remind me before"
-      hint={field.value.length > 0 ? 'Reminders come in the morning.' : 'You will get no reminder.'}
+      hint={hasFutureReminder ? 'Reminders come in the morning.' : 'You will get no reminder.'}
       error={fieldState.error?.message}
     >
       <Row wrap>
@@ -32,6 +37,9 @@ export function RemindDaysField() {
           />
         ))}
       </Row>
+      {!hasFutureReminder && field.value.length > 0 && daysUntilDue >= 0 && (
+        <Banner tone="warning" message="These days have passed. Choose one nearer the date." />
+      )}
     </Field>
   );
 }
