@@ -25,11 +25,11 @@ for (const [description, limit, vehicleHeightM, expectedRisk] of [
 }
 
 for (const [limit, region, expectedText] of [
-  [{ heightM: 4.219 }, 'UK_EU', '4.21 m (13′10″)'],
-  [{ heightM: 4.11 }, 'US', '13′5″'],
-  [{ heightM: 4.11, signedInches: 162 }, 'US', '13′6″'],
-  [{ heightM: 4.1, heightMaxM: 4.5 }, 'UK_EU', 'From 4.1 m (13′5″)'],
-  [{ heightM: 3, heightIsUpperBound: true }, 'UK_EU', '3 m (9′10″) or less'],
+  [{ heightM: 4.219 }, 'UK_EU', `4.21 m (13'10")`],
+  [{ heightM: 4.11 }, 'US', `13'5"`],
+  [{ heightM: 4.11, signedInches: 162 }, 'US', `13'6"`],
+  [{ heightM: 4.1, heightMaxM: 4.5 }, 'UK_EU', `From 4.1 m (13'5")`],
+  [{ heightM: 3, heightIsUpperBound: true }, 'UK_EU', `3 m (9'10") or less`],
 ]) {
   test(`a limit is shown as ${expectedText}`, () => {
     assert.equal(formatBridgeLimit(limit, region), expectedText);

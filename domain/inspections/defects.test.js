@@ -43,6 +43,15 @@ test('a report whose defect records have not synced shows them as open', () => {
   assert.equal(describeReportResult(listReportDefects(inspection, [])).label, '2 open defects');
 });
 
+for (const [region, expected] of [
+  ['UK_EU', '1 defect rectified'],
+  ['US', '1 defect corrected'],
+]) {
+  test(`a repaired defect in ${region} reads "${expected}"`, () => {
+    assert.equal(describeReportResult([{ ...DEFECT, region, repair: REPAIR }]).label, expected);
+  });
+}
+
 test('an unsafe defect takes only its own vehicle off the road', () => {
   assert.equal(getCondition().isOffRoad, true);
   assert.equal(getCondition({}, TRAILER.id).isOffRoad, false);

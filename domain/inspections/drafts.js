@@ -53,9 +53,10 @@ export function changeDraftVehicles(draft, vehicles, nextVehicles) {
 export const isDraftExpired = (draft, now) =>
   Date.parse(now) - Date.parse(draft.startedAt) > MAX_DRAFT_AGE_MS;
 
-/** Returns `draft` as started at `now`, with only its defects kept. */
-export const restartDraft = (draft, now) => ({
+/** Returns `draft` as a new inspection of `kind`, started at `now`, with only its defects kept. */
+export const restartDraft = (draft, { kind = 'pre', now }) => ({
   ...draft,
+  kind,
   startedAt: now,
   items: draft.items.filter(isDefectItem),
   odometerText: null,

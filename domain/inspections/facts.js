@@ -6,6 +6,7 @@ import { formatPosition } from '../values/position.js';
 import { formatCount } from '../values/text.js';
 import { formatDateTime } from '../values/time.js';
 import { getTravellingHeight, VEHICLE_TYPE_LABELS } from '../vehicles/index.js';
+import { CHECKLISTS } from './checklists.js';
 import { summarizeDefects } from './defects.js';
 import { formatOdometer } from './odometer.js';
 
@@ -27,7 +28,11 @@ export function describeReportResult(defects) {
   const { openDefects, isOffRoad } = summarizeDefects(defects);
   if (defects.length === 0) return { label: 'No defects', tone: 'success' };
   if (openDefects.length === 0) {
-    return { label: `${formatCount(defects.length, 'defect')} rectified`, tone: 'success' };
+    const { closedDefectTerm } = CHECKLISTS[defects[0].region];
+    return {
+      label: `${formatCount(defects.length, 'defect')} ${closedDefectTerm}`,
+      tone: 'success',
+    };
   }
   return {
     label: formatCount(openDefects.length, 'open defect'),

@@ -38,7 +38,8 @@ export function parseHeight(input) {
 
 function formatHeight(heightM, region, roundingMode) {
   const totalInches = Big(heightM).div(METRES_PER_INCH).round(0, roundingMode).toNumber();
-  const imperialText = `${Math.floor(totalInches / 12)}′${totalInches % 12}″`;
+  // Straight quotes, because the app's font leaves wide gaps around prime marks.
+  const imperialText = `${Math.floor(totalInches / 12)}'${totalInches % 12}"`;
   if (region === 'US') return imperialText;
   return `${Big(heightM).round(2, roundingMode)} m (${imperialText})`;
 }

@@ -29,11 +29,11 @@ test('refuses 12 or more inches', () => {
 });
 
 test('rounds a vehicle up', () => {
-  assert.equal(formatVehicleHeight(4.201, 'UK_EU'), '4.21 m (13′10″)');
+  assert.equal(formatVehicleHeight(4.201, 'UK_EU'), `4.21 m (13'10")`);
 });
 
 test('rounds a bridge down', () => {
-  assert.equal(formatClearance(4.209, 'UK_EU'), '4.2 m (13′9″)');
+  assert.equal(formatClearance(4.209, 'UK_EU'), `4.2 m (13'9")`);
 });
 
 test('an edit form shows any height as text that parses to the same height', () => {

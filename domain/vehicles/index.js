@@ -13,6 +13,9 @@ export const VEHICLE_TYPE_LABELS = {
   US: { tractor: 'Tractor', rigid: 'Straight truck', trailer: 'Trailer' },
 };
 
+// A tachograph counts kilometres, also where the driver's distances are in miles.
+export const DEFAULT_ODOMETER_UNITS = { UK_EU: 'km', US: 'mi' };
+
 export const defineOdometer = () => defineNumber('Odometer', { maxDecimals: 1, max: 9_999_999 });
 
 export const vehicleSchema = object({

@@ -219,6 +219,12 @@ test('a draft from yesterday starts again with only its defect', async () => {
   expect(await screen.findByText('1 of 27 checked')).toBeOnTheScreen();
 });
 
+test("yesterday's unfinished post-trip starts again as today's pre-trip", async () => {
+  await openCompleteDraft({ startedAt: YESTERDAY, kind: 'post' });
+  await press('Start again');
+  expect(await screen.findByLabelText('Pre-trip')).toBeChecked();
+});
+
 test('a discarded draft is not offered again', async () => {
   await openCompleteDraft();
   await press('Discard draft');

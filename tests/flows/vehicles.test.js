@@ -1,7 +1,8 @@
+import { DISTANCE_UNIT_LABELS } from '@haulworthy/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
-import { NOW } from '../support/inspectionFixtures.js';
+import { NOW, TRACTOR } from '../support/inspectionFixtures.js';
 import { completeInspection, createDriver, pushInspection } from '../support/inspections.js';
 import { launchSignedIn } from '../support/phone.js';
 
@@ -13,6 +14,12 @@ beforeEach(async () => {
 });
 
 const openHome = () => launchSignedIn(backend, driver, { now: NOW });
+
+async function openVehicleForm() {
+  await openHome();
+  await press('Vehicles');
+  await press('Add vehicle');
+}
 
 async function swapTrailer(reg, height) {
   await press('Swap');
@@ -45,7 +52,7 @@ test('a swap takes a number and a height, and offers a trailer-only check', asyn
   await completeInspection({ odometer: null });
   await goBack();
   expect(await screen.findByText('DD 77')).toBeOnTheScreen();
-  expect(screen.getByText('Trailer · 4.83 m (15′10″)')).toBeOnTheScreen();
+  expect(screen.getByText(`Trailer · 4.83 m (15'10")`)).toBeOnTheScreen();
   expect(screen.getAllByText('Checked 09:00')).toHaveLength(2);
 });
 
@@ -56,9 +63,34 @@ test('a swap to a known number, however it is spelt, adds no vehicle', async () 
   const phone = await openHome();
   await swapTrailer('dd-77', '');
   await press('Later');
-  expect(await screen.findByText('Trailer · 4.8 m (15′9″)')).toBeOnTheScreen();
+  expect(await screen.findByText(`Trailer · 4.8 m (15'9")`)).toBeOnTheScreen();
   await phone.waitUntilSynced();
   expect(await driver.pullRecords('vehicles')).toHaveLength(3);
+});
+
+test("a swap to a rigid leaves the tractor's trailer out of the check", async () => {
+  await openHome();
+  await press('Swap');
+  await press('Rigid');
+  await fill('Registration', 'rg70 xyz');
+  await fill('Travelling height', '3.6');
+  await press('Swap');
+  await screen.findByText('Swapped to RG70 XYZ');
+  await press('Start walkaround');
+  await screen.findByText('0 of 27 checked');
+  expect(screen.getByText('RG70 XYZ')).toBeOnTheScreen();
+});
+
+test("a UK driver's first truck has an odometer in kilometres", async () => {
+  driver = await createDriver(backend, { vehicles: [] });
+  await openVehicleForm();
+  expect(await screen.findByLabelText(DISTANCE_UNIT_LABELS.km)).toBeChecked();
+});
+
+test('the vehicle added after a tractor starts as a trailer', async () => {
+  driver = await createDriver(backend, { vehicles: [TRACTOR] });
+  await openVehicleForm();
+  expect(await screen.findByRole('radio', { name: 'Trailer' })).toBeChecked();
 });
 
 test.each([
@@ -105,9 +137,7 @@ test('an odometer entered on the vehicle replaces a mistyped one', async () => {
 });
 
 test('a second vehicle with the same registration is refused', async () => {
-  await openHome();
-  await press('Vehicles');
-  await press('Add vehicle');
+  await openVehicleForm();
   await fill('Registration', 'ab12-cde');
   await fill('Travelling height', '4');
   await press('Save');

@@ -44,7 +44,7 @@ async function captureSwap({ press, fill, goBack, capture }) {
 }
 
 async function captureRectifiedReport({ page, press, capture, capturePdf }, name) {
-  const badge = page.getByText('1 defect rectified').first();
+  const badge = page.getByText(/1 defect (rectified|corrected)/).first();
   await page
     .getByText(/^Pre-trip · /)
     .nth(2)

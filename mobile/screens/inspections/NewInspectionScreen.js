@@ -20,7 +20,7 @@ import { useVehicles } from '../../hooks/useVehicles.js';
 import { DiscardDraftButton } from './draft/DiscardDraftButton.js';
 import { DraftForm } from './draft/DraftForm.js';
 
-function ExpiredDraft({ draft, isStored, updateDraft, discardDraft }) {
+function ExpiredDraft({ kind, draft, isStored, updateDraft, discardDraft }) {
   const { clock } = useAdapters();
   const { settings } = useSettings();
   return (
@@ -30,7 +30,9 @@ function ExpiredDraft({ draft, isStored, updateDraft, discardDraft }) {
         title={`This ${REGION_TERMS[draft.region].inspection} is out of date`}
         message={`You started it on ${formatDateTime(draft.startedAt, settings)}. Check each item again. Defects and their photos are kept.`}
         actionLabel="Start again"
-        onAction={() => updateDraft((stored) => restartDraft(stored, clock.getNow()))}
+        onAction={() =>
+          updateDraft((stored) => restartDraft(stored, { kind, now: clock.getNow() }))
+        }
       />
       {isStored && <DiscardDraftButton onDiscard={discardDraft} />}
     </Screen>
@@ -68,7 +70,7 @@ function InspectionSteps({ navigation, params }) {
       </Screen>
     );
   }
-  if (isDraftExpired(editor.draft, now)) return <ExpiredDraft {...editor} />;
+  if (isDraftExpired(editor.draft, now)) return <ExpiredDraft {...editor} kind={params.kind} />;
   return <DraftForm {...editor} onComplete={openSignature} />;
 }
 

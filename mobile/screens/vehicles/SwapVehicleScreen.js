@@ -1,4 +1,5 @@
 import {
+  DEFAULT_ODOMETER_UNITS,
   DISTANCE_UNIT_LABELS,
   formatVehicleHeight,
   isTruck,
@@ -36,16 +37,24 @@ function VehicleSuggestions({ type, reg, onSelect }) {
 export function SwapVehicleScreen({ navigation }) {
   const confirm = useConfirm();
   const { settings, terms } = useSettings();
-  const { currentTruck, currentTrailer, findByRegistration, swapVehicle } = useVehicles();
+  const { currentTruck, currentTrailer, findByRegistration, swapVehicle, handBack } = useVehicles();
   const { defects } = useDefects();
   const form = useSchemaForm(formSchema, {
     type: currentTruck?.type === 'tractor' ? 'trailer' : (currentTruck?.type ?? 'tractor'),
     reg: '',
     heightM: '',
-    odometerUnit: currentTruck?.odometerUnit ?? settings.distanceUnit,
+    odometerUnit: currentTruck?.odometerUnit ?? DEFAULT_ODOMETER_UNITS[settings.region],
   });
   const [type, reg] = useWatch({ control: form.control, name: ['type', 'reg'] });
   const knownVehicle = findByRegistration(reg);
+
+  async function submitSwap(values) {
+    const vehicle = await swapVehicle(values);
+    // A rigid cannot pull the previous tractor's semi-trailer.
+    const hasSemiTrailer = currentTruck?.type === 'tractor' && currentTrailer;
+    if (vehicle.type === 'rigid' && hasSemiTrailer) await handBack(currentTrailer);
+    return vehicle;
+  }
 
   async function offerInspection(vehicle) {
     const { vehicles, ...texts } = isTruck(vehicle)
@@ -67,7 +76,7 @@ export function SwapVehicleScreen({ navigation }) {
   }
 
   return (
-    <FormScreen form={form} submitLabel="Swap" onSubmit={swapVehicle} onDone={offerInspection}>
+    <FormScreen form={form} submitLabel="Swap" onSubmit={submitSwap} onDone={offerInspection}>
       <Card>
         <ChoiceField
           name="type"

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_ODOMETER_UNITS,
   DISTANCE_UNIT_LABELS,
   formatHeightInput,
   formatOdometer,
@@ -38,12 +39,13 @@ export function VehicleFormScreen({ route }) {
   const { findVehicle, saveVehicle, currentTruck, currentTrailer } = useVehicles();
   const vehicle = findVehicle(route.params?.vehicleId);
   const lastReading = useLatestOdometer(vehicle);
+  const needsTrailer = currentTruck?.type === 'tractor' && !currentTrailer;
   const form = useSchemaForm(formSchema, {
-    type: vehicle?.type ?? 'tractor',
+    type: vehicle?.type ?? (needsTrailer ? 'trailer' : 'tractor'),
     reg: vehicle?.reg ?? '',
     heightM: vehicle?.heightM ? formatHeightInput(vehicle.heightM) : '',
     odometer: '',
-    odometerUnit: vehicle?.odometerUnit ?? settings.distanceUnit,
+    odometerUnit: vehicle?.odometerUnit ?? DEFAULT_ODOMETER_UNITS[settings.region],
     vin: vehicle?.vin ?? '',
   });
   const type = useWatch({ control: form.control, name: 'type' });
