@@ -76,6 +76,7 @@ export function FakeMapView({ ref, initialViewport, onViewportChange, markers, s
 
   return (
     <View
+      testID="map"
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderGrant={startDrag}
@@ -97,7 +98,7 @@ export function FakeMapView({ ref, initialViewport, onViewportChange, markers, s
       ))}
       {markers.map(({ id, lat, lng, label, zIndex, view, onPress }) => (
         <View key={id} style={[styles.markerBox, { left: getLeft(lng), top: getTop(lat), zIndex }]}>
-          <Pressable role="button" aria-label={label} onPress={onPress}>
+          <Pressable role={onPress ? 'button' : 'img'} aria-label={label} onPress={onPress}>
             {view}
           </Pressable>
         </View>
@@ -134,8 +135,8 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   zoomButton: {
-    width: 36,
-    height: 36,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 8,

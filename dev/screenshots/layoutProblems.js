@@ -29,7 +29,8 @@ export function listLayoutProblems() {
   for (const element of listVisible('[dir=auto]:not(input, textarea)')) {
     const text = element.textContent;
     const { left, right } = element.getBoundingClientRect();
-    const isOffScreen = (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);
+    const canPan = isInHorizontalScroller(element) || element.closest('[data-testid=map]');
+    const isOffScreen = (left < -1 || right > innerWidth + 1) && !canPan;
     if (isOffScreen || element.scrollWidth > element.clientWidth + 1)
       problems.push(`cut off: ${text}`);
     if (RAW_VALUE_PATTERN.test(text)) problems.push(`raw value: ${text}`);

@@ -14,8 +14,11 @@ const LONG_NAMES = {
   'R48 2217': 'R48 2217 UNIT 104482',
 };
 
-// Icons, the tab bar and header titles do not follow a phone's text size.
-const LARGE_TEXT_CSS = `[dir=auto]:not([style*=ionicons], [role=tablist] *, [aria-level="1"]) { zoom: 2 }`;
+// Icons, the tab bar and header titles do not follow a phone's text size. The browser ignores
+// `maxFontSizeMultiplier`, so the second rule repeats AppText's limit for the display variant.
+const LARGE_TEXT_CSS = `
+  [dir=auto]:not([style*=ionicons], [role=tablist] *, [aria-level="1"]) { zoom: 2 }
+  [dir=auto][style*="font-size: 36px"] { zoom: 1.4 !important }`;
 
 async function applyLargeText(page) {
   const style = await page.addStyleTag({ content: LARGE_TEXT_CSS });

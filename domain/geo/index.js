@@ -7,5 +7,6 @@ export { findSuppliers, servesTrucks } from './parts.js';
 export * from './phoneNumbers.js';
 export * from './placeFile.js';
 export { encodePlaceLayer } from './placeLayer.js';
+export * from './placeText.js';
 export * from './reachableParking.js';
 export * from './stopReports.js';

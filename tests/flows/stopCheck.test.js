@@ -1,12 +1,14 @@
 import { MINUTE_MS, toInstant } from '@haulworthy/domain';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createUser, readBody } from '../../dev/backend/apiUser.js';
 import { fill, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { createPlace, offsetPosition, RUGBY } from '../support/places.js';
 import { chooseTown, findHeadings, setUpPlaces } from '../support/placesFlow.js';
 
-const TOO_LOW_PIN = 'Low bridge: 4 m (13′1″). Too low for you';
+const REFRESH_INTERVAL_MS = 30_000;
+const TOO_LOW_PIN = `Low bridge: 4 m (13'1"). Too low for you`;
 
 const backend = setUpFlowBackend();
 const openTile = setUpPlaces(backend, [
@@ -39,7 +41,7 @@ test('a reported bridge is rounded down and compared with the truck', async () =
   await fill('Height on the sign', '13’6”');
   await press('Send report');
   expect(
-    await screen.findByLabelText('Low bridge: 4.11 m (13′6″). Too low for you'),
+    await screen.findByLabelText(`Low bridge: 4.11 m (13'6"). Too low for you`),
   ).toBeOnTheScreen();
 });
 
@@ -49,6 +51,21 @@ test('only the bridge that is lower than the truck stands out', async () => {
   await press('Low bridges');
   expect(await findHeadings(/Low bridge/)).toHaveLength(2);
   expect(screen.getAllByText('Too low for you')).toHaveLength(1);
+});
+
+test('a bridge without an address names its nearest town', async () => {
+  await openStopCheck();
+  await press('Report low bridge');
+  await fill('Height on the sign', '4.1');
+  await press('Send report');
+  await press(/^Low bridge: 4.1 m/);
+  expect(await screen.findByText('Close to Rugby')).toBeOnTheScreen();
+});
+
+test('at 200% text size the screen opens on the list', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+  await openStopCheck();
+  expect(await screen.findByText('No recent reports near here')).toBeOnTheScreen();
 });
 
 test('a truck without a height is asked for one', async () => {
@@ -76,7 +93,19 @@ test('an own report can be removed but not voted on', async () => {
   expect(await screen.findByText('No recent reports near here')).toBeOnTheScreen();
 });
 
-test('the open map picks up a new report', async () => {
+test('the open map shows a changed report at its next periodic refresh', async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await reportAsOtherDriver();
+  await openStopCheck();
+  await screen.findByLabelText('Parking: Full');
+  const timers = setIntervalSpy.mock.calls.filter(([, delayMs]) => delayMs === REFRESH_INTERVAL_MS);
+  setIntervalSpy.mockRestore();
+  await backend.query("update stop_reports set value = 'some'");
+  for (const [callback] of timers) callback();
+  expect(await screen.findByLabelText('Parking: Some spaces')).toBeOnTheScreen();
+});
+
+test('the open map shows a new report on return to the foreground', async () => {
   const { phone } = await openStopCheck();
   await screen.findByLabelText(TOO_LOW_PIN);
   await reportAsOtherDriver();

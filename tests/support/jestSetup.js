@@ -1,7 +1,7 @@
 // Jest has no layout engine, so the libraries that measure views are given a phone's dimensions.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,6 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 View.prototype.measureInWindow = (onMeasure) => onMeasure(16, 100, 358, 52);
+
+// The preset's `fontScale` is 2.
+beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -25,32 +25,32 @@ export function SignatureForm({ title, declaration, signerName, onSign, onDone, 
   }, [submission]);
 
   const footer = (
-    <Button
-      label="Sign and save"
-      disabled={!signature || Boolean(submission)}
-      onPress={async () => setSubmission({ result: await onSign(signature) })}
-    />
+    <Row>
+      <Button label="Clear" variant="secondary" onPress={() => padRef.current.clear()} />
+      <Stack fill>
+        <Button
+          label="Sign and save"
+          disabled={!signature || Boolean(submission)}
+          onPress={async () => setSubmission({ result: await onSign(signature) })}
+        />
+      </Stack>
+    </Row>
   );
   return (
     <ScreenFrame footer={footer}>
       <Stack fill gap="sm" style={styles.content}>
-        <ScrollView style={styles.declaration}>
+        <ScrollView persistentScrollbar style={styles.declaration}>
           <Stack gap="xs">
-            <AppText variant="title" role="heading">
+            <AppText variant="heading" role="heading">
               {title}
             </AppText>
             <AppText>{declaration}</AppText>
             <AppText variant="caption" color="muted">
               Once signed, this cannot be changed.
             </AppText>
+            <AppText variant="label">{signerName}, sign below</AppText>
           </Stack>
         </ScrollView>
-        <Row spread>
-          <AppText variant="label" numberOfLines={2} style={styles.signerName}>
-            {signerName}, sign below
-          </AppText>
-          <Button label="Clear" variant="text" onPress={() => padRef.current.clear()} />
-        </Row>
         <View style={[styles.pad, { borderColor: colors.inputBorder }]}>
           <SignaturePad ref={padRef} onChange={setSignature} />
         </View>
@@ -61,8 +61,7 @@ export function SignatureForm({ title, declaration, signerName, onSign, onDone, 
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
-  declaration: { flexGrow: 0, maxHeight: '40%' },
-  signerName: { flex: 1 },
+  declaration: { flexGrow: 0, maxHeight: '60%' },
   pad: {
     flex: 1,
     maxHeight: 320,

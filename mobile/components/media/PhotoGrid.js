@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../hooks/useSettings.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 import { Dialog } from '../modal/Dialog.js';
 import { AppText, IconButton, Touchable } from '../ui/index.js';
 import { StoredImage } from './StoredImage.js';
@@ -15,13 +16,14 @@ export function PhotoGrid({ photos, onRemove, getApiPath, timeZone }) {
   const { colors } = useTheme();
   const { settings } = useSettings();
   const [openPhoto, setOpenPhoto] = useState();
+  const width = useIsLargeText() ? '100%' : '48.5%';
   if (photos.length === 0) return null;
   const format = { region: settings.region, timeZone: timeZone ?? settings.timeZone };
   const getSource = ({ fileId }) => ({ fileId, apiPath: getApiPath?.(fileId) });
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.fileId} style={[styles.card, { borderColor: colors.border }]}>
+        <View key={photo.fileId} style={[styles.card, { width, borderColor: colors.border }]}>
           <Touchable aria-label={`View photo ${index + 1}`} onPress={() => setOpenPhoto(photo)}>
             <StoredImage {...getSource(photo)} style={styles.thumbnail} />
             {photo.at ? (
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: SPACING.sm,
   },
-  card: { width: '48.5%', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   thumbnail: { width: '100%', height: 120 },
   stamp: { padding: SPACING.sm },
   removeButton: { position: 'absolute', top: 0, right: 0, borderBottomLeftRadius: RADIUS.card },

@@ -15,7 +15,7 @@ export function AttributionLink({ sources }) {
       onPress={() => navigation.navigate('PlaceSources')}
       style={styles.link}
     >
-      <AppText variant="caption" color="primary" align="center">
+      <AppText variant="caption" color="primary" align="center" maxFontSizeMultiplier={1.3}>
         {usesOsm ? `Data ${OSM_ATTRIBUTION} and others` : 'Data sources'}
       </AppText>
     </Touchable>

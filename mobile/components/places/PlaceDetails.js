@@ -5,6 +5,7 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { RADIUS, useTheme } from '../../styles/theme.js';
 import { AppText, Badge, IconButton, Row, Stack } from '../ui/index.js';
 import { getPlaceTitle, getTruckAccessBadge, listPlaceFacts } from './describePlace.js';
+import { PlaceAddress } from './PlaceAddress.js';
 
 /** A place as seen from `position`, with Call and Directions. `note` leads its list of facts. */
 export function PlaceDetails({ place, position, note, children }) {
@@ -25,11 +26,7 @@ export function PlaceDetails({ place, position, note, children }) {
           {formatDistanceAndDirection(position, place, distanceUnit)}
         </AppText>
         {facts ? <AppText variant="caption">{facts}</AppText> : null}
-        {place.address ? (
-          <AppText variant="caption" color="muted">
-            {place.address}
-          </AppText>
-        ) : null}
+        <PlaceAddress place={place} />
         {accessBadge && <Badge {...accessBadge} />}
         {children}
       </Stack>

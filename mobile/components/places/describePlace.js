@@ -1,9 +1,15 @@
-import { formatCount, PLACE_CATEGORY_LABELS, servesTrucks } from '@haulworthy/domain';
+import {
+  formatCount,
+  formatPlaceText,
+  PLACE_CATEGORY_LABELS,
+  servesTrucks,
+} from '@haulworthy/domain';
 
 const WEIGHBRIDGE_KIND_LABELS = { enforcement: 'Enforcement site', public: 'Public scale' };
 
 export const getPlaceTitle = ({ name, attributes, category }, region) =>
-  name || attributes.brand || attributes.operator || PLACE_CATEGORY_LABELS[region][category];
+  formatPlaceText(name || attributes.brand || attributes.operator || '') ||
+  PLACE_CATEGORY_LABELS[region][category];
 
 /** Returns the props of a Badge, or undefined when the source does not say. */
 export function getTruckAccessBadge({ attributes }) {
@@ -26,7 +32,7 @@ export function listPlaceFacts({ attributes }) {
     attributes.open24h ? 'Open 24 hours' : attributes.openingHours,
     attributes.confidence === 'high' && 'Likely truck parking',
     attributes.confidence === 'medium' && 'Unconfirmed truck parking',
-    attributes.categoryFromName && 'Listed by its name only',
+    attributes.categoryFromName && 'Service unconfirmed',
     attributes.approximate && 'Position approximate',
   ].filter(Boolean);
 }

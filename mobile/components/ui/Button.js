@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -17,6 +18,7 @@ const VARIANTS = {
 export function Button({ label, icon, variant = 'primary', disabled, onPress, style, ...props }) {
   const { colors } = useTheme();
   const { run, isRunning } = useAction(onPress);
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANTS[disabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -28,7 +30,9 @@ export function Button({ label, icon, variant = 'primary', disabled, onPress, st
       {...props}
     >
       {isRunning && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isRunning ? <Icon name={icon} size={22} color={foreground} /> : null}
+      {icon && !isRunning && !isLargeText ? (
+        <Icon name={icon} size={22} color={foreground} />
+      ) : null}
       <AppText variant="label" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

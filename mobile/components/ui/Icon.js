@@ -12,10 +12,20 @@ const VEHICLE_PATHS = {
 /** A decorative icon: `name` is "truck", "trailer" or an Ionicons name. */
 export function Icon({ name, size = 24, color = 'text' }) {
   const { colors } = useTheme();
+  // A glyph's line box is taller than its font size, so both kinds get the same square.
+  const box = { width: size, height: size, flexShrink: 0 };
   if (!VEHICLE_PATHS[name])
-    return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+    return (
+      <Ionicons
+        name={name}
+        size={size}
+        color={colors[color]}
+        style={[box, { lineHeight: size }]}
+        aria-hidden
+      />
+    );
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={box} aria-hidden>
       <Path
         d={VEHICLE_PATHS[name]}
         fill="none"

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
-import { Stack } from './layout.js';
+import { Row, Stack } from './layout.js';
 import { Touchable } from './Touchable.js';
 
-/** A row inside a card. `children` go below the subtitle; `leading` and `trailing` beside it. */
+/**
+ * A row inside a card. `children` go below the subtitle. `leading` and `trailing` go beside the
+ * text, or above and below it at a large text size.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -17,11 +21,14 @@ export function ListRow({
   onPress,
   ...props
 }) {
+  const isStacked = useIsLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.row} {...props}>
-      {icon ? <Icon name={icon} size={26} color={iconColor} /> : leading}
+      {icon ? <Icon name={icon} size={26} color={iconColor} /> : null}
+      {!isStacked && leading}
       <Stack gap="xs" fill>
+        {isStacked && leading ? <Row>{leading}</Row> : null}
         <AppText variant="label">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="muted">
@@ -29,8 +36,9 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isStacked && trailing ? <Row>{trailing}</Row> : null}
       </Stack>
-      {trailing}
+      {!isStacked && trailing}
       {onPress && <Icon name="chevron-forward" size={20} color="muted" />}
     </Container>
   );

@@ -13,7 +13,7 @@ export function BrandScreen({ title, message, footer, children }) {
         <Stack gap="lg" style={styles.body}>
           <Image source={logo} aria-hidden style={styles.logo} />
           <Stack gap="xs">
-            <AppText variant="display" color="onBrand" role="heading" maxFontSizeMultiplier={1.4}>
+            <AppText variant="display" color="onBrand" role="heading">
               {title}
             </AppText>
             <AppText variant="heading" color="onBrandMuted">

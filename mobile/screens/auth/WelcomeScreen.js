@@ -14,7 +14,7 @@ export function WelcomeScreen({ navigation }) {
       <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
       <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
       <AppText variant="caption" color="onBrandMuted" align="center">
-        No adverts. Your data is never sold.
+        No ads. Your data is never sold.
       </AppText>
     </>
   );

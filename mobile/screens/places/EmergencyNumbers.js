@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Row } from '../../components/ui/index.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { SPACING } from '../../styles/theme.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 
 export function EmergencyNumbers({ region }) {
   const { openUrl } = useLinks();
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap>
-      <AppText variant="label">Emergency</AppText>
+      {!isLargeText && <AppText variant="label">Emergency</AppText>}
       {EMERGENCY_NUMBERS[region].map(({ number, label }) => (
         <Button
           key={number}

@@ -1,16 +1,16 @@
 import { bridgeHeightSchema, STOP_REPORT_VALUE_LABELS } from '@haulworthy/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { FormDialog, TextField, useSchemaForm } from '../../components/form/index.js';
 import { Dialog } from '../../components/modal/Dialog.js';
-import { AppText, Button, Row, Touchable } from '../../components/ui/index.js';
+import { AppText, Button, Touchable } from '../../components/ui/index.js';
 import { showToast } from '../../hooks/toast.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useStopReportActions } from '../../hooks/useStopReports.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 import { getKindLabel, REPORT_KINDS } from './describeStop.js';
 
-const HEIGHT_HINTS = { UK_EU: 'Such as 4.2 m or 13 ft 6', US: 'Such as 13 ft 6 or 13′6″' };
+const HEIGHT_HINTS = { UK_EU: 'Such as 4.2 m or 13 ft 6', US: `Such as 13 ft 6 or 13'6"` };
 
 function PrivacyNote() {
   return (
@@ -66,9 +66,32 @@ function ValueDialog({ kind, region, onSend, onClose }) {
   );
 }
 
+/** The row scrolls at a large text size, because wrapping would leave no room for the map. */
+function KindButtons({ region, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.kindButtons}>
+      {Object.keys(REPORT_KINDS).map((kind) => (
+        <Touchable
+          key={kind}
+          aria-label={`Report ${getKindLabel(kind, region).toLowerCase()}`}
+          onPress={() => onPress(kind)}
+          style={[styles.kindButton, { backgroundColor: colors.primary }]}
+        >
+          <AppText variant="caption" color="onSolid">
+            Report
+          </AppText>
+          <AppText variant="label" color="onSolid">
+            {getKindLabel(kind, region)}
+          </AppText>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
 /** A report takes two taps: one of these buttons, and one in its dialog. */
 export function ReportButtons() {
-  const { colors } = useTheme();
   const { region } = useSettings().settings;
   const { sendReport } = useStopReportActions();
   const [openKind, setOpenKind] = useState();
@@ -80,22 +103,8 @@ export function ReportButtons() {
   }
 
   return (
-    <Row wrap>
-      {Object.keys(REPORT_KINDS).map((kind) => (
-        <Touchable
-          key={kind}
-          aria-label={`Report ${getKindLabel(kind, region).toLowerCase()}`}
-          onPress={() => setOpenKind(kind)}
-          style={[styles.kindButton, { backgroundColor: colors.primary }]}
-        >
-          <AppText variant="caption" color="onSolid">
-            Report
-          </AppText>
-          <AppText variant="label" color="onSolid">
-            {getKindLabel(kind, region)}
-          </AppText>
-        </Touchable>
-      ))}
+    <>
+      <KindButtons region={region} onPress={setOpenKind} />
       {openKind && (
         <ReportDialog
           kind={openKind}
@@ -104,11 +113,12 @@ export function ReportButtons() {
           onClose={() => setOpenKind(undefined)}
         />
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  kindButtons: { flexGrow: 1, gap: SPACING.sm },
   kindButton: {
     flexGrow: 1,
     alignItems: 'center',

@@ -16,6 +16,7 @@ import { PumpPriceReport } from '../../components/places/PumpPriceReport.js';
 import { Banner, CheckRow, Chips, EmptyState } from '../../components/ui/index.js';
 import { useNearby } from '../../hooks/useNearby.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 import { EmergencyNumbers } from './EmergencyNumbers.js';
 
 // Most places in these categories are forecourts for cars.
@@ -79,6 +80,7 @@ export function ServicesScreen({ navigation, route }) {
   const { region } = useSettings().settings;
   const nearby = useNearby();
   const [isTruckOnly, setIsTruckOnly] = useState(false);
+  const isLargeText = useIsLargeText();
   const isForecourt = FORECOURT_CATEGORIES.includes(category);
   const matchesAttributes = isForecourt && isTruckOnly ? isTruckForecourt : undefined;
   const search = useMemo(
@@ -104,7 +106,9 @@ export function ServicesScreen({ navigation, route }) {
       />
       {isForecourt && (
         <CheckRow
-          label={region === 'US' ? 'Truck sites only' : 'Truck and motorway sites only'}
+          label={
+            region === 'US' || isLargeText ? 'Truck sites only' : 'Truck and motorway sites only'
+          }
           isChecked={isTruckOnly}
           onChange={setIsTruckOnly}
         />

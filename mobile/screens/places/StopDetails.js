@@ -1,9 +1,11 @@
 import {
   formatBridgeLimit,
   formatDistanceAndDirection,
+  formatPlaceText,
   formatReportAge,
   getBridgeRisk,
 } from '@haulworthy/domain';
+import { PlaceAddress } from '../../components/places/PlaceAddress.js';
 import { AppText, Badge, Stack } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -51,6 +53,7 @@ function BridgeDetails({ item, limit, description, position, vehicleHeightM }) {
           {description}
         </AppText>
       ) : null}
+      <PlaceAddress place={item} />
       {badge && <Badge {...badge} />}
     </Stack>
   );
@@ -65,7 +68,7 @@ function SiteReportDetails({ report, nearby, now }) {
     radiusKm: SITE_NAME_RADIUS_KM,
   });
   const kindLabel = getKindLabel(report.kind, region);
-  const title = site?.name ? `${kindLabel}: ${site.name}` : kindLabel;
+  const title = site?.name ? `${kindLabel}: ${formatPlaceText(site.name)}` : kindLabel;
   return (
     <Stack gap="xs">
       <StopHeading title={title} item={report} position={nearby.position} />

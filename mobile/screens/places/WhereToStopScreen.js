@@ -32,7 +32,7 @@ function DriveTimeCard({ remainingTimes: { driveMinutes, isUnconfirmed } }) {
         <AppText variant="title">{formatDuration(driveMinutes)} of driving left</AppText>
         {isUnconfirmed && <Badge tone="warning" label="Unconfirmed: you may have less" />}
         <AppText variant="caption" color="muted">
-          Drive times are rough estimates, without traffic. Keep time in hand.
+          Drive times are rough estimates, without traffic. Leave a margin.
         </AppText>
       </Stack>
     </Card>

@@ -2,6 +2,7 @@ import { ITEM_RESULT_LABELS } from '@haulworthy/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '../../../components/ui/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../styles/theme.js';
+import { useIsLargeText } from '../../../styles/useIsLargeText.js';
 
 // OK is last and has a fixed width, so that it is at the same position in every item.
 const RESULTS = [
@@ -12,6 +13,8 @@ const RESULTS = [
 
 export function ResultButtons({ itemLabel, allowsNotApplicable, result, onChange }) {
   const { colors } = useTheme();
+  // Equal bases keep the buttons from wrapping differently when the selected one gains its icon.
+  const largeTextStyle = useIsLargeText() && styles.largeTextButton;
   const options = RESULTS.filter(({ value }) => allowsNotApplicable || value !== 'not_applicable');
   return (
     <Row wrap role="radiogroup">
@@ -27,7 +30,7 @@ export function ResultButtons({ itemLabel, allowsNotApplicable, result, onChange
             aria-label={`${itemLabel}: ${ITEM_RESULT_LABELS[value]}`}
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            style={[styles.button, sizeStyle, colorStyle]}
+            style={[styles.button, sizeStyle, largeTextStyle, colorStyle]}
           >
             {isSelected && <Icon name={icon} size={20} color="onSolid" />}
             <AppText variant="label" color={isSelected ? 'onSolid' : 'text'}>
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.input,
   },
+  largeTextButton: { flexBasis: '45%', flexGrow: 1 },
 });
