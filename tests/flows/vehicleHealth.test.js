@@ -40,6 +40,8 @@ test('a driver pairs, reads a truck fault, loses the connection, recovers and sa
   await pairDongle();
   await screen.findByText(NOX_FAULT);
   await screen.findByLabelText('Coolant: 190°F');
+  // The automatic snapshot must be done, or its toast could replace that of the manual one.
+  await screen.findByText(/^Last saved/);
 
   dongle.isInRange = false;
   dongle.faults.push('disconnect');
