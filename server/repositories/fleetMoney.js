@@ -34,8 +34,8 @@ export const listPayments = (database, fleetId, firstDate) =>
 export const listPaidClaims = (database, fleetId, firstDate) =>
   queryRecords(
     database,
-    `select currency, paid_on, arrive_at, depart_at, appointment_at, free_hours, rate_per_hour,
-       max_claim_amount
+    `select id, user_id, job_id, claim_status, currency, paid_on, arrive_at, depart_at,
+       appointment_at, free_hours, rate_per_hour, max_claim_amount
      from fleet_detention_sessions as item
      where fleet_id = $1 and claim_status = 'paid' and paid_on >= $2
        and ${buildUninvoicedCondition('claim')}`,

@@ -62,6 +62,21 @@ test('a paid job and its paid claim are cash in', async () => {
   assert.equal((await getSummaries(owner))[0].months.at(-1).cashIn, '2075.00');
 });
 
+test('one wait that two phones timed is cash in once', async () => {
+  const { owner, driver, job } = await createFleetWithPaidJob();
+  const fields = {
+    arriveAt: subtractHours(4.5),
+    departAt: subtractHours(1),
+    claimStatus: 'paid',
+    paidOn: today,
+  };
+  await driver.pushRecords('detentionSessions', [
+    buildDetentionSession(job, fields),
+    buildDetentionSession(job, fields),
+  ]);
+  assert.equal((await getSummaries(owner))[0].months.at(-1).cashIn, '2075.00');
+});
+
 test('a job that both the driver and its invoice mark as paid counts once', async () => {
   const { owner, driver, job } = await createFleetWithPaidJob();
   const source = { kind: 'job', driverId: driver.id, recordId: job.id };

@@ -3,9 +3,10 @@ import {
   calculateFleetJobProfit,
   calculateSessionClaim,
   listRecentMonths,
+  omitDuplicateSessions,
   summarizeFleetMoney,
 } from '@haulworthy/domain';
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk, groupBy, keyBy } from 'es-toolkit';
 import { listFleetDrivers } from '../../repositories/fleetMemberships.js';
 import {
   listClosedFleetJobs,
@@ -42,7 +43,12 @@ export async function getFleetMoney({ pool }, fleet, monthCount) {
   const today = getFleetToday(fleet);
   const months = listRecentMonths(today, monthCount);
   const firstDate = `${months[0]}-01`;
-  const claimPayments = (await listPaidClaims(pool, fleet.id, firstDate)).map((session) => ({
+  const claimsByUser = groupBy(
+    await listPaidClaims(pool, fleet.id, firstDate),
+    ({ userId }) => userId,
+  );
+  const paidClaims = Object.values(claimsByUser).flatMap((claims) => omitDuplicateSessions(claims));
+  const claimPayments = paidClaims.map((session) => ({
     ...session,
     amount: calculateSessionClaim(session).claimAmount,
   }));
