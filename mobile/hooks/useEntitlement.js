@@ -1,11 +1,11 @@
 import { getActiveTier, includesTier } from '@haulworthy/domain';
 import { useAuth } from '../context/auth.js';
-import { useNow } from './useNow.js';
+import { useClockSelector } from './useClockSelector.js';
 
 /** Reads the entitlements that the server last sent, so a paid tier works without signal. */
 export function useEntitlement() {
   const { entitlements } = useAuth().user;
-  const tier = getActiveTier(entitlements, useNow());
+  const tier = useClockSelector((now) => getActiveTier(entitlements, now));
   return {
     tier,
     entitlement: entitlements.find((entitlement) => entitlement.tier === tier),

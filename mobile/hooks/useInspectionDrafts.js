@@ -4,8 +4,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
+import { useClockSelector } from './useClockSelector.js';
 import { useDriverName, useInspections } from './useInspections.js';
-import { useNow } from './useNow.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
 import { useSignedTransaction } from './useSignedTransaction.js';
@@ -13,9 +13,11 @@ import { useVehicles } from './useVehicles.js';
 
 /** `drafts` are newest first, and `activeDraft` is the newest that has not expired. */
 export function useInspectionDrafts() {
-  const now = useNow();
   const drafts = orderBy(useRecords('inspectionDrafts'), ['startedAt'], ['desc']);
-  return { drafts, activeDraft: drafts.find((draft) => !isDraftExpired(draft, now)) };
+  const activeDraft = useClockSelector((now) =>
+    drafts.find((draft) => !isDraftExpired(draft, now)),
+  );
+  return { drafts, activeDraft };
 }
 
 /** Returns an unsaved draft for `vehicleIds`, which default to the current truck and trailer. */

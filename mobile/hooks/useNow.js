@@ -5,7 +5,8 @@ import { useAppForeground } from './useAppForeground.js';
 
 /**
  * Returns the instant of the latest tick, which can be `intervalMs` old. Each tick renders the
- * caller, so call it in the smallest component that shows the time.
+ * caller, so call it in the smallest component that shows the time. For a value that changes
+ * less often, use `useToday` or `useClockSelector`.
  */
 export function useNow(intervalMs = MINUTE_MS) {
   const { clock } = useAdapters();

@@ -1,6 +1,9 @@
 import { toPlainDate } from '@haulworthy/domain';
-import { useNow } from './useNow.js';
+import { useClockSelector } from './useClockSelector.js';
 import { useSettings } from './useSettings.js';
 
 /** Returns the plain date in the home-base time zone. */
-export const useToday = () => toPlainDate(useNow(), useSettings().settings.timeZone);
+export function useToday() {
+  const { timeZone } = useSettings().settings;
+  return useClockSelector((now) => toPlainDate(now, timeZone));
+}

@@ -1,4 +1,4 @@
-import { formatDate, toPlainDate } from '@haulworthy/domain';
+import { formatDate } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import {
   AppText,
@@ -11,9 +11,9 @@ import {
   Screen,
 } from '../../components/ui/index.js';
 import { useLinks } from '../../hooks/useLinks.js';
-import { useNow } from '../../hooks/useNow.js';
 import { useOperatorLicence } from '../../hooks/useOperatorLicence.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const REGISTERS = [
   {
@@ -30,7 +30,7 @@ const REGISTERS = [
 
 function LicenceDetails({ licence: { number, continuationDate } }) {
   const { settings } = useSettings();
-  const isOverdue = continuationDate < toPlainDate(useNow(), settings.timeZone);
+  const isOverdue = continuationDate < useToday();
   return (
     <>
       <AppText variant="display" selectable>

@@ -24,11 +24,11 @@ import {
   Stack,
 } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { useJobsExport } from '../../hooks/useJobsExport.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useToday } from '../../hooks/useToday.js';
 import { ProfitFigure } from './figures.js';
 import { JobRow } from './JobRow.js';
 
@@ -72,12 +72,11 @@ export function JobHistoryScreen({ navigation }) {
   const { sessions } = useDetentionSessions();
   const exportJobs = useJobsExport();
   // A job is stored under the month of its creation, and can close in any later one.
-  const queries = [useRecordRange('jobs'), useRecordRange('detentionSessions')];
-  const pendingQuery = queries.find((query) => !query.isSuccess);
+  const query = useJobHistoryQuery();
   const [{ unit, offset }, setSelection] = useState({ unit: 'week', offset: 0 });
-  const period = getJobPeriod({ unit, offset, now: useNow(), timeZone: settings.timeZone });
+  const period = getJobPeriod({ unit, offset, now: useToday(), timeZone: settings.timeZone });
   const periodName = formatPeriod(unit, period, settings);
-  const periodJobs = pendingQuery ? [] : listClosedJobs(jobs, period);
+  const periodJobs = query.isSuccess ? listClosedJobs(jobs, period) : [];
 
   const header = (
     <>
@@ -124,8 +123,8 @@ export function JobHistoryScreen({ navigation }) {
         />
       )}
       empty={
-        pendingQuery ? (
-          <QueryState query={pendingQuery} />
+        !query.isSuccess ? (
+          <QueryState query={query} />
         ) : (
           <EmptyState
             icon="stats-chart-outline"

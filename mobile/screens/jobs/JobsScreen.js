@@ -8,8 +8,8 @@ import {
 import { useMemo } from 'react';
 import { Button, Card, EmptyState, ListRow, ListScreen } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
 import { useJobs } from '../../hooks/useJobs.js';
-import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { JobRow } from './JobRow.js';
 
@@ -19,9 +19,7 @@ export function JobsScreen({ navigation }) {
   const { settings } = useSettings();
   const { jobs, activeJob } = useJobs();
   const { sessions } = useDetentionSessions();
-  const needsOlderJobs = jobs.length < RECENT_JOB_COUNT;
-  useRecordRange('jobs', { enabled: needsOlderJobs });
-  useRecordRange('detentionSessions', { enabled: needsOlderJobs });
+  const query = useJobHistoryQuery();
   const listedJobs = useMemo(
     () =>
       [
@@ -32,12 +30,13 @@ export function JobsScreen({ navigation }) {
     [activeJob, jobs],
   );
   const amountOwed = formatCurrencyTotals(sumByCurrency(listReceivables(jobs, sessions)));
+  const owedTitle = amountOwed ? `${amountOwed} owed to you` : 'Nothing owed to you';
 
   const header = jobs.length > 0 && (
     <Card>
       <ListRow
         icon="cash-outline"
-        title={amountOwed ? `${amountOwed} owed to you` : 'Nothing owed to you'}
+        title={query.isSuccess ? owedTitle : 'Money owed'}
         onPress={() => navigation.navigate('MoneyOwed')}
       />
       <ListRow
