@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
-  thumbnail: { width: '100%', height: 120 },
+  thumbnail: { width: '100%', aspectRatio: 4 / 3 },
   stamp: { padding: SPACING.sm },
   removeButton: { position: 'absolute', top: 0, right: 0, borderBottomLeftRadius: RADIUS.card },
   photo: { width: '100%', aspectRatio: 3 / 4 },

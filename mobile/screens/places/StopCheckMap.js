@@ -25,7 +25,7 @@ export function StopCheckMap({ nearby, vehicleHeightM, renderDetails }) {
     <ClusterMap {...mapProps} title="At this spot" pins={pins} renderDetails={renderDetails}>
       <Badge tone="warning" label={BRIDGE_CAUTION} />
       <ReportsStatus query={query} />
-      {!vehicleHeightM && <MissingHeightBanner />}
+      {!vehicleHeightM && !query.isError && <MissingHeightBanner />}
     </ClusterMap>
   );
 }
