@@ -1,7 +1,7 @@
 import { API_HEADER } from '@haulworthy/domain';
 import compression from 'compression';
 import express from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { requireUser } from './middleware/authentication.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errors.js';
 import { parseJsonBody } from './middleware/input.js';
@@ -19,7 +19,9 @@ export function createApp(dependencies) {
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(helmet(), setApiHeaders, compression({ threshold: '8kb' }), parseJsonBody);
+  // The server sends no HTML, so helmet's other headers have nothing to protect.
+  app.use(strictTransportSecurity(), xContentTypeOptions(), setApiHeaders);
+  app.use(compression({ threshold: '8kb' }), parseJsonBody);
   app.use(createHealthRouter(dependencies), createAuthRouter(dependencies));
   app.use(requireUser(dependencies));
   app.use(USER_ROUTER_FACTORIES.map((createRouter) => createRouter(dependencies)));

@@ -1,24 +1,31 @@
 import { getActiveTier, includesTier, TIER_LABELS } from '@haulworthy/domain';
+import DataLoader from 'dataloader';
 import { HttpError } from '../httpError.js';
-import { findAuthToken } from '../repositories/authTokens.js';
+import { listTokenUserIds } from '../repositories/authTokens.js';
 import { listEntitlements } from '../repositories/entitlements.js';
 import { hashToken } from '../services/secrets.js';
 
 const REQUEST_LIMIT = { name: 'requests', maxCount: 1200, windowSeconds: 60, isPerProcess: true };
 
 /** Sets `request.userId` and `request.tokenHash` from the bearer token, or answers 401. */
-export const requireUser =
-  ({ pool, rateLimiter }) =>
-  async (request, _response, next) => {
+export function requireUser({ pool, rateLimiter }) {
+  // Requests that arrive together share one query. Nothing is cached, so a revocation is immediate.
+  const userIdLoader = new DataLoader((tokenHashes) => listTokenUserIds(pool, tokenHashes), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async (request, _response, next) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.get('authorization')) ?? [];
     const tokenHash = hashToken(token);
-    const authToken = token && (await findAuthToken(pool, tokenHash));
-    if (!authToken) throw new HttpError(401, 'Please sign in again.');
-    await rateLimiter.consume(REQUEST_LIMIT, authToken.userId);
-    request.userId = authToken.userId;
+    const userId = token && (await userIdLoader.load(tokenHash));
+    if (!userId) throw new HttpError(401, 'Please sign in again.');
+    await rateLimiter.consume(REQUEST_LIMIT, userId);
+    request.userId = userId;
     request.tokenHash = tokenHash;
     next();
   };
+}
 
 /** Answers 403 unless the user has `tier` now. For paid writes and live lookups. */
 export const requireTier =

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/queries.js';
+import { queryRows } from '../database/queries.js';
 
 /** Returns false when the password of `user` has changed since `user` was read. */
 export async function insertAuthToken(database, user, tokenHash) {
@@ -10,12 +10,15 @@ export async function insertAuthToken(database, user, tokenHash) {
   return rowCount === 1;
 }
 
-export const findAuthToken = (database, tokenHash) =>
-  queryRow(
-    database,
-    { name: 'findAuthToken', text: 'select user_id from auth_tokens where token_hash = $1' },
-    [tokenHash],
-  );
+/** Returns the user id, or null, for each of `tokenHashes`, in the same order. */
+export async function listTokenUserIds(database, tokenHashes) {
+  const text = `
+    select (select user_id from auth_tokens where token_hash = requested.token_hash)
+    from unnest($1::bytea[]) with ordinality as requested (token_hash, index)
+    order by index`;
+  const rows = await queryRows(database, { name: 'listTokenUserIds', text }, [tokenHashes]);
+  return rows.map((row) => row.userId);
+}
 
 export const deleteAuthToken = (database, tokenHash) =>
   database.query('delete from auth_tokens where token_hash = $1', [tokenHash]);
