@@ -8,13 +8,27 @@ const isOnInvoice = (kind, alias) => `exists (
     and kind = '${kind}' and record_id = ${alias}.id
 )`;
 
-// The claims of the fleet $1 that have time to charge, in whole minutes as the domain counts it.
+// The sessions of the fleet $1 with time to charge, in whole minutes as the domain counts it.
+const BILLABLE_SESSIONS = `
+  select *, tstzrange(arrive_at, depart_at) as period, ${isOnInvoice('claim', 'session')} as is_invoiced
+  from fleet_detention_sessions as session
+  where fleet_id = $1 and date_trunc('minute', depart_at)
+    > date_trunc('minute', greatest(arrive_at, appointment_at)) + free_hours * interval '1 hour'`;
+
+// Two offline phones can each store the same wait. Of overlapping sessions, an invoiced one has
+// precedence, and then the order is that of `markDuplicateSessions`.
 const UNINVOICED_CLAIMS = `
-  select * from fleet_detention_sessions as session
-  where fleet_id = $1 and claim_status <> 'refused' and rate_per_hour > 0
-    and date_trunc('minute', depart_at)
-      > date_trunc('minute', greatest(arrive_at, appointment_at)) + free_hours * interval '1 hour'
-    and not ${isOnInvoice('claim', 'session')}`;
+  select * from (
+    select *, array_agg(period) over (
+      partition by user_id, job_id
+      order by is_invoiced desc, array_position('{paid,sent,refused,draft}', claim_status),
+        depart_at, arrive_at, id
+      rows between unbounded preceding and 1 preceding
+    ) as preceding_periods
+    from (${BILLABLE_SESSIONS}) as session
+  ) as session
+  where not is_invoiced and claim_status <> 'refused' and rate_per_hour > 0
+    and (period && any(preceding_periods)) is not true`;
 
 const SOURCE_RECORDS = {
   job: "select * from fleet_jobs where fleet_id = $1 and state = 'closed'",

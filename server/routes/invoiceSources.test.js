@@ -46,14 +46,39 @@ test('a closed job gives one line for its rate and one for its claim', async () 
 
 test('refused, running, unpriced and free waits are not offered', async () => {
   const { owner, driver, job } = await arrangeClosedJob();
+  const laterWait = { arriveAt: '2026-06-02T13:00:00.000Z', departAt: job.closedAt };
   const sessions = [
     { claimStatus: 'refused' },
     { departAt: undefined },
     { ratePerHour: undefined },
-    { departAt: '2026-06-02T10:00:40.000Z' },
-  ].map((fields) => buildDetentionSession(job, { ...WAIT, ...fields }));
-  await driver.pushRecords('detentionSessions', sessions);
-  assert.equal((await listJobs(owner))[0].charges.length, 2);
+    { departAt: '2026-06-02T15:00:40.000Z' },
+  ].map((fields) => buildDetentionSession(job, { ...laterWait, ...fields }));
+  // Each replaces the previous one, so that none is left out only for being a duplicate.
+  for (const session of sessions) {
+    await driver.pushRecords('detentionSessions', [{ ...session, id: sessions[0].id }]);
+    assert.equal((await listJobs(owner))[0].charges.length, 2);
+  }
+});
+
+test('of two sessions for one wait, only the one that stopped first is offered', async () => {
+  const { owner, driver, job } = await arrangeClosedJob();
+  await driver.pushRecords('detentionSessions', [
+    buildDetentionSession(job, { ...WAIT, departAt: '2026-06-02T12:00:00.000Z' }),
+    buildDetentionSession(job, { arriveAt: '2026-06-02T13:00:00.000Z', departAt: job.closedAt }),
+  ]);
+  const [{ charges }] = await listJobs(owner);
+  assert.deepEqual(
+    charges.map(({ amount }) => amount),
+    ['500.00', '75.00', '50.00'],
+  );
+});
+
+test('a second session for an invoiced wait is not offered', async () => {
+  const { owner, driver, job, lines } = await arrangeClosedJob();
+  await createSentInvoice(owner, { lines });
+  const session = buildDetentionSession(job, { ...WAIT, departAt: '2026-06-02T11:00:00.000Z' });
+  await driver.pushRecords('detentionSessions', [session]);
+  assert.deepEqual(await listJobs(owner), []);
 });
 
 test('private, earlier and open jobs can be neither listed nor invoiced', async () => {
