@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, sortBy } from 'es-toolkit';
 import { getAgeInDays } from '../carriers/values.js';
 import { toPlainDate } from '../values/time.js';
 import { sumByCurrency } from './amounts.js';
@@ -21,12 +21,13 @@ export function listReceivables(jobs, sessions) {
       currency: job.currency,
       owedSince: job.closedAt,
     }));
+  const jobsById = keyBy(jobs, (job) => job.id);
   const claims = omitDuplicateSessions(sessions)
     .filter((session) => session.claimStatus === 'sent')
     .map((session) => ({
       id: session.id,
       kind: 'claim',
-      job: jobs.find(({ id }) => id === session.jobId),
+      job: jobsById[session.jobId],
       session,
       amount: calculateSessionClaim(session).claimAmount,
       currency: session.currency,
@@ -54,8 +55,7 @@ function groupByBroker(receivables) {
 }
 
 /** Returns `{ id, brokerName, brokerMc, totals, receivables }` for each broker, oldest debt first. */
-export function listBrokerDebts(receivables, { now, timeZone }) {
-  const today = toPlainDate(now, timeZone);
+export function listBrokerDebts(receivables, { today, timeZone }) {
   const agedReceivables = sortBy(receivables, [({ owedSince }) => Date.parse(owedSince)]).map(
     (receivable) => ({
       ...receivable,

@@ -7,7 +7,10 @@ const now = '2027-01-06T18:00:00.000Z';
 const buildUnpaidJob = (fields) =>
   buildJob({ closedAt: now, rate: '1000.00', brokerName: 'Redbud Logistics', ...fields });
 const listDebts = (jobs, sessions = []) =>
-  listBrokerDebts(listReceivables(jobs, sessions), { now, timeZone: 'America/Chicago' });
+  listBrokerDebts(listReceivables(jobs, sessions), {
+    today: '2027-01-06',
+    timeZone: 'America/Chicago',
+  });
 
 test('a broker owes its unpaid loads and sent claims', () => {
   const job = buildUnpaidJob();

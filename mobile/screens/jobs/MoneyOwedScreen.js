@@ -21,12 +21,13 @@ import {
   ListScreen,
   QueryState,
   Row,
+  Screen,
 } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
 import { useJobs } from '../../hooks/useJobs.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useToday } from '../../hooks/useToday.js';
 import { SPACING } from '../../styles/theme.js';
 import { Figure } from './figures.js';
 
@@ -73,21 +74,19 @@ function ReceivableRow({ receivable, onPress }) {
   );
 }
 
-export function MoneyOwedScreen({ navigation }) {
+function DebtList({ navigation }) {
   const { timeZone } = useSettings().settings;
   const { jobs } = useJobs();
   const { sessions } = useDetentionSessions();
-  const now = useNow();
+  const today = useToday();
   const receivables = useMemo(() => listReceivables(jobs, sessions), [jobs, sessions]);
-  // A claim can stay unpaid after its job has been paid, and so is no longer loaded at start.
-  const query = useRecordRange('jobs', { enabled: receivables.some(({ job }) => !job) });
   const rows = useMemo(
     () =>
-      listBrokerDebts(receivables, { now, timeZone }).flatMap((debt) => [
+      listBrokerDebts(receivables, { today, timeZone }).flatMap((debt) => [
         debt,
         ...debt.receivables,
       ]),
-    [receivables, now, timeZone],
+    [receivables, today, timeZone],
   );
   const unsentClaimCount = omitDuplicateSessions(sessions).filter(isClaimUnsent).length;
 
@@ -110,7 +109,6 @@ export function MoneyOwedScreen({ navigation }) {
           onPress={() => navigation.navigate('Detention')}
         />
       )}
-      <QueryState query={query} />
     </>
   );
   return (
@@ -133,6 +131,16 @@ export function MoneyOwedScreen({ navigation }) {
         />
       }
     />
+  );
+}
+
+export function MoneyOwedScreen({ navigation }) {
+  const query = useJobHistoryQuery();
+  if (query.isSuccess) return <DebtList navigation={navigation} />;
+  return (
+    <Screen>
+      <QueryState query={query} />
+    </Screen>
   );
 }
 
