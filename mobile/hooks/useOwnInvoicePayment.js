@@ -13,10 +13,10 @@ export function useOwnInvoicePayment() {
   return async function markOwnRecordsPaid({ lines, paidOn }) {
     for (const { source } of lines.filter((line) => line.source?.driverId === user.id)) {
       const { collectionName, paidFields } = SOURCE_KINDS[source.kind];
-      // Every unpaid record is loaded, so any other is deleted or already paid.
-      const isLoaded = records.list(collectionName).some(({ id }) => id === source.recordId);
-      if (isLoaded)
+      const storedRecords = await records.loadRange(collectionName);
+      if (storedRecords.some((record) => record.id === source.recordId && !record.paidOn)) {
         await records.update(collectionName, source.recordId, () => ({ ...paidFields, paidOn }));
+      }
     }
   };
 }

@@ -1,9 +1,8 @@
-import { defineDate, toPlainDate } from '@haulworthy/domain';
+import { defineDate } from '@haulworthy/domain';
 import { object } from 'yup';
 import { DateField, FormDialog, useSchemaForm } from '../../components/form/index.js';
 import { useJobs } from '../../hooks/useJobs.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useSettings } from '../../hooks/useSettings.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const formSchema = object({
   paidOn: defineDate('Payment date')
@@ -17,7 +16,7 @@ const formSchema = object({
 
 /** Calls `onSubmit({ paidOn })`. */
 export function PaymentDateDialog({ onSubmit, onClose }) {
-  const today = toPlainDate(useNow(), useSettings().settings.timeZone);
+  const today = useToday();
   const form = useSchemaForm(formSchema, { paidOn: today }, { context: { today } });
   return (
     <FormDialog form={form} title="Mark as paid" onSubmit={onSubmit} onClose={onClose}>
