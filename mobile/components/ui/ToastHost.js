@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { moveToastToNextHost } from '../../hooks/toast.js';
 import { CARD_SHADOW, RADIUS, SPACING } from '../../styles/theme.js';
 import { Banner } from './Banner.js';
 
@@ -14,6 +16,7 @@ const TOAST_CONFIG = { primary: renderToast, success: renderToast, danger: rende
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => moveToastToNextHost, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
 }
 
