@@ -12,6 +12,7 @@ import {
   UpgradeBanner,
 } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
+import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -44,18 +45,22 @@ function SessionRow({ session, region, onPress }) {
 export function DetentionScreen({ navigation }) {
   const { region } = useSettings().settings;
   const { activeJob } = useJobs();
+  // Without Pro, a new job would not get a clock.
+  const showsJob = useEntitlement().hasTier('pro') || Boolean(activeJob);
   const { sessions } = useDetentionSessions();
   const query = useRecordRange('detentionSessions');
 
   const header = (
     <>
       <UpgradeBanner tier="pro" />
-      <ListRow
-        icon="cube-outline"
-        iconColor="muted"
-        title={activeJob ? formatJobRoute(activeJob) : 'No active job'}
-        subtitle={activeJob ? 'Active job' : 'Start one to use the clock.'}
-      />
+      {showsJob && (
+        <ListRow
+          icon="cube-outline"
+          iconColor="muted"
+          title={activeJob ? formatJobRoute(activeJob) : 'No active job'}
+          subtitle={activeJob ? 'Active job' : 'Start one to use the clock.'}
+        />
+      )}
     </>
   );
   const footer = activeJob ? (
@@ -84,7 +89,7 @@ export function DetentionScreen({ navigation }) {
         ) : null
       }
       ListFooterComponent={<QueryState query={query} />}
-      footer={footer}
+      footer={showsJob && footer}
     />
   );
 }

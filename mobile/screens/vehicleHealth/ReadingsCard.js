@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card, DetailRow, Row } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { SPACING } from '../../styles/theme.js';
+import { useIsLargeText } from '../../styles/useIsLargeText.js';
 import { Gauge } from './Gauge.js';
 import { getMetrics } from './metrics.js';
 
@@ -12,6 +12,7 @@ const STATE_NOTES = { pending: 'Waiting', missing: 'Not reported', stale: 'Out o
 /** `getReading(name)` returns `{ state, value }`, as `getLiveReading` does. */
 export function ReadingsCard({ vehicle, getReading }) {
   const { settings } = useSettings();
+  const isLargeText = useIsLargeText();
   const metrics = getMetrics(settings.region, vehicle.odometerUnit);
 
   function renderGauge([name, maximum]) {
@@ -44,7 +45,7 @@ export function ReadingsCard({ vehicle, getReading }) {
 
   return (
     <Card>
-      <Row wrap style={styles.gauges}>
+      <Row wrap gap={isLargeText ? 'xl' : 'sm'} style={styles.gauges}>
         {Object.entries(GAUGE_MAXIMUMS).map(renderGauge)}
       </Row>
       {OPTIONAL_NAMES.map(renderOptionalRow)}
@@ -52,4 +53,4 @@ export function ReadingsCard({ vehicle, getReading }) {
   );
 }
 
-const styles = StyleSheet.create({ gauges: { alignItems: 'flex-start', rowGap: SPACING.xl } });
+const styles = StyleSheet.create({ gauges: { alignItems: 'flex-start' } });
