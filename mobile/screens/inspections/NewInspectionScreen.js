@@ -13,7 +13,7 @@ import { SignatureForm } from '../../components/form/SignatureForm.js';
 import { EmptyState, Screen } from '../../components/ui/index.js';
 import { useAdapters } from '../../context/adapters.js';
 import { useInspectionDraft } from '../../hooks/useInspectionDrafts.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useClockSelector } from '../../hooks/useClockSelector.js';
 import { useReportPosition } from '../../hooks/useReportPosition.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
@@ -44,14 +44,17 @@ function InspectionSteps({ navigation, params }) {
   const { findVehicles } = useVehicles();
   const { position, refreshPosition } = useReportPosition();
   const [completedDraft, setCompletedDraft] = useState();
-  const now = useNow();
+  const isExpired = useClockSelector((now) => isDraftExpired(editor.draft, now));
+  const isSigning = useClockSelector(
+    (now) => Boolean(completedDraft) && !isDraftExpired(completedDraft, now),
+  );
 
   function openSignature(draft) {
     refreshPosition();
     setCompletedDraft(draft);
   }
 
-  if (completedDraft && !isDraftExpired(completedDraft, now)) {
+  if (isSigning) {
     return (
       <SignatureForm
         title={formatRegistrations(findVehicles(completedDraft.vehicleIds))}
@@ -70,7 +73,7 @@ function InspectionSteps({ navigation, params }) {
       </Screen>
     );
   }
-  if (isDraftExpired(editor.draft, now)) return <ExpiredDraft {...editor} kind={params.kind} />;
+  if (isExpired) return <ExpiredDraft {...editor} kind={params.kind} />;
   return <DraftForm {...editor} onComplete={openSignature} />;
 }
 
