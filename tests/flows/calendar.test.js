@@ -72,6 +72,15 @@ test('Renewed sets the next date and its reminder', async () => {
   await waitForPendingTimes(notifications, ['2027-11-23T08:00:00.000Z']);
 });
 
+test('Renewed shows the next date after its dialog closes', async () => {
+  await launchWithDeadlines([MOT]);
+  await openMot();
+  await press('Renewed');
+  await press('Save');
+  await waitFor(() => expect(screen.queryByText('When is it due next?')).toBeNull());
+  expect(await screen.findByText('Next due 30 Nov 2027')).toBeOnTheScreen();
+});
+
 test('the form warns when every reminder day has passed', async () => {
   await launchWithDeadlines([MOT]);
   await openMot();
