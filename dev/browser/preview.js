@@ -6,7 +6,7 @@ import { seedBackend } from '../seed/index.js';
 import { launchChromium } from './chromium.js';
 
 async function buildPreview() {
-  const options = { env: { EXPO_OFFLINE: '1' }, stdio: ['ignore', 'ignore', 'inherit'] };
+  const options = { stdio: ['ignore', 'ignore', 'inherit'] };
   const exitCode = await runExpo('dev', ['export', '--platform', 'web', '--no-minify'], options);
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
 }

@@ -7,7 +7,7 @@ const PLATFORMS = ['android', 'ios'];
 const DEV_MODULE_PATTERN = /^\/(dev|tests)\/|@haulworthy\/dev/;
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-const env = { API_URL: 'https://api.example.com', EXPO_OFFLINE: '1' };
+const env = { API_URL: 'https://api.example.com' };
 const exitCode = await runExpo('mobile', ['export', ...platformOptions, '--source-maps'], { env });
 if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
 

@@ -21,6 +21,7 @@ export async function runNode(nodeArguments, { env, ...options } = {}) {
 export const runExpo = (projectDirectory, expoArguments, { env, ...options } = {}) =>
   runNode([resolveModule('expo/bin/cli'), ...expoArguments], {
     cwd: projectDirectory,
-    env: { EXPO_NO_TELEMETRY: '1', ...env },
+    // The Expo CLI then needs no account and no internet. EXPO_OFFLINE=0 overrides it.
+    env: { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_NO_TELEMETRY: '1', ...env },
     ...options,
   });
