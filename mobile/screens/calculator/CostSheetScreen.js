@@ -1,7 +1,7 @@
 import { convertLoadToJobFields } from '@haulworthy/domain';
 import { FormScreen } from '../../components/form/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
-import { MissingRecordScreen } from '../jobs/MissingRecordScreen.js';
 import { LoadFields } from './LoadFields.js';
 import { LoadResults } from './LoadResults.js';
 import { ProfitLayout } from './ProfitLayout.js';

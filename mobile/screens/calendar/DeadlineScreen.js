@@ -7,7 +7,7 @@ import {
   REPEAT_INTERVAL_LABELS,
 } from '@haulworthy/domain';
 import { useState } from 'react';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import {
   AppText,
@@ -57,7 +57,6 @@ function DeadlineSummary({ deadline, today }) {
 export function DeadlineScreen({ navigation, route }) {
   const { deadlineId } = route.params;
   const { findDeadline, deleteDeadline } = useDeadlines();
-  const confirm = useConfirm();
   const today = useToday();
   const [isRenewing, setIsRenewing] = useState(false);
   const deadline = findDeadline(deadlineId);
@@ -74,16 +73,7 @@ export function DeadlineScreen({ navigation, route }) {
     );
   }
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this deadline?',
-      message: deadline.docId
-        ? 'Its reminders stop. The document stays in your vault without an expiry date.'
-        : 'Its reminders stop.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndLeave() {
     await deleteDeadline(deadline);
     navigation.goBack();
   }
@@ -121,7 +111,21 @@ export function DeadlineScreen({ navigation, route }) {
           onPress={() => navigation.navigate('DeadlineForm', { deadlineId })}
         />
       </Card>
-      {!sourceKey && <Button label="Delete deadline" variant="danger" onPress={confirmDelete} />}
+      {!sourceKey && (
+        <ConfirmButton
+          label="Delete deadline"
+          variant="danger"
+          confirmation={{
+            title: 'Delete this deadline?',
+            message: deadline.docId
+              ? 'Its reminders stop. The document stays in your vault without an expiry date.'
+              : 'Its reminders stop.',
+            confirmLabel: 'Delete',
+            isDestructive: true,
+          }}
+          onConfirm={deleteAndLeave}
+        />
+      )}
       {isRenewing && (
         <RenewDialog deadline={deadline} today={today} onClose={() => setIsRenewing(false)} />
       )}

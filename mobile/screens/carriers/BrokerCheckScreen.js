@@ -2,7 +2,8 @@ import { brokerLookupSchema } from '@haulworthy/domain';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { FormProvider } from 'react-hook-form';
 import { submitForm, TextField, useSchemaForm } from '../../components/form/index.js';
-import { AppText, Button, Card, ListRow, QueryState, Screen } from '../../components/ui/index.js';
+import { AppText, Button, Card, ListRow, Screen } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useBroker } from '../../hooks/useBroker.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { BrokerReport } from './BrokerReport.js';
@@ -62,11 +63,7 @@ function BrokerSearch({ onSearch }) {
 function BrokerResult({ number }) {
   const query = useBroker(number);
   if (query.data) return <BrokerReport broker={query.data} query={query} />;
-  return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} />;
 }
 
 /** Shows the broker of the param `mc`, or else a search that opens this screen again with one. */

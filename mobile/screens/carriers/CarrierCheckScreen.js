@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { QueryState, Screen } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useCarrierWatch } from '../../hooks/useCarrierWatch.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { CarrierNumberForm } from './CarrierNumberForm.js';
@@ -26,11 +26,7 @@ function FmcsaCheck({ alertId }) {
     );
   }
   if (watch === null) return <CarrierNumberForm onSubmit={watchNumber} />;
-  return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} />;
 }
 
 export function CarrierCheckScreen({ route }) {

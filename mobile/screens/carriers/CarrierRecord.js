@@ -1,24 +1,13 @@
 import { formatDocket, listCarrierFacts, summarizeCarrier } from '@haulworthy/domain';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Button, Card, QueryState, Screen } from '../../components/ui/index.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
+import { Card, QueryState, Screen } from '../../components/ui/index.js';
 import { AlertsCard } from './AlertsCard.js';
 import { FactList } from './FactList.js';
 import { FirmSummary } from './FirmSummary.js';
 import { FmcsaLink } from './FmcsaLink.js';
 
 export function CarrierRecord({ watch, query, onAlertsChange, onRemove }) {
-  const confirm = useConfirm();
   const { snapshot, dotNumber } = watch;
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: `Remove USDOT ${dotNumber}?`,
-      message: 'Its alerts stop and their history is deleted. You can then enter another number.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) await onRemove();
-  }
 
   return (
     <Screen>
@@ -33,7 +22,18 @@ export function CarrierRecord({ watch, query, onAlertsChange, onRemove }) {
         <FmcsaLink kind="dot" digits={dotNumber} />
       </Card>
       <AlertsCard alerts={watch.alerts} alertsOn={watch.alertsOn} onChange={onAlertsChange} />
-      <Button label="Remove this number" variant="text" onPress={confirmRemoval} />
+      <ConfirmButton
+        label="Remove this number"
+        variant="text"
+        confirmation={{
+          title: `Remove USDOT ${dotNumber}?`,
+          message:
+            'Its alerts stop and their history is deleted. You can then enter another number.',
+          confirmLabel: 'Remove',
+          isDestructive: true,
+        }}
+        onConfirm={onRemove}
+      />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import { Banner, Button, Card, Screen, UpgradeBanner } from '../../components/ui/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useDetentionSession } from '../../hooks/useDetentionSessions.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
-import { MissingRecordScreen } from '../jobs/MissingRecordScreen.js';
 import { ClaimCard } from './ClaimCard.js';
 import { DetentionClock } from './DetentionClock.js';
 import { DuplicateSessionScreen } from './DuplicateSessionScreen.js';

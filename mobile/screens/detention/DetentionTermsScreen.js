@@ -8,8 +8,8 @@ import {
   useSchemaForm,
 } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useDetentionSession, useDetentionSessions } from '../../hooks/useDetentionSessions.js';
-import { MissingRecordScreen } from '../jobs/MissingRecordScreen.js';
 import { ZonedTimeFields } from '../jobs/ZonedTimeFields.js';
 
 const EMPTY_VALUES = { ratePerHour: '', maxClaimAmount: '', appointmentAt: null };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { Banner, Button, Screen } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { EvidenceCard } from './EvidenceCard.js';
@@ -7,23 +7,29 @@ import { EvidenceCard } from './EvidenceCard.js';
 /** A session with `duplicateOfId`. It gives no claim, and can only be merged. */
 export function DuplicateSessionScreen({ session }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { mergeDuplicate } = useDetentionSessions();
   const showCountedSession = () => navigation.setParams({ sessionId: session.duplicateOfId });
 
-  async function confirmMerge() {
-    const isConfirmed = await confirm({
-      title: 'Merge the two clocks?',
-      message: 'These photos and notes move to the clock that counts, which keeps its own times.',
-      confirmLabel: 'Merge',
-    });
-    if (!isConfirmed) return;
+  async function mergeSessions() {
     await mergeDuplicate(session);
     showCountedSession();
   }
 
   return (
-    <Screen footer={<Button label="Merge into one" onPress={confirmMerge} />}>
+    <Screen
+      footer={
+        <ConfirmButton
+          label="Merge into one"
+          confirmation={{
+            title: 'Merge the two clocks?',
+            message:
+              'These photos and notes move to the clock that counts, which keeps its own times.',
+            confirmLabel: 'Merge',
+          }}
+          onConfirm={mergeSessions}
+        />
+      }
+    >
       <Banner
         tone="warning"
         title="This wait was timed twice"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
 import { Button } from '../../components/ui/index.js';
 import { useClaimSharing } from '../../hooks/useClaimSharing.js';
@@ -39,19 +40,11 @@ export function MainSessionAction({ session, job, needsRate }) {
 
 export function SecondarySessionActions({ session, job, isEditable }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { deleteSession } = useDetentionSessions();
   const { sharePhotos } = useClaimSharing(session, job);
   const [isCorrecting, setIsCorrecting] = useState(false);
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this detention?',
-      message: 'Its times, photos and notes go too.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndLeave() {
     await deleteSession(session);
     navigation.goBack();
   }
@@ -68,7 +61,17 @@ export function SecondarySessionActions({ session, job, isEditable }) {
       {session.photos.length > 0 && (
         <Button label="Share the photos" variant="secondary" onPress={sharePhotos} />
       )}
-      <Button label="Delete detention" variant="danger" onPress={confirmDelete} />
+      <ConfirmButton
+        label="Delete detention"
+        variant="danger"
+        confirmation={{
+          title: 'Delete this detention?',
+          message: 'Its times, photos and notes go too.',
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        }}
+        onConfirm={deleteAndLeave}
+      />
       {isCorrecting && (
         <CorrectStopDialog session={session} onClose={() => setIsCorrecting(false)} />
       )}

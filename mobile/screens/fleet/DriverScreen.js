@@ -1,10 +1,9 @@
 import { formatDay, formatDuration } from '@haulworthy/domain';
 import { InfringementRow } from '../../components/hours/InfringementRow.js';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import {
   AppText,
   Banner,
-  Button,
   Card,
   DetailRow,
   ListRow,
@@ -67,21 +66,12 @@ function ComplianceCards({ driver }) {
 
 export function DriverScreen({ navigation, route }) {
   const { driverId } = route.params;
-  const confirm = useConfirm();
   const { settings } = useSettings();
   const { removeDriver } = useFleetActions();
   const query = useFleetDriver(driverId);
   const driver = query.data?.driver;
 
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: `Remove ${driver.name}?`,
-      message:
-        'You will see nothing newer. Their hours and jobs so far stay under Former drivers, and their inspections for the legal retention period.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function removeAndLeave() {
     await removeDriver(driverId);
     navigation.goBack();
   }
@@ -116,7 +106,18 @@ export function DriverScreen({ navigation, route }) {
       {driver && !driver.endedAt && (
         <>
           <ComplianceCards driver={driver} />
-          <Button label="Remove from fleet" variant="danger" onPress={confirmRemoval} />
+          <ConfirmButton
+            label="Remove from fleet"
+            variant="danger"
+            confirmation={{
+              title: `Remove ${driver.name}?`,
+              message:
+                'You will see nothing newer. Their hours and jobs so far stay under Former drivers, and their inspections for the legal retention period.',
+              confirmLabel: 'Remove',
+              isDestructive: true,
+            }}
+            onConfirm={removeAndLeave}
+          />
         </>
       )}
     </Screen>

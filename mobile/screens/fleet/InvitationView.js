@@ -1,7 +1,7 @@
 import { invitationCodeSchema } from '@haulworthy/domain';
 import { useState } from 'react';
 import { FormScreen, TextField, useSchemaForm } from '../../components/form/index.js';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { AppText, Button, Card, Screen } from '../../components/ui/index.js';
 import { useAuth } from '../../context/auth.js';
 import { showToast } from '../../hooks/toast.js';
@@ -9,20 +9,21 @@ import { useMembershipActions } from '../../hooks/useMembershipActions.js';
 import { SharingTerms } from './SharingTerms.js';
 
 export function DeclineButton({ invitation }) {
-  const confirm = useConfirm();
   const { declineInvitation } = useMembershipActions();
 
-  async function confirmDecline() {
-    const isConfirmed = await confirm({
-      title: `Decline ${invitation.fleetName}?`,
-      message: 'Nothing is shared. To join later, you need a new invitation.',
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed) await declineInvitation(invitation);
-  }
-
-  return <Button label="Decline invitation" variant="text" onPress={confirmDecline} />;
+  return (
+    <ConfirmButton
+      label="Decline invitation"
+      variant="text"
+      confirmation={{
+        title: `Decline ${invitation.fleetName}?`,
+        message: 'Nothing is shared. To join later, you need a new invitation.',
+        confirmLabel: 'Decline',
+        isDestructive: true,
+      }}
+      onConfirm={() => declineInvitation(invitation)}
+    />
+  );
 }
 
 function CodeForm({ invitation, onVerified }) {

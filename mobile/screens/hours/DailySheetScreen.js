@@ -10,7 +10,8 @@ import { useState } from 'react';
 import { array, object } from 'yup';
 import { FormScreen, TextField, useSchemaForm } from '../../components/form/index.js';
 import { SignatureForm } from '../../components/form/SignatureForm.js';
-import { Banner, Card, QueryState, Screen } from '../../components/ui/index.js';
+import { Banner, Card } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useDailySheets } from '../../hooks/useDailySheets.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -119,9 +120,5 @@ export function DailySheetScreen({ navigation, route }) {
   const { date } = route.params;
   const { days: [day] = [], query } = useDutyDays({ from: date, to: date });
   if (day) return <SheetForm day={day} onDone={() => navigation.goBack()} />;
-  return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} />;
 }

@@ -1,6 +1,7 @@
 import { formatDateTime, formatDay, formatDuration } from '@haulworthy/domain';
 import { DayGraph } from '../../components/hours/DayGraph.js';
-import { AppText, Banner, Button, Card, QueryState, Screen } from '../../components/ui/index.js';
+import { AppText, Banner, Button, Card, Screen } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { CorrectionsCard } from './CorrectionsCard.js';
@@ -37,13 +38,7 @@ export function DayScreen({ navigation, route }) {
   const { date } = route.params;
   const { region } = useSettings().settings;
   const { days: [day] = [], query, now } = useDutyDays({ from: date, to: date });
-  if (!day) {
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
+  if (!day) return <QueryScreen query={query} />;
 
   const format = { region, timeZone: day.timeZone };
   const addEntry = () => navigation.navigate('DutyEntry', { start: day.start, end: day.start });

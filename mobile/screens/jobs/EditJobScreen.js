@@ -2,13 +2,13 @@ import { defineInstant } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { DateTimeField, FormScreen, useSchemaForm } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useAdapters } from '../../context/adapters.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { CancellationFields, cancellationSchema } from './CancelJobDialog.js';
 import { JobFields } from './JobFields.js';
 import { getEmptyJobValues, jobFormSchema, omitUnusedTimeZones } from './jobForm.js';
-import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 const definePastInstant = (label) =>
   defineInstant(label).test(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { Button, Card, ListRow, Stack } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useJobs } from '../../hooks/useJobs.js';
@@ -9,24 +9,28 @@ import { PaymentDialog } from './PaymentDialog.js';
 
 /** The next step of a planned, active or unpaid job. */
 export function MainJobAction({ job, inspection, onClosed }) {
-  const confirm = useConfirm();
   const { startJob, closeJob } = useJobs();
   const [isPaying, setIsPaying] = useState(false);
 
-  async function confirmClose() {
-    const isConfirmed = await confirm({
-      title: 'Close this job?',
-      message: 'Its hours stop counting. You can still add costs and photos.',
-      confirmLabel: 'Yes, close it',
-      cancelLabel: 'Not yet',
-    });
-    if (!isConfirmed) return;
+  async function closeActiveJob() {
     await closeJob(job, { inspectionId: inspection?.id });
     onClosed();
   }
 
   if (job.state === 'planned') return <Button label="Start job" onPress={() => startJob(job)} />;
-  if (job.state === 'active') return <Button label="Close job" onPress={confirmClose} />;
+  if (job.state === 'active')
+    return (
+      <ConfirmButton
+        label="Close job"
+        confirmation={{
+          title: 'Close this job?',
+          message: 'Its hours stop counting. You can still add costs and photos.',
+          confirmLabel: 'Yes, close it',
+          cancelLabel: 'Not yet',
+        }}
+        onConfirm={closeActiveJob}
+      />
+    );
   return (
     <>
       <Button label="Mark as paid" onPress={() => setIsPaying(true)} />
@@ -37,19 +41,11 @@ export function MainJobAction({ job, inspection, onClosed }) {
 
 export function SecondaryJobActions({ job }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { updateJob, deleteJob } = useJobs();
   const [isCancelling, setIsCancelling] = useState(false);
   const { run: markUnpaid } = useAction(() => updateJob(job, () => ({ paidOn: null })));
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this job?',
-      message: 'Its costs, photos and detention claims go too. Your hours and inspections stay.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndLeave() {
     await deleteJob(job);
     navigation.goBack();
   }
@@ -82,7 +78,18 @@ export function SecondaryJobActions({ job }) {
           ) : null}
         </Stack>
       </Card>
-      <Button label="Delete job" variant="danger" onPress={confirmDelete} />
+      <ConfirmButton
+        label="Delete job"
+        variant="danger"
+        confirmation={{
+          title: 'Delete this job?',
+          message:
+            'Its costs, photos and detention claims go too. Your hours and inspections stay.',
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        }}
+        onConfirm={deleteAndLeave}
+      />
       {isCancelling && <CancelJobDialog job={job} onClose={() => setIsCancelling(false)} />}
     </>
   );

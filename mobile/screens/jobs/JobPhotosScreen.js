@@ -2,8 +2,8 @@ import { AddPhotoButtons } from '../../components/media/AddPhotoButtons.js';
 import { PhotoGrid } from '../../components/media/PhotoGrid.js';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
 import { Card, EmptyState, Screen } from '../../components/ui/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
-import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 const PHOTO_FIELDS_BY_ROUTE = {
   RateConfirmation: 'rateConfirmationPhotos',

@@ -1,6 +1,7 @@
 import { isJobUnpaid } from '@haulworthy/domain';
 import { useRef } from 'react';
 import { Card, QueryState, Screen } from '../../components/ui/index.js';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
 import { useJob } from '../../hooks/useJobs.js';
 import { useJobTimeline } from '../../hooks/useJobTimeline.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -10,7 +11,6 @@ import { DetentionControl } from '../detention/DetentionControl.js';
 import { MainJobAction, SecondaryJobActions } from './JobActions.js';
 import { JobSummary } from './JobSummary.js';
 import { JobTimeline } from './JobTimeline.js';
-import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 function JobDetails({ job }) {
   const scrollRef = useRef();

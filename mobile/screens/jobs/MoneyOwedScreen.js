@@ -19,10 +19,9 @@ import {
   EmptyState,
   ListRow,
   ListScreen,
-  QueryState,
   Row,
-  Screen,
 } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
 import { useJobs } from '../../hooks/useJobs.js';
@@ -137,11 +136,7 @@ function DebtList({ navigation }) {
 export function MoneyOwedScreen({ navigation }) {
   const query = useJobHistoryQuery();
   if (query.isSuccess) return <DebtList navigation={navigation} />;
-  return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} />;
 }
 
 const styles = StyleSheet.create({ heading: { marginTop: SPACING.sm }, name: { flexShrink: 1 } });

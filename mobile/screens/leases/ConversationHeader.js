@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Button, ListRow, Row, Stack } from '../../components/ui/index.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
+import { ListRow, Row, Stack } from '../../components/ui/index.js';
 import { useConversationActions } from '../../hooks/useConversations.js';
 import { SPACING, useTheme } from '../../styles/theme.js';
 
@@ -10,17 +10,6 @@ export function ConversationHeader({ conversation }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { setBlocked } = useConversationActions(id);
-  const confirm = useConfirm();
-
-  async function confirmBlock() {
-    const isConfirmed = await confirm({
-      title: `Block ${otherName}?`,
-      message: 'They will not be able to message you about any listing.',
-      confirmLabel: 'Block',
-      isDestructive: true,
-    });
-    if (isConfirmed) await setBlocked(true);
-  }
 
   return (
     <Row style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
@@ -32,7 +21,18 @@ export function ConversationHeader({ conversation }) {
         />
       </Stack>
       {state !== 'blocked' && (
-        <Button label="Block" variant="text" onPress={confirmBlock} style={styles.blockButton} />
+        <ConfirmButton
+          label="Block"
+          variant="text"
+          confirmation={{
+            title: `Block ${otherName}?`,
+            message: 'They will not be able to message you about any listing.',
+            confirmLabel: 'Block',
+            isDestructive: true,
+          }}
+          onConfirm={() => setBlocked(true)}
+          style={styles.blockButton}
+        />
       )}
     </Row>
   );

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, QueryState, Screen, ScreenFrame, Stack } from '../../components/ui/index.js';
+import { Button, QueryState, ScreenFrame, Stack } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useThread } from '../../hooks/useConversations.js';
 import { SPACING } from '../../styles/theme.js';
 import { ConversationFooter } from './ConversationFooter.js';
@@ -19,13 +20,7 @@ export function ConversationScreen({ route, navigation }) {
     if (otherName) navigation.setOptions({ title: otherName });
   }, [navigation, otherName]);
 
-  if (!conversation) {
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
+  if (!conversation) return <QueryScreen query={query} />;
   const earlierButton = (
     <Button label="Earlier messages" variant="text" onPress={() => query.fetchNextPage()} />
   );

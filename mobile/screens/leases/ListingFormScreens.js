@@ -15,7 +15,8 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
-import { Banner, Card, QueryState, Screen } from '../../components/ui/index.js';
+import { Banner, Card } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useListing, useListingActions } from '../../hooks/useListings.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
@@ -106,9 +107,5 @@ export function NewListingScreen({ navigation }) {
 export function EditListingScreen({ route }) {
   const query = useListing(route.params.listingId);
   if (query.data) return <ListingForm listing={query.data} />;
-  return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} />;
 }

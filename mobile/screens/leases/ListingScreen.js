@@ -1,5 +1,5 @@
 import { formatDate, LISTING_KIND_LABELS } from '@haulworthy/domain';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
 import {
   AppText,
@@ -37,19 +37,20 @@ function ReviewBanner({ listing }) {
 
 function CloseListingButton({ listingId }) {
   const { closeListing } = useListingActions(listingId);
-  const confirm = useConfirm();
 
-  async function confirmClose() {
-    const isConfirmed = await confirm({
-      title: 'Close this listing?',
-      message: 'Drivers will no longer find it. Your conversations stay open.',
-      confirmLabel: 'Close listing',
-      isDestructive: true,
-    });
-    if (isConfirmed) await closeListing();
-  }
-
-  return <Button label="Close listing" variant="danger" onPress={confirmClose} />;
+  return (
+    <ConfirmButton
+      label="Close listing"
+      variant="danger"
+      confirmation={{
+        title: 'Close this listing?',
+        message: 'Drivers will no longer find it. Your conversations stay open.',
+        confirmLabel: 'Close listing',
+        isDestructive: true,
+      }}
+      onConfirm={closeListing}
+    />
+  );
 }
 
 function ListingDetails({ listing }) {

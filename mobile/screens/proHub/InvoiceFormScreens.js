@@ -1,7 +1,7 @@
 import { addJobToInvoiceDraft, createInvoiceDraft, invoiceSchema } from '@haulworthy/domain';
 import { useWatch } from 'react-hook-form';
 import { FormScreen, useSchemaForm } from '../../components/form/index.js';
-import { QueryState, Screen } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useInvoice, useInvoiceActions, useInvoiceTemplate } from '../../hooks/useInvoices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -29,12 +29,7 @@ export function NewInvoiceScreen({ navigation, route }) {
   const { settings } = useSettings();
   const today = useToday();
   const query = useInvoiceTemplate(route.params);
-  if (!query.data)
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!query.data) return <QueryScreen query={query} />;
   const { previousInvoice, customer, job } = query.data;
   const blankDraft = { ...createInvoiceDraft({ settings, today, previousInvoice }), ...customer };
   return (
@@ -47,11 +42,6 @@ export function NewInvoiceScreen({ navigation, route }) {
 
 export function EditInvoiceScreen({ route }) {
   const query = useInvoice(route.params.invoiceId);
-  if (!query.data)
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!query.data) return <QueryScreen query={query} />;
   return <InvoiceForm draft={query.data} />;
 }

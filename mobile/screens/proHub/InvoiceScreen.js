@@ -21,6 +21,7 @@ import {
   Stack,
   UpgradeBanner,
 } from '../../components/ui/index.js';
+import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useInvoice } from '../../hooks/useInvoices.js';
 import { useInvoiceSharing } from '../../hooks/useInvoiceSharing.js';
@@ -102,12 +103,7 @@ export function InvoiceScreen({ route }) {
   const { hasTier } = useEntitlement();
   const query = useInvoice(route.params.invoiceId);
   const invoice = query.data;
-  if (!invoice)
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!invoice) return <QueryScreen query={query} />;
   const { MainAction, CancelAction } =
     (hasTier('fleet') && ACTIONS_BY_STATUS[invoice.status]) || {};
   const missingLabels = listMissingInvoiceFields(invoice).map(getInvoiceFieldLabel);

@@ -1,5 +1,5 @@
 import { findDocumentType, getDocumentTitle } from '@haulworthy/domain';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import {
   Button,
   Card,
@@ -25,7 +25,6 @@ export function DocumentScreen({ navigation, route }) {
   const { shareDocument } = useDocumentFiles();
   const { findVehicle } = useVehicles();
   const { settings } = useSettings();
-  const confirm = useConfirm();
   const today = useToday();
   const deadline = useDeadlines().deadlines.find(({ docId }) => docId === documentId);
   const document = findDocument(documentId);
@@ -42,14 +41,7 @@ export function DocumentScreen({ navigation, route }) {
     );
   }
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this document?',
-      message: `It is removed from all your phones${deadline ? ', with its deadline' : ''}.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndLeave() {
     await deleteDocument(document);
     navigation.goBack();
   }
@@ -88,7 +80,17 @@ export function DocumentScreen({ navigation, route }) {
           />
         )}
       </Card>
-      <Button label="Delete document" variant="danger" onPress={confirmDelete} />
+      <ConfirmButton
+        label="Delete document"
+        variant="danger"
+        confirmation={{
+          title: 'Delete this document?',
+          message: `It is removed from all your phones${deadline ? ', with its deadline' : ''}.`,
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        }}
+        onConfirm={deleteAndLeave}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { convertDistance, formatDateTime, SNAPSHOT_TRIGGER_LABELS } from '@haulworthy/domain';
-import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Button, EmptyState, ListRow, Screen, SyncBadge } from '../../components/ui/index.js';
+import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
+import { EmptyState, ListRow, Screen, SyncBadge } from '../../components/ui/index.js';
 import { useObdSnapshots } from '../../hooks/useObdSnapshots.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
@@ -17,20 +17,12 @@ function getSavedReading({ odometer, odometerUnit, ...values }, name) {
 
 export function SnapshotScreen({ navigation, route }) {
   const { vehicleId, snapshotId } = route.params;
-  const confirm = useConfirm();
   const { settings } = useSettings();
   const vehicle = useVehicles().findVehicle(vehicleId);
   const { snapshots, deleteSnapshot } = useObdSnapshots(vehicleId);
   const snapshot = snapshots.find(({ id }) => id === snapshotId);
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this snapshot?',
-      message: 'It is removed from all your phones. The vehicle keeps its fault codes.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndLeave() {
     await deleteSnapshot(snapshotId);
     navigation.goBack();
   }
@@ -57,11 +49,17 @@ export function SnapshotScreen({ navigation, route }) {
       {health.faults.map((fault) => (
         <FaultCard key={fault.code} fault={fault} />
       ))}
-      <Button
+      <ConfirmButton
         label="Delete snapshot"
         icon="trash-outline"
         variant="danger"
-        onPress={confirmDelete}
+        confirmation={{
+          title: 'Delete this snapshot?',
+          message: 'It is removed from all your phones. The vehicle keeps its fault codes.',
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        }}
+        onConfirm={deleteAndLeave}
       />
     </Screen>
   );
