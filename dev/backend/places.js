@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export const EXAMPLE_SOURCE = 'examples';
+const EXAMPLE_SOURCE = 'examples';
 
 /** Calls `run` with a new directory, and removes the directory afterwards. */
 export async function runInTemporaryDirectory(run) {

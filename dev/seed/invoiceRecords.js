@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readBody } from '../backend/apiUser.js';
 
-export const SAMPLE_SUPPLIER = {
+const SAMPLE_SUPPLIER = {
   supplierName: 'Northway Haulage Ltd',
   supplierAddress: 'Unit 4, Example Park\nRugby CV21 0AA',
   supplierVatNumber: 'GB123456789',

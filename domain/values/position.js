@@ -1,6 +1,6 @@
 import { formatDateTime } from './time.js';
 
-export const hasPosition = ({ lat, lng }) => Number.isFinite(lat) && Number.isFinite(lng);
+const hasPosition = ({ lat, lng }) => Number.isFinite(lat) && Number.isFinite(lng);
 
 export const formatPosition = (record) =>
   hasPosition(record)

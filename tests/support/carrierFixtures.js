@@ -1,4 +1,4 @@
-export const TODAY = '2027-03-10';
+const TODAY = '2027-03-10';
 export const NOW = `${TODAY}T15:00:00.000Z`;
 
 export const LIABILITY = {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@haulworthy/domain';
-import JSZip from 'jszip';
+import { mapValues } from 'es-toolkit';
+import { strToU8, zipSync } from 'fflate';
 
 const UNIX_EPOCH_SERIAL = 25_569;
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -25,10 +26,9 @@ function renderRow(values, rowIndex) {
   return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
 }
 
-/** Resolves to an XLSX file. Each of `rows` has up to four strings, numbers or Dates. */
+/** Returns the bytes of an XLSX file. Each of `rows` has up to four strings, numbers or Dates. */
 export function buildWorkbook(rows) {
-  const zip = new JSZip();
-  for (const [path, content] of Object.entries(FIXED_PARTS)) zip.file(path, content);
   const sheet = `<worksheet><sheetData>${rows.map(renderRow).join('')}</sheetData></worksheet>`;
-  return zip.file('xl/worksheets/sheet1.xml', sheet).generateAsync({ type: 'nodebuffer' });
+  const parts = { ...FIXED_PARTS, 'xl/worksheets/sheet1.xml': sheet };
+  return zipSync(mapValues(parts, (text) => strToU8(text)));
 }

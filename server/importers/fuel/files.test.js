@@ -57,7 +57,7 @@ test('a station without a position in the UK is refused', async () => {
 });
 
 test('the Oil Bulletin gives each country’s price of a litre, without aggregates', async () => {
-  const content = await buildWorkbook([
+  const content = buildWorkbook([
     ['in EUR', 'Euro-super 95', 'Automotive gas oil', 'Heating gas oil'],
     [new Date('2026-03-02'), '1000 l', '1000 l', '1000 l'],
     ['Germany', 1800, 1712.456, 1000],
@@ -75,16 +75,12 @@ test('the Oil Bulletin gives each country’s price of a litre, without aggregat
 });
 
 test('an unformatted Oil Bulletin date is read from its serial number', async () => {
-  const content = await buildWorkbook([
-    ['in EUR', 'Automotive gas oil'],
-    [46_083],
-    ['Spain', 1500],
-  ]);
+  const content = buildWorkbook([['in EUR', 'Automotive gas oil'], [46_083], ['Spain', 1500]]);
   assert.equal((await readContent('bulletin.xlsx', content)).rows[0].observedOn, '2026-03-02');
 });
 
 test('an unknown country in the Oil Bulletin is reported', async () => {
-  const content = await buildWorkbook([
+  const content = buildWorkbook([
     [new Date('2026-03-02'), 'Automotive gas oil'],
     ['Spain', 1500],
     ['Spian', 1500],
