@@ -1,6 +1,7 @@
 // A fact is one line of a firm's record: `{ key, label, value, detail, tone, problem }`. A change of
 // `value` is a change that matters. `problem` is `{ title, message }`, addressed to the firm.
-import { capitalize, compact, uniqBy } from 'es-toolkit';
+import { capitalize, uniqBy } from 'es-toolkit';
+import { joinDetails } from '../values/text.js';
 import { formatDocket } from './numbers.js';
 import { isActiveAuthority } from './snapshots.js';
 import { formatDollars, formatFmcsaDate } from './values.js';
@@ -16,8 +17,6 @@ export const COVERAGE_LABELS = {
   bond: 'Bond',
 };
 const SAFETY_RATING_TONES = { conditional: 'warning', unsatisfactory: 'danger' };
-
-const joinDetails = (details) => compact(details).join(' · ');
 
 const createProblem = (tone, value, title, message) => ({
   tone,

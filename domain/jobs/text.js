@@ -1,4 +1,5 @@
 import { formatMoney } from '../values/money.js';
+import { joinDetails } from '../values/text.js';
 import { formatDateTime } from '../values/time.js';
 import { formatTimeZone } from '../values/timeZones.js';
 import { calculateSessionClaim } from './detention.js';
@@ -7,7 +8,7 @@ export const formatJobRoute = (job) => `${job.pickup} to ${job.drop}`;
 
 /** Returns "" for a job without a broker. */
 export const formatJobBroker = ({ brokerName, brokerMc }) =>
-  [brokerName, brokerMc && `MC ${brokerMc}`].filter(Boolean).join(' · ');
+  joinDetails([brokerName, brokerMc && `MC ${brokerMc}`]);
 
 /** Formats `{ amount, currency }` items as "£120.00 + €80.00". */
 export const formatCurrencyTotals = (totals) =>

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { formatNumber } from './money.js';
 
 export const formatCount = (count, singular, plural = `${singular}s`) =>
@@ -6,3 +7,6 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Converts `{ value: label }` to the `options` of a choice control. */
 export const toOptions = (labels) =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+/** Joins the non-empty `details` into one line. */
+export const joinDetails = (details) => compact(details).join(' · ');

@@ -31,6 +31,16 @@ export const toDateTime = (value, timeZone) =>
 
 export const toPlainDate = (instant, timeZone) => toDateTime(instant, timeZone).toISODate();
 
+export const addMinutes = (instant, minuteCount) =>
+  toInstant(Date.parse(instant) + minuteCount * MINUTE_MS);
+
+/** Returns a plain date. `date` is a plain date, or an instant, which stands for its date in UTC. */
+export const addDays = (date, dayCount) =>
+  toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+
+/** `from` and `to` are plain dates. The result is negative when `to` is the earlier one. */
+export const countDaysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
 export const formatDate = (value, { region, timeZone }) =>
   toDateTime(value, timeZone).toFormat(DATE_FORMATS[region]);
 
@@ -42,6 +52,13 @@ export const formatTime = (instant, { region, timeZone }) =>
 
 export const formatDateTime = (instant, { region, timeZone }) =>
   toDateTime(instant, timeZone).toFormat(`${DATE_FORMATS[region]}, ${TIME_FORMATS[region]}`);
+
+export const formatDayTime = (instant, { region, timeZone }) =>
+  toDateTime(instant, timeZone).toFormat(`${DAY_FORMATS[region]}, ${TIME_FORMATS[region]}`);
+
+/** `month` is "2027-01" or a plain date. `pattern` has luxon's tokens. */
+export const formatMonth = (month, pattern = 'LLLL yyyy') =>
+  toDateTime(month, 'UTC').toFormat(pattern);
 
 /** Formats `totalMinutes`, rounded down, as "4 h 31 min". */
 export function formatDuration(totalMinutes) {
