@@ -1,5 +1,3 @@
-import { isDetentionOpen } from './detention.js';
-import { isJobUnpaid } from './jobProfit.js';
 import { costProfileSchema, detentionSessionSchema, jobSchema } from './schemas.js';
 
 const listPhotoIds = (photos = []) => photos.map((photo) => photo.fileId);
@@ -10,7 +8,8 @@ export const jobCollections = [
     label: 'Jobs',
     schema: jobSchema,
     partitionField: 'createdAt',
-    isOpen: (job) => job.state !== 'closed' || isJobUnpaid(job),
+    // An unpaid job is not open: a driver who never marks jobs paid would load all of them.
+    isOpen: (job) => job.state !== 'closed',
     getFileIds: (job) => [
       ...listPhotoIds(job.rateConfirmationPhotos),
       ...listPhotoIds(job.deliveryNotePhotos),
@@ -21,7 +20,7 @@ export const jobCollections = [
     label: 'Detention',
     schema: detentionSessionSchema,
     partitionField: 'arriveAt',
-    isOpen: isDetentionOpen,
+    isOpen: (session) => !session.departAt,
     getFileIds: (session) => listPhotoIds(session.photos),
   },
   { name: 'costProfiles', label: 'Running costs', schema: costProfileSchema },

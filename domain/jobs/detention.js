@@ -73,9 +73,6 @@ export const findRunningSession = (sessions, job) =>
 export const isClaimUnsent = (session) =>
   session.claimStatus === 'draft' && calculateSessionClaim(session).billableMs > 0;
 
-export const isDetentionOpen = (session) =>
-  !session.departAt || session.claimStatus === 'sent' || isClaimUnsent(session);
-
 /** Returns `{ kind, at, ... }` for the arrival, each photo and note, and the departure, in order. */
 export function listDetentionEvents(session) {
   const events = [

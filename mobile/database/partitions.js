@@ -54,15 +54,19 @@ export function createPartitions({ userStorage, localValues, store }) {
   const listUnloaded = (collectionName) =>
     [...indexes[collectionName].unloadedNames].map((name) => ({ collectionName, name }));
 
-  function listStartupPartitions({ name, startupMonthCount = DEFAULT_STARTUP_MONTH_COUNT }, now) {
+  function listStartupPartitions(collection, now) {
+    const { name, spansMonths, startupMonthCount = DEFAULT_STARTUP_MONTH_COUNT } = collection;
     const firstMonth = now
       .minus({ months: startupMonthCount - 1 })
       .toISODate()
       .slice(0, 7);
+    const earlierMonths = [...indexes[name].unloadedNames].filter((month) => month < firstMonth);
+    const precedingMonth = spansMonths ? earlierMonths.sort().at(-1) : undefined;
     return listUnloaded(name).filter(
       (partition) =>
         partition.name === WHOLE_COLLECTION ||
         partition.name >= firstMonth ||
+        partition.name === precedingMonth ||
         pinKeys.has(getPinKey(partition)),
     );
   }

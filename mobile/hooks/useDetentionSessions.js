@@ -25,7 +25,7 @@ function useMarkedSessions() {
   return useMemo(() => markDuplicateSessions(storedSessions), [storedSessions]);
 }
 
-/** `sessions` are the loaded sessions: recent ones, and all running, unsent or unpaid ones. */
+/** `sessions` are the loaded sessions: recent ones, and all running ones. */
 export function useDetentionSessions() {
   const { clock, haptics, location } = useAdapters();
   const { records } = useDatabase();

@@ -12,7 +12,7 @@ import { useRecordRange, useRecords } from './useRecords.js';
 
 const toJobEntry = (record) => ({ collectionName: 'jobs', record });
 
-/** `jobs` are the loaded jobs, in no particular order: recent ones, and all open or unpaid ones. */
+/** `jobs` are the loaded jobs, in no particular order: recent ones, and all open ones. */
 export function useJobs() {
   const { clock } = useAdapters();
   const { records } = useDatabase();
