@@ -34,12 +34,12 @@ export const compareEntryRanks = (first, second) =>
 function splitAtBoundaries(cluster) {
   if (cluster.length === 1) return cluster;
   const boundaries = uniq(cluster.flatMap(({ start, end }) => [start, end])).sort((a, b) => a - b);
+  cluster.sort((first, second) => compareEntryRanks(first.entry, second.entry));
   return boundaries.slice(1).map((end, index) => {
     const start = boundaries[index];
     const [entry, ...overriddenEntries] = cluster
       .filter((segment) => segment.start < end && segment.end > start)
-      .map((segment) => segment.entry)
-      .sort(compareEntryRanks);
+      .map((segment) => segment.entry);
     return { start, end, entry, overriddenEntries };
   });
 }

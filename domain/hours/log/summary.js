@@ -10,6 +10,9 @@ import { getCurrentRules } from './rules.js';
 /** How many days of infringements `summarizeHours` returns. */
 export const RECENT_INFRINGEMENT_DAY_COUNT = 28;
 
+// The rules visit each day of a log, so one entry with a wrong year must not make it centuries long.
+const MAX_LOOKBACK_EXCESS_MS = 365 * DAY_MS;
+
 /** The 48-hour average looks back furthest: 18 weeks at most, or 26 by agreement. */
 function getLookbackWeekCount({ ruleSet, agreedPeriodStart }) {
   if (ruleSet !== 'eu_561') return 2;
@@ -49,18 +52,25 @@ export function toHoursInput(dutyLog, now, from = now) {
   const { entries, openingBalance } = dutyLog;
   const ruleChanges = listRuleChanges(dutyLog, now);
   const lookbackStart = getHoursLookbackStart(from, ruleChanges);
+  const minInstant = toInstant(Date.parse(lookbackStart) - MAX_LOOKBACK_EXCESS_MS);
+  const clampField = (record, field) =>
+    record?.[field] < minInstant ? { ...record, [field]: minInstant } : record;
   return {
-    entries: entries.filter(({ end }) => !end || end > lookbackStart),
+    entries: entries
+      .filter(({ end }) => !end || end > lookbackStart)
+      .map((entry) => clampField(entry, 'start')),
     ruleChanges,
-    openingBalance: openingBalance?.logStart < lookbackStart ? undefined : openingBalance,
+    openingBalance:
+      openingBalance?.logStart < lookbackStart
+        ? undefined
+        : clampField(openingBalance, 'dailyRestEnd'),
     now,
   };
 }
 
 /** Returns the recent result of `checkHours`, with the current entry, rules and totals. */
 export function summarizeHours(dutyLog, now) {
-  const input = toHoursInput(dutyLog, now);
-  const log = parseLog(input);
+  const log = parseLog(toHoursInput(dutyLog, now));
   const result = checkLog(log);
   const recentStart = toInstant(log.now - RECENT_INFRINGEMENT_DAY_COUNT * DAY_MS);
   const week = log.calendar.getWeek(log.calendar.getWeekIndex(log.now));
@@ -69,7 +79,7 @@ export function summarizeHours(dutyLog, now) {
     infringements: result.infringements.filter(({ at }) => at >= recentStart),
     now,
     rules: log.getRulesAt(log.now),
-    currentEntry: findCurrentEntry(input.entries),
+    currentEntry: findCurrentEntry(dutyLog.entries),
     needsSetup: !dutyLog.openingBalance && log.start > week.start - 7 * DAY_MS,
     today: describeDay(log, result, log.calendar.getDayIndex(log.now)),
     weekTotals: sumSegmentMinutes(log.segments, week.start, week.end),

@@ -13,7 +13,7 @@ import { parseHoursText } from './durations.js';
 import { listHoursNotifications } from './notifications.js';
 import { planRuleChange } from './rules.js';
 import { createSetupFormSchema, listOpeningDates } from './setup.js';
-import { createDutyLog, summarizeDays, summarizeHours } from './summary.js';
+import { createDutyLog, summarizeDays, summarizeHours, toHoursInput } from './summary.js';
 
 const UK_SETTINGS = { region: 'UK_EU', timeZone: 'Europe/London' };
 const US_SETTINGS = { region: 'US', timeZone: 'America/Chicago' };
@@ -168,4 +168,25 @@ test('hours are read as drivers type them', () => {
 
 test('8.30 is refused as ambiguous', () => {
   assert.match(parseHoursText('8.30').error, /8:30/);
+});
+
+const WRONG_YEAR_INSTANT = '1027-01-04T06:00:00.000Z';
+const WRONG_YEAR_LOG = {
+  entries: [{ id: 'entry', status: 'drive', start: WRONG_YEAR_INSTANT }],
+  ruleChanges: [UK_RULES],
+  openingBalance: { logStart: MONDAY_MORNING, dailyRestEnd: WRONG_YEAR_INSTANT },
+  settings: UK_SETTINGS,
+};
+
+test('the rules read no further back than a year before their lookback', () => {
+  const { entries, openingBalance } = toHoursInput(WRONG_YEAR_LOG, '2027-01-04T06:00:00.000Z');
+  const expected = '2025-08-03T06:00:00.000Z';
+  assert.deepEqual([entries[0].start, openingBalance.dailyRestEnd], [expected, expected]);
+});
+
+test('the current entry keeps a start that the rules do not read back to', () => {
+  assert.equal(
+    summarizeHours(WRONG_YEAR_LOG, MONDAY_MORNING).currentEntry.start,
+    WRONG_YEAR_INSTANT,
+  );
 });
