@@ -1,3 +1,5 @@
+const EXPORT_TIMEOUT_MS = 60_000;
+
 export const postRegistration = async (api, body) => (await api.post('/auth/register', body)).data;
 
 export const postLogin = async (api, body) => (await api.post('/auth/login', body)).data;
@@ -8,6 +10,9 @@ export const postResetConfirmation = async (api, body) =>
   (await api.post('/auth/reset/confirm', body)).data;
 
 export const getAccount = async (api) => (await api.get('/account')).data.user;
+
+export const getAccountExport = async (api) =>
+  (await api.get('/account/export', { timeout: EXPORT_TIMEOUT_MS })).data.records;
 
 export const deleteToken = (api) => api.delete('/account/token');
 

@@ -2,6 +2,7 @@
 import { COLLECTIONS, formatCsv, getCollection, UserError } from '@haulworthy/domain';
 import { delay, kebabCase, omit, sortBy, uniqBy } from 'es-toolkit';
 import { strToU8 } from 'fflate';
+import { getAccountExport } from '../api/accounts.js';
 import { getFileBytes } from '../api/files.js';
 import { listEntryFileIds } from '../database/recordFormat.js';
 import { getFileExtension } from './fileNames.js';
@@ -9,6 +10,7 @@ import { getFileExtension } from './fileNames.js';
 const NO_SIGNAL_REASON = 'Not on this phone, and there was no signal.';
 const NOT_UPLOADED_REASON = 'Still on the phone that added it.';
 const UNREADABLE_REASON = 'This phone could not read it.';
+const SERVER_RECORDS_DIRECTORY = 'records/server';
 const RATE_LIMIT_RETRY_DELAY_MS = 1000;
 
 const createTextEntry = (path, text) => ({ path, bytes: strToU8(text) });
@@ -28,8 +30,24 @@ const listRecordFiles = (collectionName, record) =>
     path: getFilePath(collectionName, record, fileId),
   }));
 
-/** Loads every month of every collection. Resolves to `collections` and their distinct `files`. */
-export async function loadExportContents({ records }) {
+const listListingFiles = ({ photoIds }) =>
+  photoIds.map((fileId) => ({ fileId, path: `files/listings/${fileId}.jpg` }));
+
+/** Resolves to `{ records }`, lists by name, or to the `{ reason }` why there are none. */
+async function readServerData(api, isOffline) {
+  if (isOffline) return { reason: NO_SIGNAL_REASON };
+  try {
+    return { records: await getAccountExport(api) };
+  } catch (error) {
+    return { reason: error.isNoSignal ? NO_SIGNAL_REASON : error.message };
+  }
+}
+
+/**
+ * Resolves to every month of all `collections`, the `serverData` that does not sync, and the
+ * distinct `files` of both.
+ */
+export async function loadExportContents({ records, api }, { isOffline } = {}) {
   const collections = [];
   for (const { name, partitionField = 'updatedAt' } of COLLECTIONS) {
     collections.push({ name, records: sortBy(await records.loadRange(name), [partitionField]) });
@@ -37,18 +55,30 @@ export async function loadExportContents({ records }) {
   const files = collections.flatMap(({ name, records: collectionRecords }) =>
     collectionRecords.flatMap((record) => listRecordFiles(name, record)),
   );
-  return { collections, files: uniqBy(files, ({ fileId }) => fileId) };
+  const serverData = await readServerData(api, isOffline);
+  files.push(...(serverData.records?.listings ?? []).flatMap(listListingFiles));
+  return { collections, serverData, files: uniqBy(files, ({ fileId }) => fileId) };
 }
 
-function* generateRecordEntries({ name, records }) {
-  const path = `records/${kebabCase(name)}`;
-  const plainRecords = records.map((record) => omit(record, ['syncState', 'syncMessage']));
-  yield createTextEntry(`${path}.json`, JSON.stringify(plainRecords, undefined, 2));
+function* generateTableEntries(path, records, columns) {
+  yield createTextEntry(`${path}.json`, JSON.stringify(records, undefined, 2));
 
-  const columns = ['id', ...Object.keys(getCollection(name).schema.fields), 'updatedAt'];
-  const toCell = (value) => (typeof value === 'object' ? JSON.stringify(value) : value);
+  const toCell = (value) => (value && typeof value === 'object' ? JSON.stringify(value) : value);
   const rows = records.map((record) => columns.map((column) => toCell(record[column])));
   yield createTextEntry(`${path}.csv`, formatCsv(columns, rows));
+}
+
+function* generateRecordEntries({ collections, serverData }) {
+  for (const { name, records } of collections) {
+    const plainRecords = records.map((record) => omit(record, ['syncState', 'syncMessage']));
+    const columns = ['id', ...Object.keys(getCollection(name).schema.fields), 'updatedAt'];
+    yield* generateTableEntries(`records/${kebabCase(name)}`, plainRecords, columns);
+  }
+  for (const [name, records] of Object.entries(serverData.records ?? {})) {
+    if (records.length === 0) continue;
+    const path = `${SERVER_RECORDS_DIRECTORY}/${kebabCase(name)}`;
+    yield* generateTableEntries(path, records, Object.keys(records[0]));
+  }
 }
 
 function describeReadError(error) {
@@ -86,13 +116,14 @@ async function readExportFile({ files, api }, fileId, hasSignal) {
 export async function* generateExportEntries(
   database,
   contents,
-  { isOffline, signal, onProgress, onMissingFile },
+  { signal, onProgress, onMissingFile },
 ) {
-  for (const collection of contents.collections) yield* generateRecordEntries(collection);
+  yield* generateRecordEntries(contents);
 
-  const missingRows = [];
+  const { serverData } = contents;
+  const missingRows = serverData.reason ? [[SERVER_RECORDS_DIRECTORY, serverData.reason]] : [];
   // After one request without signal, the others would each wait for their timeout in vain.
-  let hasSignal = !isOffline;
+  let hasSignal = serverData.reason !== NO_SIGNAL_REASON;
   for (const [index, { fileId, path }] of contents.files.entries()) {
     if (signal.aborted) throw new UserError('The export was cancelled.');
     onProgress(index);

@@ -4,6 +4,7 @@ import { mock, test } from 'node:test';
 import { COLLECTIONS } from '@haulworthy/domain';
 import { noop } from 'es-toolkit';
 import { createUser } from '../../dev/backend/apiUser.js';
+import { postListing } from '../../dev/backend/leases.js';
 import { createHeadlessPhone } from '../../tests/support/headlessPhone.js';
 import { NOW, TRACTOR } from '../../tests/support/inspectionFixtures.js';
 import { buildReport } from '../../tests/support/legalStatus.js';
@@ -25,7 +26,7 @@ async function createRestoredPhone(testContext, reportCount = 0) {
   testContext.after(phone.stop);
   await phone.sync.run();
   await phone.restart();
-  return { phone, reports };
+  return { phone, reports, user };
 }
 
 /** Resolves to `{ [path]: text }`. */
@@ -44,7 +45,7 @@ async function exportTexts(phone, signal = new AbortController().signal) {
 
 test('every collection has a CSV and a JSON file', async (testContext) => {
   const { phone } = await createRestoredPhone(testContext);
-  const paths = Object.keys(await exportTexts(phone));
+  const paths = Object.keys(await exportTexts(phone)).filter((path) => !path.includes('/server/'));
   const countPaths = (extension) => paths.filter((path) => path.endsWith(extension)).length;
   assert.deepEqual(
     [countPaths('.csv'), countPaths('.json')],
@@ -108,8 +109,30 @@ test('without signal, one failed request lists all remote files as missing', asy
   const { phone } = await createRestoredPhone(testContext, 3);
   phone.proxy.getFault = mock.fn(() => 'dropRequest');
   const texts = await exportTexts(phone);
-  assert.equal(texts['missing-files.csv'].match(/no signal/g).length, 3);
+  assert.equal(texts['missing-files.csv'].match(/^files.*no signal/gm).length, 3);
   assert.equal(phone.proxy.getFault.mock.callCount(), 1);
+});
+
+test('a record that only the server has is exported', async (testContext) => {
+  const { phone, user } = await createRestoredPhone(testContext);
+  await postListing(user);
+  assert.match(
+    (await exportTexts(phone))['records/server/listings.csv'],
+    /,DAF XF 480,450.00,GBP,UK_EU,Rugby,,Avon/,
+  );
+});
+
+test("a listing's photo is exported", async (testContext) => {
+  const { phone, user } = await createRestoredPhone(testContext);
+  const photoId = await user.uploadFile(Buffer.from('photo'));
+  await postListing(user, { photoIds: [photoId] });
+  assert.equal((await exportTexts(phone))[`files/listings/${photoId}.jpg`], 'photo');
+});
+
+test("without signal, the server's records are listed as missing", async (testContext) => {
+  const { phone } = await createRestoredPhone(testContext);
+  phone.proxy.getFault = () => 'dropRequest';
+  assert.match((await exportTexts(phone))['missing-files.csv'], /^records\/server,.*no signal/m);
 });
 
 test('a download that meets the rate limit is repeated', async (testContext) => {

@@ -9,8 +9,8 @@ import { useSettings } from './useSettings.js';
 import { useSharing } from './useSharing.js';
 
 /**
- * `mutation.data` is `{ zipFiles, recordCount, fileCount, missingFiles, isSynced }`, and `progress`
- * counts the files. Unmounting cancels the export.
+ * `mutation.data` is `{ zipFiles, recordCount, fileCount, missingFiles, isSynced, hasServerData }`,
+ * and `progress` counts the files. Unmounting cancels the export.
  */
 export function useDataExport() {
   const { clock, sharing } = useAdapters();
@@ -29,21 +29,25 @@ export function useDataExport() {
     await sharing.clearSharedFiles();
     await database.sync.runRecords();
     const { errorMessage, isNoSignal } = database.store.getState().sync.records;
-    const contents = await loadExportContents(database);
+    const contents = await loadExportContents(database, { isOffline: isNoSignal });
     const missingFiles = [];
     const entries = generateExportEntries(database, contents, {
-      isOffline: isNoSignal,
       signal,
       onProgress: (doneCount) => setProgress({ doneCount, totalCount: contents.files.length }),
       onMissingFile: (file) => missingFiles.push(file),
     });
     const name = `Haulworthy export ${toPlainDate(clock.getNow(), timeZone)}`;
+    const recordLists = [
+      ...contents.collections.map(({ records }) => records),
+      ...Object.values(contents.serverData.records ?? {}),
+    ];
     return {
       zipFiles: await createZipFiles(name, entries),
-      recordCount: sumBy(contents.collections, ({ records }) => records.length),
+      recordCount: sumBy(recordLists, (records) => records.length),
       fileCount: contents.files.length - missingFiles.length,
       missingFiles,
       isSynced: !errorMessage,
+      hasServerData: Boolean(contents.serverData.records),
     };
   }
 

@@ -1,10 +1,12 @@
 import { accountDeletionSchema } from '@haulworthy/domain';
 import { Router } from 'express';
 import { parseInput } from '../middleware/input.js';
+import { readAccountExport } from '../repositories/accountExport.js';
 import { deleteAuthToken } from '../repositories/authTokens.js';
 import { deleteAccount, getAccount } from '../services/accounts.js';
 
 const DELETION_LIMIT = { name: 'accountDeletion', maxCount: 10, windowSeconds: 15 * 60 };
+const EXPORT_LIMIT = { name: 'accountExport', maxCount: 20, windowSeconds: 60 * 60 };
 
 export function createAccountRouter(dependencies) {
   const { pool, rateLimiter } = dependencies;
@@ -12,6 +14,11 @@ export function createAccountRouter(dependencies) {
 
   router.get('/account', async (request, response) => {
     response.json({ user: await getAccount(pool, request.userId) });
+  });
+
+  router.get('/account/export', async (request, response) => {
+    await rateLimiter.consume(EXPORT_LIMIT, request.userId);
+    response.json({ records: await readAccountExport(pool, request.userId) });
   });
 
   router.delete('/account/token', async (request, response) => {

@@ -27,9 +27,11 @@ function ExportProgress({ progress }) {
   );
 }
 
-function ExportResult({ result: { recordCount, fileCount, missingFiles, isSynced } }) {
+function ExportResult({
+  result: { recordCount, fileCount, missingFiles, isSynced, hasServerData },
+}) {
   const reasons = uniq(missingFiles.map(({ reason }) => reason)).join(' ');
-  const isComplete = isSynced && missingFiles.length === 0;
+  const isComplete = isSynced && hasServerData && missingFiles.length === 0;
   return (
     <>
       <Banner
@@ -42,6 +44,13 @@ function ExportResult({ result: { recordCount, fileCount, missingFiles, isSynced
           tone="warning"
           title={`${formatCount(missingFiles.length, 'file')} could not be fetched`}
           message={`${reasons} The ZIP lists what is missing.`}
+        />
+      )}
+      {!hasServerData && (
+        <Banner
+          tone="warning"
+          title="Your online records are missing"
+          message="Invoices, listings, messages and the like could not be fetched from our server. Export again later, with signal."
         />
       )}
       {!isSynced && (
@@ -87,7 +96,7 @@ export function ExportScreen() {
         <ListRow
           icon="grid-outline"
           title="Every record"
-          subtitle="Inspections, hours, jobs and the rest, as CSV for spreadsheets and as JSON."
+          subtitle="Inspections, hours, jobs, invoices, messages and the rest, as CSV for spreadsheets and as JSON."
         />
         <ListRow
           icon="images-outline"
