@@ -18,6 +18,12 @@ export function useMembershipActions() {
       await queryClient.invalidateQueries({ queryKey: [SHARED_VEHICLES_NAME] });
     });
 
+  /** Syncs first, so that the server knows the earlier records whatever the phone's clock says. */
+  async function acceptInvitation({ id }, code) {
+    await sync.runRecords();
+    await reloadAfter(postInvitationAction(api, id, 'accept', { code }));
+  }
+
   /** Syncs first, so that the fleet gets the last records of the membership. */
   async function leaveFleet() {
     await sync.runRecords();
@@ -35,8 +41,7 @@ export function useMembershipActions() {
   return {
     requestCode: ({ id }) => postInvitationAction(api, id, 'code'),
     verifyCode: ({ id }, code) => postInvitationAction(api, id, 'verify', { code }),
-    acceptInvitation: ({ id }, code) =>
-      reloadAfter(postInvitationAction(api, id, 'accept', { code })),
+    acceptInvitation,
     declineInvitation: ({ id }) => reloadAfter(postInvitationAction(api, id, 'decline')),
     leaveFleet,
     mergeVehicle,

@@ -40,6 +40,13 @@ create unique index on fleet_memberships (user_id) where ended_at is null;
 create index on fleet_memberships (user_id);
 create index on fleet_memberships (fleet_id);
 
+-- Records that existed when the membership began, but which a fast phone clock dated after that.
+create table pre_membership_records (
+  membership_id uuid not null references fleet_memberships on delete cascade,
+  record_id uuid not null,
+  primary key (membership_id, record_id)
+);
+
 -- A driver's own vehicle that is the same as one of the fleet's.
 create table fleet_vehicle_links (
   fleet_id uuid not null references fleets on delete cascade,
@@ -48,6 +55,14 @@ create table fleet_vehicle_links (
   fleet_vehicle_id uuid not null,
   primary key (user_id, fleet_id, vehicle_id),
   unique (fleet_id, user_id, fleet_vehicle_id)
+);
+
+-- Unsafe defects from outside the membership that were open when their vehicle was merged.
+create table merged_defects (
+  fleet_id uuid not null references fleets on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  id uuid not null,
+  primary key (user_id, fleet_id, id)
 );
 
 -- People
@@ -131,7 +146,11 @@ create function retain_inspection() returns trigger language plpgsql as $$
 begin
   insert into retained_inspections
   select membership_id, old.* from fleet_periods join users on users.id = user_id
-  where user_id = old.user_id and period @> old.at and membership_id is not null;
+  where user_id = old.user_id and period @> old.at and membership_id is not null
+    and not exists (
+      select from pre_membership_records as earlier
+      where earlier.membership_id = fleet_periods.membership_id and record_id = old.id
+    );
   return null;
 end $$;
 
@@ -142,6 +161,10 @@ create view fleet_inspections as
 select fleet_id, membership_id, inspections.*
 from fleet_periods join inspections using (user_id)
 where period @> at and (ended_at is null or get_retention_end(region, at) > now())
+  and not exists (
+    select from pre_membership_records as earlier
+    where earlier.membership_id = fleet_periods.membership_id and record_id = id
+  )
 union all
 select fleet_id, retained.*
 from fleet_memberships as membership
@@ -186,6 +209,17 @@ from fleet_periods
 join defects using (user_id)
 left join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 where period @> at
+  and not exists (
+    select from pre_membership_records as earlier
+    where earlier.membership_id = fleet_periods.membership_id and record_id = id
+  )
+union all
+select fleet_id, user_id, id, null, region, fleet_vehicle_id, vehicle_reg, item_code, item_label,
+  'Reported before the driver joined the fleet, so the details are not shared.', '[]', false,
+  reporter_name, 'The fleet', at
+from merged_defects
+join defects using (user_id, id)
+join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 union all
 select defect.fleet_id, null, defect.id, null, region, vehicle_id, reg, item_code, item_label,
   'The details were removed when the driver deleted their account.', '[]', false,
@@ -299,7 +333,11 @@ where log_start < coalesce(ended_at, 'infinity');
 create view current_fleet_jobs as
 select fleet_id, membership_id, jobs.*
 from fleet_periods join jobs using (user_id)
-where ended_at is null and period @> created_at and is_private is not true;
+where ended_at is null and period @> created_at and is_private is not true
+  and not exists (
+    select from pre_membership_records as earlier
+    where earlier.membership_id = fleet_periods.membership_id and record_id = id
+  );
 
 create view current_fleet_detention_sessions as
 select fleet_id, membership_id, session.*
@@ -325,6 +363,18 @@ create index on former_fleet_detention_sessions (fleet_id, user_id);
 create view shared_former_fleet_jobs as
 select * from former_fleet_jobs as job
 where not exists (select from jobs where user_id = job.user_id and id = job.id and is_private);
+
+-- Deleting a private job deletes its mark, so the copy must go too.
+create function delete_former_fleet_job() returns trigger language plpgsql as $$
+begin
+  delete from former_fleet_jobs
+  where id = old.id
+    and membership_id in (select id from fleet_memberships where user_id = old.user_id);
+  return null;
+end $$;
+
+create trigger delete_former_fleet_job after delete on jobs
+  for each row when (old.is_private) execute function delete_former_fleet_job();
 
 -- A correction lapses when the job changes currency or is cancelled.
 create table fleet_job_corrections (

@@ -82,6 +82,20 @@ export const listOpenDefects = (database, fleetId) =>
     [fleetId],
   );
 
+/** Makes the open unsafe defects of the user's own vehicle `vehicleId` count for the fleet. */
+export const insertMergedDefects = (database, { fleetId, userId, vehicleId }) =>
+  database.query(
+    `insert into merged_defects
+     select $1, user_id, id from defects
+     where user_id = $2 and vehicle_id = $3 and not is_safe_to_drive and id not in (
+       select id from fleet_defects where fleet_id = $1 and user_id = $2
+       union all select defect_id from repairs where user_id = $2
+       union all select defect_id from shared_repairs where viewer_id = $2
+     )
+     on conflict do nothing`,
+    [fleetId, userId, vehicleId],
+  );
+
 /** Keeps, without a name, text or file, what `userId` did to the state of the fleet's vehicles. */
 export const insertAnonymousRecords = (database, fleetId, userId) =>
   database.query(

@@ -16,8 +16,19 @@ async function queryDrivers(database, condition, values) {
 export const insertMembership = (database, { fleetId, userId, startedAt }) =>
   queryRow(
     database,
-    `insert into fleet_memberships (fleet_id, user_id, started_at) values ($1, $2, $3)
-     on conflict do nothing returning id`,
+    `with membership as (
+       insert into fleet_memberships (fleet_id, user_id, started_at) values ($1, $2, $3)
+       on conflict do nothing returning id
+     ),
+     earlier_records as (
+       insert into pre_membership_records
+       select membership.id, record.id from membership, (
+         select id from inspections where user_id = $2 and at >= $3
+         union select id from defects where user_id = $2 and at >= $3
+         union select id from jobs where user_id = $2 and created_at >= $3
+       ) as record
+     )
+     select id from membership`,
     [fleetId, userId, startedAt],
   );
 

@@ -29,6 +29,8 @@ import {
 import { listDriverDayPage } from '../services/fleet/hours.js';
 import { getFleetMoney } from '../services/fleet/money.js';
 
+const AUDIT_LIMIT = { name: 'fleetAudit', maxCount: 60, windowSeconds: 60 * 60 };
+
 const moneySchema = object({ monthCount: number().integer().min(1).max(12).required() });
 const searchSchema = object({ search: defineText('search') });
 
@@ -39,7 +41,7 @@ const parseListQuery = (request) => ({
 
 /** The `:id` of a driver is the id of their membership. */
 export function createFleetDashboardRouter(dependencies) {
-  const { pool } = dependencies;
+  const { pool, rateLimiter } = dependencies;
   const requireOwner = requireFleetOwner(dependencies);
   const requireDriver = [requireOwner, requireFleetDriver(dependencies)];
   const router = Router();
@@ -63,6 +65,7 @@ export function createFleetDashboardRouter(dependencies) {
 
   router.get('/fleet/audit', requireOwner, async (request, response) => {
     const auditRequest = parseInput(auditRequestSchema, request.query);
+    await rateLimiter.consume(AUDIT_LIMIT, request.userId);
     response.json({ csv: await createAuditCsv(dependencies, request.fleet, auditRequest) });
   });
 

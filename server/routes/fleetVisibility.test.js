@@ -91,6 +91,15 @@ test('a job whose private mark syncs after the membership is hidden', async () =
   assert.deepEqual(await listIds(owner, driver, 'jobs'), []);
 });
 
+test('a job that was marked private after the membership stays hidden once deleted', async () => {
+  const { owner, driver } = await createFleet(backend);
+  const [job] = await driver.pushRecords('jobs', [buildJob({ createdAt: AS_MEMBER })]);
+  await leaveFleet(driver);
+  await driver.pushRecords('jobs', [{ ...job, isPrivate: true, updatedAt: AFTER_LEAVING }]);
+  await deleteRecord(driver, 'jobs', job.id);
+  assert.deepEqual(await listIds(owner, driver, 'jobs'), []);
+});
+
 test('reports from before and after the membership stay hidden, with their files', async () => {
   const { owner, driver } = await createFleet(backend);
   const earlier = await pushReport(driver, { at: BEFORE_JOINING, defect: {} });

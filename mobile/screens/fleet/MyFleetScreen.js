@@ -25,7 +25,8 @@ function VehicleMatches() {
     <Card title="Same vehicle?">
       <AppText>
         The fleet has a vehicle with the same number as yours. Merge them to keep your history and
-        see the defects that other drivers report.
+        see the defects that other drivers report. If yours is off the road, the fleet sees that
+        too.
       </AppText>
       {matches.map((match) => (
         <Button

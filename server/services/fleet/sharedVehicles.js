@@ -10,7 +10,7 @@ import {
 } from '@haulworthy/domain';
 import { compact, keyBy, omit } from 'es-toolkit';
 import { createFieldError, HttpError } from '../../httpError.js';
-import { readSharedDefectRecords } from '../../repositories/fleetDefects.js';
+import { insertMergedDefects, readSharedDefectRecords } from '../../repositories/fleetDefects.js';
 import { findCurrentMembership, listUserMemberships } from '../../repositories/fleetMemberships.js';
 import { findOwnedFleet } from '../../repositories/fleets.js';
 import {
@@ -103,7 +103,10 @@ export async function linkVehicle({ pool }, userId, link) {
   if (!match) {
     throw createFieldError('vehicleId', 'These vehicles do not have the same registration.');
   }
-  await insertVehicleLink(pool, { ...link, fleetId: membership.fleetId, userId });
+  const fleetLink = { ...link, fleetId: membership.fleetId, userId };
+  // The defects are first, so that a failure cannot leave a merged vehicle without them.
+  await insertMergedDefects(pool, fleetLink);
+  await insertVehicleLink(pool, fleetLink);
   await refreshOpenDefects(pool, membership.fleetId);
   await enqueueSummaryRefresh(pool, membership.id);
 }
