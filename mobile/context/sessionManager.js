@@ -9,6 +9,12 @@ const SESSION_KEY = 'haulworthy.session';
 // iOS keeps the secure store when the app is deleted, but not this storage key.
 const SESSION_MARKER_KEY = 'haulworthy/hasSession';
 const SIGNED_OUT_NOTICE = 'Please sign in again. The records on this phone are safe.';
+// A local value, set from a request to delete the account until the server says that it exists.
+const UNCONFIRMED_DELETION = 'isDeletionUnconfirmed';
+
+// Full storage must not stop a deletion, so a failed write is ignored.
+const setDeletionUnconfirmed = ({ localValues }, isUnconfirmed) =>
+  localValues.setValue(UNCONFIRMED_DELETION, isUnconfirmed).catch(noop);
 
 /** Holds who is signed in. `status` is loading, failed, signedOut or signedIn. */
 export function createSessionManager(adapters) {
@@ -33,7 +39,10 @@ export function createSessionManager(adapters) {
     secureStore.setItem(SESSION_KEY, JSON.stringify({ token, user }));
 
   function openUserDatabase({ token, user }) {
-    const onUnauthorized = () => endSession({ notice: SIGNED_OUT_NOTICE, email: user.email });
+    const onUnauthorized = () =>
+      state.database?.localValues.getValue(UNCONFIRMED_DELETION)
+        ? eraseSession(state.database)
+        : endSession({ notice: SIGNED_OUT_NOTICE, email: user.email });
     return openDatabase({ adapters, userId: user.id, token, onUnauthorized });
   }
 
@@ -53,6 +62,12 @@ export function createSessionManager(adapters) {
     await Promise.allSettled([...cleanupTasks].map((runCleanup) => runCleanup()));
     await database.close();
     setState({ status: 'signedOut', ...signedOutState });
+  }
+
+  async function eraseSession(database) {
+    await endSession();
+    await database.erase();
+    await adapters.sharing.clearSharedFiles();
   }
 
   /** Resolves to the stored session, unless an earlier installation of the app left it. */
@@ -91,6 +106,8 @@ export function createSessionManager(adapters) {
   async function refreshUser() {
     const { database, token } = state;
     const user = await accountsApi.getAccount(database.api);
+    if (database.localValues.getValue(UNCONFIRMED_DELETION))
+      await setDeletionUnconfirmed(database, false);
     if (state.token !== token || isEqual(user, state.user)) return;
     setState({ ...state, user });
     await storeSession({ token, user });
@@ -103,12 +120,19 @@ export function createSessionManager(adapters) {
     revokePendingTokens();
   }
 
+  /** If the response is lost, the next 401 confirms the deletion. */
   async function deleteAccount(confirmation) {
-    const { database } = state;
-    await accountsApi.deleteAccount(createApiClient({ apiUrl, token: state.token }), confirmation);
-    await endSession();
-    await database.erase();
-    await adapters.sharing.clearSharedFiles();
+    const { database, token } = state;
+    const isRetry = database.localValues.getValue(UNCONFIRMED_DELETION);
+    await setDeletionUnconfirmed(database, true);
+    await accountsApi
+      .deleteAccount(createApiClient({ apiUrl, token }), confirmation)
+      .catch(async (error) => {
+        if (isRetry && error.status === 401) return;
+        if (error.status < 500) await setDeletionUnconfirmed(database, false);
+        throw error;
+      });
+    await eraseSession(database);
   }
 
   return {

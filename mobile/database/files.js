@@ -14,16 +14,21 @@ export function createFiles({ fileSystem, api, localValues, userId }) {
 
   const isOnPhone = (fileId) => fileSystem.exists(getPath(fileId));
 
+  /** The next start removes the file, unless one of the user's records refers to it. */
+  const markTemporary = (fileId) =>
+    localValues.updateValue('addedFileIds', (fileIds = []) => [...fileIds, fileId]);
+
   async function addFile(writeFile) {
     const fileId = createUuid();
-    await localValues.updateValue('addedFileIds', (fileIds = []) => [...fileIds, fileId]);
+    await markTemporary(fileId);
     await writeFile(getPath(fileId)).catch(throwStorageError);
     return fileId;
   }
 
   async function downloadFile(fileId, apiPath) {
     try {
-      const bytes = await getFileBytes(api, apiPath);
+      const bytes = await getFileBytes(api, apiPath ?? `/files/${fileId}`);
+      if (apiPath) await markTemporary(fileId);
       await fileSystem.writeBytes(getPath(fileId), bytes).catch(throwStorageError);
     } catch (error) {
       if (error.status !== 404) throw error;
@@ -33,8 +38,8 @@ export function createFiles({ fileSystem, api, localValues, userId }) {
     }
   }
 
-  /** Returns the file's local path, after downloading it from `apiPath` if it is not here. */
-  async function fetchFile(fileId, apiPath = `/files/${fileId}`) {
+  /** Returns the file's local path, after any download. Another user's file has an `apiPath`. */
+  async function fetchFile(fileId, apiPath) {
     if (!(await isOnPhone(fileId))) {
       if (!downloads.has(fileId)) downloads.set(fileId, downloadFile(fileId, apiPath));
       await downloads.get(fileId);

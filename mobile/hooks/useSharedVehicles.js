@@ -1,8 +1,11 @@
+import { joinDefectRecords } from '@haulworthy/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { isEqual, unionBy } from 'es-toolkit';
+import { difference, isEqual, unionBy } from 'es-toolkit';
 import { getSharedVehicles } from '../api/fleets.js';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
+import { removeUnreferencedFiles } from '../database/unreferencedFiles.js';
+import { listDefectImageIds } from '../templates/inspection.js';
 import { DASHBOARD_KEY } from './useFleetDashboard.js';
 import { useLocalValue } from './useLocalValue.js';
 
@@ -46,10 +49,13 @@ function keepOwnSignatures(copy, storedCopy, ownDefects) {
   };
 }
 
+const listImageIds = (copy) => joinDefectRecords(copy).flatMap(listDefectImageIds);
+
 /** Returns a query that updates this phone's copy. */
 export function useSharedVehiclesQuery({ enabled } = {}) {
   const { clock } = useAdapters();
-  const { api, localValues, records } = useDatabase();
+  const database = useDatabase();
+  const { api, localValues, records } = database;
   const queryClient = useQueryClient();
 
   async function updateCopy({ signal }) {
@@ -59,6 +65,8 @@ export function useSharedVehiclesQuery({ enabled } = {}) {
     const storedCopy = localValues.getValue(SHARED_VEHICLES_NAME) ?? EMPTY_COPY;
     const copy = keepOwnSignatures(response, storedCopy, records.list('defects'));
     if (!isEqual(copy, storedCopy)) {
+      const unsharedImageIds = difference(listImageIds(storedCopy), listImageIds(copy));
+      await removeUnreferencedFiles(database, unsharedImageIds);
       await localValues.setValue(SHARED_VEHICLES_NAME, copy);
       queryClient.invalidateQueries({ queryKey: [DASHBOARD_KEY] });
     }

@@ -2,6 +2,7 @@ import { HttpError } from '../httpError.js';
 
 // SQLSTATE codes for text that PostgreSQL cannot store.
 const UNSTORABLE_TEXT_CODES = ['22021', '22P05'];
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 function toHttpError(error, request) {
   if (error instanceof HttpError) return error;
@@ -16,6 +17,10 @@ function toHttpError(error, request) {
   if (error.expose) return new HttpError(error.status, error.message);
   if (UNSTORABLE_TEXT_CODES.includes(error.code)) {
     return new HttpError(400, 'The request contains a NUL or broken character.');
+  }
+  // An account was deleted between this request's check and its write.
+  if (error.code === FOREIGN_KEY_VIOLATION_CODE) {
+    return new HttpError(409, 'Something that this needs has just been deleted.');
   }
   if (error.code === 'ECONNRESET' && !request.complete) {
     return new HttpError(400, 'The request was cut off.');

@@ -12,6 +12,8 @@ create index on push_tokens (user_id);
 create table push_messages (
   id uuid primary key default gen_random_uuid(),
   token text not null references push_tokens on delete cascade,
+  -- The other user whose name or words the message holds, if any.
+  sender_id uuid references users on delete cascade,
   title text not null,
   body text not null,
   data jsonb not null,
@@ -21,3 +23,4 @@ create table push_messages (
   check ((receipt_id is null) = (sent_at is null))
 );
 create index on push_messages (token);
+create index on push_messages (sender_id);

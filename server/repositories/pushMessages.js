@@ -1,13 +1,13 @@
 import { queryRow, queryRows } from '../database/queries.js';
 
 /** Inserts one message for each phone of `userId`, and returns `{ id }` of each. */
-export const insertPushMessages = (database, userId, { title, body, data }) =>
+export const insertPushMessages = (database, userId, { senderId, title, body, data }) =>
   queryRows(
     database,
-    `insert into push_messages (token, title, body, data)
-     select token, $2, $3, $4 from push_tokens where user_id = $1 for key share
+    `insert into push_messages (token, title, body, data, sender_id)
+     select token, $2, $3, $4, $5 from push_tokens where user_id = $1 for key share
      returning id`,
-    [userId, title, body, data],
+    [userId, title, body, data, senderId],
   );
 
 export const findUnsentPushMessage = (database, id) =>

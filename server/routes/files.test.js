@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { request as sendRequest } from 'node:http';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { MAX_FILE_BYTES } from '@haulworthy/domain';
 import { createUser } from '../../dev/backend/apiUser.js';
 import { setUpBackend } from '../../tests/support/serverBackend.js';
+import { waitUntil } from '../../tests/support/waitUntil.js';
 
 const backend = await setUpBackend();
 const user = await createUser(backend);
@@ -43,6 +46,22 @@ test('an oversized file is refused before its content is sent', async () => {
   const [response] = await once(request, 'response');
   request.destroy();
   assert.equal(response.statusCode, 413);
+});
+
+test('an upload that ends after its account was deleted is refused and leaves nothing', async () => {
+  const { id, token, http, password } = await createUser(backend);
+  const directory = join(backend.environment.FILES_DIRECTORY, id);
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    'Content-Type': 'application/octet-stream',
+    'Content-Length': 2,
+  };
+  const request = sendRequest(`${backend.url}/files/${randomUUID()}`, { method: 'PUT', headers });
+  request.write('a');
+  await waitUntil(() => existsSync(directory));
+  await http.delete('/account', { data: { password } });
+  const [response] = await once(request.end('b'), 'response');
+  assert.deepEqual([response.resume().statusCode, existsSync(directory)], [409, false]);
 });
 
 test('the clean-up removes an unreferenced file only after a day', async () => {

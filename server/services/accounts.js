@@ -1,15 +1,20 @@
 import { getActiveTier } from '@haulworthy/domain';
+import { compact } from 'es-toolkit';
 import { runTransaction } from '../database/queries.js';
 import { HttpError } from '../httpError.js';
 import { insertAuthToken } from '../repositories/authTokens.js';
 import { listEntitlements } from '../repositories/entitlements.js';
-import { enqueueTask } from '../repositories/tasks.js';
+import { findOwnedFleet } from '../repositories/fleets.js';
+import { deleteRateLimitCounters } from '../repositories/rateLimits.js';
+import { enqueueTask, removeTask } from '../repositories/tasks.js';
 import { deleteUser, findUserByEmail, findUserById, insertUser } from '../repositories/users.js';
 import { removeUserFiles } from './files.js';
 import { detachUserFromFleets } from './fleet/accountDeletion.js';
 import { createToken, hashSecret, hashToken, verifySecret } from './secrets.js';
 
 const WRONG_CREDENTIALS_MESSAGE = 'Wrong email or password.';
+
+export const getResetTaskKey = (userId) => `resetCode/${userId}`;
 
 /** Returns the `user` object of the HTTP API. */
 export async function getAccount(database, userId) {
@@ -42,14 +47,17 @@ export async function logIn({ pool }, { email, password }) {
   return issueToken(pool, user);
 }
 
-/** Every row of the user goes by `on delete cascade`. */
+/** A row with a foreign key to the user goes by `on delete cascade`; the rest are deleted here. */
 export async function deleteAccount({ pool, config }, userId, password) {
   const user = await findUserById(pool, userId);
   const isCorrect = await verifySecret(user?.passwordHash, password);
   if (!isCorrect) throw new HttpError(403, 'Wrong password.');
   await runTransaction(pool, async (client) => {
     await detachUserFromFleets(client, user);
+    const fleet = await findOwnedFleet(client, userId);
     await deleteUser(client, userId);
+    await deleteRateLimitCounters(client, compact([userId, user.email, fleet?.id]));
+    await removeTask(client, getResetTaskKey(userId));
     // The task removes the files if this process stops before it has done so.
     await enqueueTask(client, 'removeUserFiles', { userId });
   });

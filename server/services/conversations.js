@@ -55,6 +55,7 @@ export const sendRequest = (pool, userId, { id, listingId, requesterName, body }
     // The text of a request stays off the lock screen, because the owner has not accepted it.
     await enqueueConversationPush(client, id, {
       userId: listing.ownerId,
+      senderId: userId,
       title: 'New message request',
       body: listing.title,
     });
@@ -72,6 +73,7 @@ export const answerRequest = (pool, userId, conversationId, state) =>
       await checkNotBlocked(client, userId, conversation.otherUserId);
       await enqueueConversationPush(client, conversationId, {
         userId: conversation.otherUserId,
+        senderId: userId,
         title: `${conversation.ownName} accepted your request`,
         body: conversation.listingTitle,
       });
@@ -90,6 +92,7 @@ export const sendMessage = (pool, userId, conversationId, { id, body }) =>
     if (!isNew) return;
     await enqueueConversationPush(client, conversationId, {
       userId: conversation.otherUserId,
+      senderId: userId,
       title: conversation.ownName,
       body,
     });

@@ -4,7 +4,7 @@ import { deleteUserAuthTokens } from '../repositories/authTokens.js';
 import { countResetAttempt, deleteResetCode, upsertResetCode } from '../repositories/resetCodes.js';
 import { enqueueTask } from '../repositories/tasks.js';
 import { findUserByEmail, findUserById, updatePasswordHash } from '../repositories/users.js';
-import { issueToken } from './accounts.js';
+import { getResetTaskKey, issueToken } from './accounts.js';
 import { createEmailCode, hashSecret, verifySecret } from './secrets.js';
 
 const CODE_LIFETIME_MINUTES = 30;
@@ -17,7 +17,8 @@ const createCodeError = () =>
 export async function requestReset({ pool, mailer }, email) {
   if (!mailer) throw new HttpError(503, 'Password reset is unavailable: email is not configured.');
   const user = await findUserByEmail(pool, email);
-  await enqueueTask(pool, 'sendResetCode', { userId: user?.id }, { maxAttemptCount: 6 });
+  const options = { key: user && getResetTaskKey(user.id), maxAttemptCount: 6 };
+  await enqueueTask(pool, 'sendResetCode', { userId: user?.id }, options);
 }
 
 /** The task creates the code, so that the queue never holds one. */

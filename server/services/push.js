@@ -21,10 +21,12 @@ const MAX_BODY_LENGTH = 700;
 
 /**
  * Queues a notification to each signed-in phone of `userId`, as part of the transaction if
- * `database` is one. A tap opens the screen `route` with `params`.
+ * `database` is one. A tap opens the screen `route` with `params`. `senderId` is the other user
+ * whose name or words it holds; deleting that account deletes the stored message.
  */
-export async function enqueuePush(database, { userId, title, body, route, params }) {
+export async function enqueuePush(database, { userId, senderId, title, body, route, params }) {
   const messages = await insertPushMessages(database, userId, {
+    senderId,
     title: truncate(title, { length: MAX_TITLE_LENGTH }),
     body: truncate(body, { length: MAX_BODY_LENGTH }),
     data: { route, params },

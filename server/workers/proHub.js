@@ -7,6 +7,10 @@ async function refreshCommunityRates({ pool }) {
 }
 
 export const proHubTasks = [
+  {
+    name: 'refreshContributions',
+    run: ({ pool }, { fleetId }) => refreshContributions(pool, fleetId),
+  },
   { name: 'refreshCommunityRates', run: refreshCommunityRates, schedule: '20 3 * * *' },
   {
     name: 'deleteExpiredPumpPriceReports',

@@ -21,6 +21,7 @@ export async function detachUserFromFleets(client, user) {
     await insertAnonymousRecords(client, fleetId, user.id);
     await incrementDeletedDriverCount(client, fleetId);
     await enqueueTask(client, 'refreshOpenDefects', { fleetId });
+    await enqueueTask(client, 'refreshContributions', { fleetId });
     await enqueuePush(client, {
       userId: fleet.ownerId,
       title: 'A driver deleted their account',
