@@ -110,9 +110,15 @@ export function defineHeight(label) {
   return addParser(number().label(label), parseHeight, Number).min(1.5, message).max(7.62, message);
 }
 
-export const defineLatitude = () => number().label('Latitude').nullable().min(-90).max(90);
+// PostgreSQL raises an underflow error for the distance to a coordinate such as 1e-200.
+const castCoordinate = (degrees) => (degrees && Math.abs(degrees) < Number.EPSILON ? 0 : degrees);
 
-export const defineLongitude = () => number().label('Longitude').nullable().min(-180).max(180);
+const defineCoordinate = (label, maxDegrees) =>
+  number().label(label).nullable().transform(castCoordinate).min(-maxDegrees).max(maxDegrees);
+
+export const defineLatitude = () => defineCoordinate('Latitude', 90);
+
+export const defineLongitude = () => defineCoordinate('Longitude', 180);
 
 /** Photos, each with the time and position at which it was taken or chosen from the library. */
 export const definePhotos = (label, maxCount = 10) =>

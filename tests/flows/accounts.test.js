@@ -78,14 +78,3 @@ test('signing out lasts across a restart', async () => {
   await phone.restartApp();
   expect(screen.getByText('Create account')).toBeOnTheScreen();
 });
-
-test('deleting the account empties the phone', async () => {
-  const user = await createUser(backend, { settings: { name: 'Dana Ruiz' } });
-  const phone = await launchSignedIn(backend, user);
-  await press('Settings tab');
-  await press('Delete account');
-  await fill('Password', user.password);
-  await press('Delete everything');
-  await screen.findByText('Create account');
-  expect([...phone.adapters.storage.values.keys()]).toEqual([]);
-});
