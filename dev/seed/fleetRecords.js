@@ -1,6 +1,6 @@
 // Builds a fleet driver's records for seeds and benchmarks. The people and firms are invented.
 import { randomUUID } from 'node:crypto';
-import { SINGLETON_ID, toDateTime } from '@haulworthy/domain';
+import { addDays, SINGLETON_ID } from '@haulworthy/domain';
 import { UK_DRIVER } from './drivers.js';
 import { buildInspection } from './inspectionRecords.js';
 import { buildJob } from './jobRecords.js';
@@ -14,8 +14,6 @@ export const FLEET_OWNER = {
   region: 'UK_EU',
   settings: { name: 'Nadia Rahman', company: 'Northway Haulage Ltd', timeZone: 'Europe/London' },
 };
-
-export const addDays = (instant, days) => toDateTime(instant, 'UTC').plus({ days }).toISODate();
 
 export const buildFleetTruck = (index) => ({
   id: randomUUID(),

@@ -2,13 +2,14 @@
 // None proves fraud. docs/rules/carriers.md explains each.
 import { compact } from 'es-toolkit';
 import { formatCount } from '../values/text.js';
+import { countDaysBetween } from '../values/time.js';
 import { compareBrokerOffer } from './brokerOffer.js';
 import { isBelowRequired } from './facts.js';
 import { formatDocket } from './numbers.js';
 import { describePayScore } from './payScore.js';
 import { SIGNAL_TYPES } from './signalTypes.js';
 import { isActiveAuthority } from './snapshots.js';
-import { formatDollars, formatFmcsaDate, getAgeInDays } from './values.js';
+import { formatDollars, formatFmcsaDate } from './values.js';
 
 const RECENT_DAYS = 180;
 const MAX_CONFIRMATION_AGE_DAYS = 3;
@@ -22,7 +23,7 @@ const createSignal = (code, fact, title) => ({
 
 const formatAsOf = ({ asOf }) => `As of ${formatFmcsaDate(asOf)}`;
 
-const isRecent = (date, today) => getAgeInDays(date, today) < RECENT_DAYS;
+const isRecent = (date, today) => countDaysBetween(date, today) < RECENT_DAYS;
 
 function listBondSignals(authority) {
   const bond = authority.coverages.find(({ kind }) => kind === 'bond');
@@ -46,7 +47,8 @@ function listBondSignals(authority) {
 function listActiveAuthoritySignals({ mc, snapshot }, authority, today) {
   const { docket, source, asOf, grantDate, reinstatementDate, suspensionDate } = authority;
   const { registrationDate } = snapshot.registration;
-  const isConfirmed = source === 'motus' && getAgeInDays(asOf, today) <= MAX_CONFIRMATION_AGE_DAYS;
+  const isConfirmed =
+    source === 'motus' && countDaysBetween(asOf, today) <= MAX_CONFIRMATION_AGE_DAYS;
   return compact([
     ...listBondSignals(authority),
     suspensionDate &&

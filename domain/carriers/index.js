@@ -7,4 +7,4 @@ export * from './operatorLicence.js';
 export * from './payScore.js';
 export * from './schemas.js';
 export { mergeCarrierSnapshots, selectCurrentAuthorities } from './snapshots.js';
-export { formatUsPhone, getAgeInDays, normalizeUsPhone, toFmcsaDate } from './values.js';
+export { formatUsPhone, normalizeUsPhone, toFmcsaDate } from './values.js';

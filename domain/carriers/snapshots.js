@@ -1,6 +1,7 @@
 // A snapshot is what FMCSA holds on one USDOT number. docs/api/carriers.md lists its fields.
 import { groupBy, pick, sortBy, union, unionBy, uniqBy } from 'es-toolkit';
-import { formatUsPhone, getAgeInDays } from './values.js';
+import { countDaysBetween } from '../values/time.js';
+import { formatUsPhone } from './values.js';
 
 // A source of a higher rank is more current. The census holds registrations, but no authorities.
 const SOURCE_RANKS = { legacy: 0, qcMobile: 1, motus: 2, census: 3 };
@@ -62,7 +63,7 @@ function mergeOrders(stored, fetched) {
   const keptOrders = stored.outOfServiceOrders.filter(
     ({ date, asOf }) =>
       !fetched.liftedOrderDates.includes(date) &&
-      getAgeInDays(asOf, fetched.asOf) <= MISSING_ORDER_RETENTION_DAYS,
+      countDaysBetween(asOf, fetched.asOf) <= MISSING_ORDER_RETENTION_DAYS,
   );
   return unionBy(fetched.outOfServiceOrders, keptOrders, ({ date }) => date);
 }

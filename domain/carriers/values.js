@@ -1,5 +1,5 @@
 import { formatMoney } from '../values/money.js';
-import { DAY_MS, formatDate, toPlainDate } from '../values/time.js';
+import { formatDate, toPlainDate } from '../values/time.js';
 
 const FMCSA_LOCALE = { region: 'US', timeZone: 'America/New_York' };
 
@@ -7,9 +7,6 @@ const FMCSA_LOCALE = { region: 'US', timeZone: 'America/New_York' };
 export const toFmcsaDate = (now) => toPlainDate(now, FMCSA_LOCALE.timeZone);
 
 export const formatFmcsaDate = (date) => formatDate(date, FMCSA_LOCALE);
-
-/** Returns the days from the plain date `date` to the plain date `today`. */
-export const getAgeInDays = (date, today) => (Date.parse(today) - Date.parse(date)) / DAY_MS;
 
 export const formatDollars = (amount) => formatMoney(amount, 'USD', 0);
 

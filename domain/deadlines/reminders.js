@@ -1,6 +1,5 @@
 import { memoize, uniq } from 'es-toolkit';
-import { DAY_MS, toDateTime, toInstant } from '../values/time.js';
-import { countDaysUntil } from './status.js';
+import { addDays, countDaysBetween, toDateTime, toInstant } from '../values/time.js';
 
 const REMINDER_TIME = '08:00';
 
@@ -14,7 +13,7 @@ export function listDeadlineReminders(deadlines, { today, timeZone, futureCount 
       uniq(deadline.remindDays).map((daysBefore) => ({
         deadline,
         daysBefore,
-        dayOffset: countDaysUntil(deadline.dueDate, today) - daysBefore,
+        dayOffset: countDaysBetween(today, deadline.dueDate) - daysBefore,
       })),
     )
     .filter(({ dayOffset }) => dayOffset >= 0)
@@ -25,7 +24,7 @@ export function listDeadlineReminders(deadlines, { today, timeZone, futureCount 
 
   // Time zone conversion is the costly part, so it runs last, and once for each day.
   const getMorning = memoize((dayOffset) => {
-    const date = toInstant(Date.parse(today) + dayOffset * DAY_MS).slice(0, 10);
+    const date = addDays(today, dayOffset);
     return toInstant(toDateTime(`${date}T${REMINDER_TIME}`, timeZone).toMillis());
   });
   const endOfToday = toInstant(toDateTime(today, timeZone).endOf('day').toMillis());

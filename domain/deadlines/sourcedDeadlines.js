@@ -1,4 +1,5 @@
 import { isEqual, sortBy } from 'es-toolkit';
+import { toTombstone } from '../sync/tombstone.js';
 import { DEFAULT_REMIND_DAYS } from './schema.js';
 
 /**
@@ -10,7 +11,6 @@ export function planSourcedDeadline(deadlines, sourceKey, fields) {
     deadlines.filter((deadline) => deadline.sourceKey === sourceKey),
     ['id'],
   );
-  const toTombstone = ({ id }) => ({ id, deleted: true });
   if (!fields) return matches.map(toTombstone);
 
   const [stored, ...duplicates] = matches;

@@ -1,17 +1,21 @@
-import { sortBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 import { formatCount } from '../values/text.js';
-import { DAY_MS } from '../values/time.js';
+import { countDaysBetween } from '../values/time.js';
 
 const DUE_SOON_DAY_COUNT = 30;
 
-/** Both arguments are plain dates. The result is negative when `date` has passed. */
-export const countDaysUntil = (date, today) => (Date.parse(date) - Date.parse(today)) / DAY_MS;
-
 /** Returns overdue, dueSoon or upcoming. A deadline is not overdue on `dueDate` itself. */
 export function getDueStatus(dueDate, today) {
-  const dayCount = countDaysUntil(dueDate, today);
+  const dayCount = countDaysBetween(today, dueDate);
   if (dayCount < 0) return 'overdue';
   return dayCount <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'upcoming';
+}
+
+export function countDueDeadlines(deadlines, today) {
+  const { overdue = 0, dueSoon = 0 } = countBy(deadlines, ({ dueDate }) =>
+    getDueStatus(dueDate, today),
+  );
+  return { overdueCount: overdue, dueSoonCount: dueSoon };
 }
 
 function formatDayCount(dayCount) {

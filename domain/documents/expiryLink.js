@@ -3,11 +3,11 @@
 import { sortBy } from 'es-toolkit';
 import { findDeadlinePreset } from '../deadlines/presets.js';
 import { DEFAULT_REMIND_DAYS } from '../deadlines/schema.js';
+import { toTombstone } from '../sync/tombstone.js';
 import { findDocumentType } from './types.js';
 
 const toDocumentEntry = (record) => ({ collectionName: 'documents', record });
 const toDeadlineEntry = (record) => ({ collectionName: 'deadlines', record });
-const toTombstone = ({ id }) => ({ id, deleted: true });
 
 // The order makes every phone keep the same one of two deadlines.
 const listLinkedDeadlines = ({ id }, deadlines) =>

@@ -1,9 +1,9 @@
 // `driver` is `{ startedAt, endedAt, region, timeZone }`: a membership and the driver's settings.
 import { countBy, omit, pick, uniq } from 'es-toolkit';
-import { getDueStatus } from '../deadlines/status.js';
+import { countDueDeadlines } from '../deadlines/status.js';
 import { overlapsSpan } from '../hours/log/entries.js';
 import { summarizeDays, summarizeHours } from '../hours/log/summary.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant, toPlainDate } from '../values/time.js';
+import { addMinutes, DAY_MS, HOUR_MS, toPlainDate } from '../values/time.js';
 
 export const UNINSPECTED_DRIVING_DAY_COUNT = 7;
 
@@ -53,7 +53,7 @@ function getSummaryExpiry({ currentEntry, remainingTimes, now }) {
   const isOnDuty = currentEntry && currentEntry.status !== 'rest';
   const limitMinutes = isOnDuty ? remainingTimes.limits.map((limit) => limit.remainingMinutes) : [];
   const minutes = Math.min(SUMMARY_LIFETIME_MINUTES, ...limitMinutes.filter(Boolean));
-  return toInstant(Date.parse(now) + minutes * MINUTE_MS);
+  return addMinutes(now, minutes);
 }
 
 /** Returns the figures of one row of the dashboard. */
@@ -63,9 +63,6 @@ export function summarizeDriver({ driver, dutyLog, inspections, deadlines, now }
   const { serious = 0, minor = 0 } = countBy(
     listSharedInfringements(hours.infringements, driver),
     ({ severity }) => severity,
-  );
-  const { overdue = 0, dueSoon = 0 } = countBy(deadlines, ({ dueDate }) =>
-    getDueStatus(dueDate, today),
   );
   const { entries } = dutyLog;
   return {
@@ -77,8 +74,7 @@ export function summarizeDriver({ driver, dutyLog, inspections, deadlines, now }
     uninspectedDayCount: listUninspectedDates({ driver, entries, inspections, now }).length,
     seriousInfringementCount: serious,
     minorInfringementCount: minor,
-    overdueCount: overdue,
-    dueSoonCount: dueSoon,
+    ...countDueDeadlines(deadlines, today),
   };
 }
 

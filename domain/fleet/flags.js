@@ -1,7 +1,6 @@
 // A flag is the `{ tone, label }` of a badge. Each list has the gravest flag first.
-import { countBy } from 'es-toolkit';
 import { REGION_TERMS } from '../accounts/regions.js';
-import { getDueStatus } from '../deadlines/status.js';
+import { countDueDeadlines } from '../deadlines/status.js';
 import { formatCount } from '../values/text.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../values/time.js';
 
@@ -27,14 +26,10 @@ export const listFleetFlags = (row, terms = REGION_TERMS.UK_EU) => [
 
 /** Returns the figures of a vehicle's row, from its own `openDefects` and `deadlines`. */
 export function summarizeFleetVehicle({ openDefects = [], deadlines = [], today }) {
-  const { overdue = 0, dueSoon = 0 } = countBy(deadlines, ({ dueDate }) =>
-    getDueStatus(dueDate, today),
-  );
   return {
     isOffRoad: openDefects.some((defect) => !defect.isSafeToDrive),
-    overdueCount: overdue,
     openDefectCount: openDefects.length,
-    dueSoonCount: dueSoon,
+    ...countDueDeadlines(deadlines, today),
   };
 }
 

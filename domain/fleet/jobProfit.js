@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { roundAmount } from '../jobs/amounts.js';
 import { calculateJobProfit, getJobRevenue } from '../jobs/jobProfit.js';
+import { roundAmount } from '../values/amounts.js';
 
 /** Like `calculateJobProfit`, but the owner's `job.correctedCosts` replace the driver's costs. */
 export function calculateFleetJobProfit(job) {

@@ -1,7 +1,6 @@
 import { groupBy, orderBy, range, uniq } from 'es-toolkit';
-import { countDaysUntil } from '../deadlines/status.js';
-import { sumAmounts } from '../jobs/amounts.js';
-import { toDateTime } from '../values/time.js';
+import { sumAmounts } from '../values/amounts.js';
+import { countDaysBetween, toDateTime } from '../values/time.js';
 
 const INVOICE_AGE_BANDS = [
   { label: 'Up to 30 days', maxDayCount: 30 },
@@ -28,7 +27,7 @@ function listProfitsBy(jobs, idField, labelField) {
 
 function listInvoiceAges(invoices, today) {
   const findBand = ({ issuedOn }) =>
-    INVOICE_AGE_BANDS.find(({ maxDayCount }) => countDaysUntil(today, issuedOn) <= maxDayCount);
+    INVOICE_AGE_BANDS.find(({ maxDayCount }) => countDaysBetween(issuedOn, today) <= maxDayCount);
   return INVOICE_AGE_BANDS.map((band) => ({
     label: band.label,
     amount: sumField(

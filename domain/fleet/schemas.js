@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { object } from 'yup';
 import { defineEmail, defineEmailCode } from '../accounts/credentials.js';
-import { countDaysUntil } from '../deadlines/status.js';
 import { defineChoice, defineDate, defineMoney, defineText } from '../values/fields.js';
+import { countDaysBetween } from '../values/time.js';
 
 const MAX_INVITATION_COUNT = 200;
 const MAX_AUDIT_DAY_COUNT = 460;
@@ -65,6 +65,6 @@ export const auditRequestSchema = object({
     .test(
       'length',
       'Export up to 15 months at a time.',
-      (to, { parent }) => !(countDaysUntil(to, parent.from) > MAX_AUDIT_DAY_COUNT),
+      (to, { parent }) => !(countDaysBetween(parent.from, to) > MAX_AUDIT_DAY_COUNT),
     ),
 });

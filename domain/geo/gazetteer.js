@@ -11,27 +11,17 @@ import {
   readPosition,
 } from './chunks.js';
 import { createSpatialIndex, getDistanceKm } from './geometry.js';
-import { toSearchWords } from './searchWords.js';
+import { expandAbbreviations, toSearchWords } from './searchWords.js';
 
 export const MIN_TOWN_QUERY_LENGTH = 2;
 const MAX_TOWN_RESULT_COUNT = 6;
 const MAX_TOWN_DISTANCE_KM = 150;
 // A village named exactly as typed ranks above other towns, but below a city such as Stoke-on-Trent.
 const WHOLE_NAME_BONUS = 100_000;
-const ABBREVIATIONS = new Map([
-  ['st', 'saint'],
-  ['ste', 'sainte'],
-  ['ft', 'fort'],
-  ['mt', 'mount'],
-]);
 // Sorts after every character of a search key.
 const KEY_UPPER_BOUND = '~';
 
-/** The last word is not expanded, because "st" can be the start of "Stoke". */
-const toSearchKey = (words) =>
-  words
-    .map((word, index) => (index < words.length - 1 ? (ABBREVIATIONS.get(word) ?? word) : word))
-    .join('');
+const toSearchKey = (words) => expandAbbreviations(words).join('');
 
 const getNameKey = (name) => toSearchKey(toSearchWords(name));
 

@@ -9,4 +9,5 @@ export * from './placeFile.js';
 export { encodePlaceLayer } from './placeLayer.js';
 export * from './placeText.js';
 export * from './reachableParking.js';
+export { splitWords } from './searchWords.js';
 export * from './stopReports.js';

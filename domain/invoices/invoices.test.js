@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildInvoice } from '../../dev/seed/invoiceRecords.js';
-import { sumAmounts } from '../jobs/amounts.js';
+import { sumAmounts } from '../values/amounts.js';
 import {
   calculateInvoiceTotals,
   createInvoiceDraft,

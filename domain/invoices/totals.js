@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { roundAmount, sumAmounts } from '../jobs/amounts.js';
+import { roundAmount, sumAmounts } from '../values/amounts.js';
 
 export const calculateLineAmount = ({ qty, unit }) => roundAmount(Big(unit).times(qty));
 

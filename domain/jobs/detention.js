@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { isNil, minBy, sortBy } from 'es-toolkit';
+import { roundAmount, toQuantity } from '../values/amounts.js';
 import { HOUR_MS, MINUTE_MS, toInstant } from '../values/time.js';
-import { roundAmount, toQuantity } from './amounts.js';
 
 export const DETENTION_NOTICE_MINUTES = 30;
 

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildDetentionSession, buildJob } from '../../dev/seed/jobRecords.js';
-import { MINUTE_MS, toInstant } from '../values/time.js';
+import { addMinutes } from '../values/time.js';
 import { calculateDetentionClaim, calculateSessionClaim } from './detention.js';
 import { createDetentionSession } from './newSession.js';
 import { formatDetentionNotice } from './text.js';
 
 const ARRIVAL = '2027-01-05T14:00:00.000Z';
-const getInstant = (minutes) => toInstant(Date.parse(ARRIVAL) + minutes * MINUTE_MS);
+const getInstant = (minutes) => addMinutes(ARRIVAL, minutes);
 const TERMS = { arriveAt: ARRIVAL, departAt: getInstant(210), freeHours: 2, ratePerHour: 50 };
 const job = buildJob({ startedAt: ARRIVAL, ref: 'L-1' });
 const buildSession = (fields) => buildDetentionSession(job, { arriveAt: ARRIVAL, ...fields });

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildDetentionSession, buildJob } from '../../dev/seed/jobRecords.js';
-import { MINUTE_MS, toInstant } from '../values/time.js';
+import { addMinutes } from '../values/time.js';
 import { omitDuplicateSessions } from './duplicateSessions.js';
 import { sumPaidClaims } from './history.js';
 import { listReceivables } from './moneyOwed.js';
 
 const START = '2027-01-05T14:00:00.000Z';
 const job = buildJob({ startedAt: START });
-const getInstant = (minutes) => toInstant(Date.parse(START) + minutes * MINUTE_MS);
+const getInstant = (minutes) => addMinutes(START, minutes);
 const buildSession = (fromMinutes, toMinutes, fields) =>
   buildDetentionSession(job, {
     arriveAt: getInstant(fromMinutes),

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
+import { sumByCurrency } from '../values/amounts.js';
 import { toDateTime, toInstant } from '../values/time.js';
-import { sumByCurrency } from './amounts.js';
 import { calculateSessionClaim } from './detention.js';
 import { omitDuplicateSessions } from './duplicateSessions.js';
 import { calculateJobProfit } from './jobProfit.js';

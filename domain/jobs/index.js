@@ -1,4 +1,3 @@
-export { sumByCurrency } from './amounts.js';
 export * from './detention.js';
 export * from './duplicateSessions.js';
 export * from './history.js';

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { divideAmount, roundAmount } from './amounts.js';
+import { divideAmount, roundAmount } from '../values/amounts.js';
 import { calculateTripCosts } from './loadProfit.js';
 
 /** Returns what the broker pays for `job`, or undefined if the job is unpriced. */

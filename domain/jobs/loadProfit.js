@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { isNil, omitBy } from 'es-toolkit';
+import { divideAmount, roundAmount, toQuantity } from '../values/amounts.js';
 import { convertDistance } from '../values/units.js';
-import { divideAmount, roundAmount, toQuantity } from './amounts.js';
 
 const LITRES_PER_US_GALLON = '3.785411784';
 const LITRES_PER_IMPERIAL_GALLON = '4.54609';

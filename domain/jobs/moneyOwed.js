@@ -1,7 +1,6 @@
 import { groupBy, keyBy, sortBy } from 'es-toolkit';
-import { getAgeInDays } from '../carriers/values.js';
-import { toPlainDate } from '../values/time.js';
-import { sumByCurrency } from './amounts.js';
+import { sumByCurrency } from '../values/amounts.js';
+import { countDaysBetween, toPlainDate } from '../values/time.js';
 import { calculateSessionClaim } from './detention.js';
 import { omitDuplicateSessions } from './duplicateSessions.js';
 import { getJobRevenue, isJobUnpaid } from './jobProfit.js';
@@ -59,7 +58,7 @@ export function listBrokerDebts(receivables, { today, timeZone }) {
   const agedReceivables = sortBy(receivables, [({ owedSince }) => Date.parse(owedSince)]).map(
     (receivable) => ({
       ...receivable,
-      ageDays: Math.max(0, getAgeInDays(toPlainDate(receivable.owedSince, timeZone), today)),
+      ageDays: Math.max(0, countDaysBetween(toPlainDate(receivable.owedSince, timeZone), today)),
     }),
   );
   return groupByBroker(agedReceivables).map(([id, brokerReceivables]) => ({

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { groupBy, maxBy, memoize, sortBy, sumBy } from 'es-toolkit';
-import { roundAmount } from '../jobs/amounts.js';
+import { roundAmount } from '../values/amounts.js';
 import { convertDistance } from '../values/units.js';
 import { toLanePlaceKey } from './placeKeys.js';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, toInstant } from '../values/time.js';
+import { addMinutes, MINUTE_MS } from '../values/time.js';
 
 export const PIN_LENGTH = 4;
 const FIRST_DELAYED_FAILURE = 5;
@@ -11,7 +11,7 @@ export function recordPinFailure(lock, now) {
   const failureCount = lock.failureCount + 1;
   if (failureCount < FIRST_DELAYED_FAILURE) return { failureCount };
   const minutes = Math.min(2 ** (failureCount - FIRST_DELAYED_FAILURE), MAX_DELAY_MINUTES);
-  return { failureCount, blockedUntil: toInstant(Date.parse(now) + minutes * MINUTE_MS) };
+  return { failureCount, blockedUntil: addMinutes(now, minutes) };
 }
 
 /** Returns the minutes, rounded up, until `lock` accepts another PIN. */

@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { listRoadsideDocuments } from '../documents/status.js';
 import { isDefectOpen, listReportDefects, needsRepairReview } from '../inspections/defects.js';
 import { coversVehicle, filterInspections } from '../inspections/reports.js';
-import { DAY_MS, toDateTime, toInstant, toPlainDate } from '../values/time.js';
+import { addDays, DAY_MS, toInstant, toPlainDate } from '../values/time.js';
 
 /** The numbers of days before today that an officer can ask for. */
 export const ROADSIDE_PAST_DAY_COUNTS = { UK_EU: [28, 56], US: [7] };
@@ -55,7 +55,7 @@ export function selectRoadsideRecords(input) {
   const vehicles = compact([input.truck, input.trailer]);
   const today = toPlainDate(input.now, input.settings.timeZone);
   const pastDayCount = getPastDayCount(input);
-  const from = toDateTime(today, 'UTC').minus({ days: pastDayCount }).toISODate();
+  const from = addDays(today, -pastDayCount);
   return {
     vehicles,
     pastDayCount,

@@ -1,3 +1,4 @@
+export { sumByCurrency } from './amounts.js';
 export * from './csv.js';
 export * from './decimal.js';
 export * from './fields.js';

@@ -1,11 +1,12 @@
 import Big from 'big.js';
+import { roundAmount } from './amounts.js';
 
 export const CURRENCY_SYMBOLS = { GBP: '£', EUR: '€', USD: '$' };
 export const CURRENCIES = Object.keys(CURRENCY_SYMBOLS);
 
 /** Rounds half up to `decimalCount` places and groups the thousands: "1,580.77". */
 export function formatNumber(value, decimalCount = 0) {
-  const [whole, fraction] = Big(value).round(decimalCount).toFixed(decimalCount).split('.');
+  const [whole, fraction] = roundAmount(Big(value), decimalCount).split('.');
   const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   return fraction ? `${groupedWhole}.${fraction}` : groupedWhole;
 }

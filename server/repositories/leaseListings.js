@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { splitWords } from '@haulworthy/domain';
 import { queryPage } from '../database/pages.js';
 import { queryRow } from '../database/queries.js';
 
@@ -6,13 +6,6 @@ import { queryRow } from '../database/queries.js';
 const LISTING_COLUMNS = `
   id, kind, title, price_per_week, currency, region, town, description, owner_name, photo_ids,
   state, verified, refusal_reason, published_at, owner_id = $1 as is_own`;
-
-/** Returns the words by which listings are searched: lower case, without accents or punctuation. */
-const splitSearchWords = (text) =>
-  deburr(text)
-    .toLowerCase()
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter(Boolean);
 
 export function listLiveListings(database, userId, filter, cursor) {
   const { region, kind, search, maxPricePerWeek, currency, verifiedOnly } = filter;
@@ -31,7 +24,7 @@ export function listLiveListings(database, userId, filter, cursor) {
       maxPricePerWeek,
       currency,
       verifiedOnly,
-      splitSearchWords(search ?? '').map((word) => `%${word}%`),
+      splitWords(search ?? '').map((word) => `%${word}%`),
     ],
     cursor,
   );
@@ -69,7 +62,7 @@ export const findLiveListing = (database, listingId) =>
  */
 export function upsertListing(database, ownerId, listingId, listing) {
   const { title, town, description, ownerName } = listing;
-  const searchText = splitSearchWords([title, town, description, ownerName].join(' ')).join(' ');
+  const searchText = splitWords([title, town, description, ownerName].join(' ')).join(' ');
   return database.query(
     `insert into lease_listings as stored (id, owner_id, kind, title, price_per_week, currency,
        region, town, description, owner_name, photo_ids, search_text)

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getAgeInDays } from '@haulworthy/domain';
+import { countDaysBetween } from '@haulworthy/domain';
 import { range, sortBy } from 'es-toolkit';
 import { readBody } from '../../dev/backend/apiUser.js';
 import { createFleetOwner } from '../../dev/backend/fleets.js';
@@ -55,7 +55,7 @@ test('a deleted draft and a refused send use no number, and a void invoice keeps
 
 test('sending sets the due date from the terms', async () => {
   const { issuedOn, dueOn } = await createSentInvoice(owner, { termsDays: 45 });
-  assert.equal(getAgeInDays(issuedOn, dueOn), 45);
+  assert.equal(countDaysBetween(issuedOn, dueOn), 45);
 });
 
 test('a sent invoice can be neither edited nor deleted', async () => {

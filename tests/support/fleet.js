@@ -1,5 +1,5 @@
-// Helpers for fleet tests on the server and on screens. The server runs on the real clock.
-import { createDefects, DAY_MS, HOUR_MS, toInstant, toPlainDate } from '@haulworthy/domain';
+// Arranges fleets for server and flow tests. The server runs on the real clock.
+import { addDays, createDefects, HOUR_MS, toInstant, toPlainDate } from '@haulworthy/domain';
 import { readAsset } from '../../dev/assets/index.js';
 import { readBody } from '../../dev/backend/apiUser.js';
 import { createFleetMember, createFleetOwner } from '../../dev/backend/fleets.js';
@@ -15,7 +15,7 @@ export const MEMBERSHIP_AGE_HOURS = 100;
 export const subtractHours = (hourCount) => toInstant(START_TIMESTAMP - hourCount * HOUR_MS);
 
 export const getDateFromToday = (dayCount) =>
-  toPlainDate(toInstant(Date.now() + dayCount * DAY_MS), 'Europe/London');
+  addDays(toPlainDate(new Date().toISOString(), 'Europe/London'), dayCount);
 
 export const getBody = async (user, path, params) =>
   readBody(await user.http.get(path, { params }));

@@ -1,9 +1,14 @@
 // Builds the input of `checkLegalStatus`. Without options, it describes a driver who is legal.
 import { randomUUID } from 'node:crypto';
-import { checkLegalStatus, createDefaultSettings, summarizeHours } from '@haulworthy/domain';
+import {
+  addMinutes,
+  checkLegalStatus,
+  createDefaultSettings,
+  summarizeHours,
+} from '@haulworthy/domain';
 import { sumBy } from 'es-toolkit';
 import { buildInspection } from '../../dev/seed/inspectionRecords.js';
-import { addMinutes, buildLog, toMinutes } from './hours.js';
+import { buildLog, toMinutes } from './hours.js';
 import { NOW, TRACTOR, TRAILER } from './inspectionFixtures.js';
 
 const REQUIRED_DOCUMENTS = {

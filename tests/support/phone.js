@@ -1,4 +1,4 @@
-import { MINUTE_MS, toInstant } from '@haulworthy/domain';
+import { addMinutes } from '@haulworthy/domain';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { readAsset } from '../../dev/assets/index.js';
@@ -58,7 +58,7 @@ export async function createPhone(backend, { now, timeZone } = {}) {
 
     /** Moves the clock on, as if the app had been in the background meanwhile. */
     async advanceMinutes(minutes) {
-      adapters.clock.setNow(toInstant(Date.parse(adapters.clock.getNow()) + minutes * MINUTE_MS));
+      adapters.clock.setNow(addMinutes(adapters.clock.getNow(), minutes));
       await returnToForeground();
     },
 

@@ -1,10 +1,10 @@
 // The firms and their numbers are invented.
-import { DateTime } from 'luxon';
+import { addDays } from '@haulworthy/domain';
 
 export const SAMPLE_CARRIER_DOT_NUMBER = '9900100';
 
 /** Returns the plain date `dayCount` days from now. */
-export const getDateInDays = (dayCount) => DateTime.utc().plus({ days: dayCount }).toISODate();
+export const getDateInDays = (dayCount) => addDays(new Date().toISOString(), dayCount);
 
 /**
  * Returns a firm in good standing, with `fields` over it. `system` is "motus" or "legacy". The

@@ -1,10 +1,4 @@
-import {
-  CHECKLISTS,
-  convertDistance,
-  createDefects,
-  MINUTE_MS,
-  toInstant,
-} from '@haulworthy/domain';
+import { addMinutes, CHECKLISTS, convertDistance, createDefects } from '@haulworthy/domain';
 import { pick, sumBy } from 'es-toolkit';
 import { readAsset } from '../../assets/index.js';
 import { buildInspection } from '../inspectionRecords.js';
@@ -66,8 +60,6 @@ const DEFECTS = {
     },
   ],
 };
-
-const addMinutes = (instant, minutes) => toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
 // `truck.odometer` is the reading at the start of the current workday.
 function getOdometerText({ truck, workdays }, workdayIndex) {

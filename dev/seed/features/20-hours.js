@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, SINGLETON_ID, toInstant } from '@haulworthy/domain';
+import { addMinutes, SINGLETON_ID } from '@haulworthy/domain';
 import { readAsset } from '../../assets/index.js';
 
 const SIGNED_DAY_COUNT = 8;
-
-const addMinutes = (instant, minutes) => toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
 /** Makes the return drive last `driveMinutes`, and moves the post-trip check after it. */
 function delayReturn(activities, { driveMinutes, note }) {

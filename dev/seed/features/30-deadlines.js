@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPresetDeadline, planDocumentSave, toDateTime } from '@haulworthy/domain';
+import { addDays, createPresetDeadline, planDocumentSave, toPlainDate } from '@haulworthy/domain';
 import { groupBy } from 'es-toolkit';
 import { readAsset } from '../../assets/index.js';
 
@@ -35,7 +35,7 @@ const PAPERWORK = {
 
 async function seedDriver(driver, now) {
   const { documents, deadlines } = PAPERWORK[driver.region];
-  const getDate = (days) => toDateTime(now, driver.settings.timeZone).plus({ days }).toISODate();
+  const today = toPlainDate(now, driver.settings.timeZone);
   const page = {
     fileId: await driver.uploadFile(readAsset('paperwork.jpg')),
     source: 'camera',
@@ -47,7 +47,7 @@ async function seedDriver(driver, now) {
       {
         id: randomUUID(),
         type,
-        expiry: getDate(dayCount),
+        expiry: addDays(today, dayCount),
         vehicleId: driver[vehicleKey]?.id,
         pages: [page],
       },
@@ -57,8 +57,8 @@ async function seedDriver(driver, now) {
   const deadlineEntries = deadlines.map(([presetCode, dayCount, vehicleKey]) => ({
     collectionName: 'deadlines',
     record: {
-      ...createPresetDeadline(presetCode, getDate(0)),
-      ...(dayCount && { dueDate: getDate(dayCount) }),
+      ...createPresetDeadline(presetCode, today),
+      ...(dayCount && { dueDate: addDays(today, dayCount) }),
       vehicleId: driver[vehicleKey]?.id,
     },
   }));

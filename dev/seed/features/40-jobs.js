@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, toInstant, toPlainDate } from '@haulworthy/domain';
+import { addMinutes, DAY_MS, MINUTE_MS, toInstant, toPlainDate } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { readAsset } from '../../assets/index.js';
 import { buildDetentionSession, buildJob } from '../jobRecords.js';
@@ -33,8 +33,6 @@ const APPOINTMENT_STEP_MS = 15 * MINUTE_MS;
 const findActivity = (workday, name) =>
   workday.activities.find((activity) => activity.name === name);
 
-const addMs = (instant, durationMs) => toInstant(Date.parse(instant) + durationMs);
-
 const getAppointment = ({ start }) =>
   toInstant(Math.floor(Date.parse(start) / APPOINTMENT_STEP_MS) * APPOINTMENT_STEP_MS);
 
@@ -46,7 +44,7 @@ function createJob({ driver, workday, index, now, fileId }) {
   const { brokers, ratePerMile, consumption, fuelPrice } = MARKETS[driver.region];
   const { prefix, daysToPay, ...broker } = brokers[index % brokers.length];
   const unloading = findActivity(workday, 'unloading');
-  const paidAt = addMs(workday.end, daysToPay * DAY_MS);
+  const paidAt = toInstant(Date.parse(workday.end) + daysToPay * DAY_MS);
   const closingFields = workday.end < now && {
     closedAt: workday.end,
     inspectionId: driver.inspections[index].id,
@@ -91,12 +89,9 @@ function createSession({ job, workday, isPaid, fileId }) {
     departLat: drop.lat,
     departLng: drop.lng,
     ratePerHour: '60.00',
-    photos: [createPhoto(fileId, addMs(arriveAt, 10 * MINUTE_MS), drop)],
+    photos: [createPhoto(fileId, addMinutes(arriveAt, 10), drop)],
     notes: [
-      {
-        at: addMs(arriveAt, 95 * MINUTE_MS),
-        text: 'Door 14. Receiving says that one forklift is down.',
-      },
+      { at: addMinutes(arriveAt, 95), text: 'Door 14. Receiving says that one forklift is down.' },
     ],
     claimStatus: isPaid ? 'paid' : 'sent',
     sentAt: workday.end,

@@ -1,11 +1,10 @@
-import { createDefects, createPresetDeadline, MINUTE_MS, toInstant } from '@haulworthy/domain';
+import { addDays, addMinutes, createDefects, createPresetDeadline } from '@haulworthy/domain';
 import { range } from 'es-toolkit';
 import { readAsset } from '../../assets/index.js';
 import { createUser } from '../../backend/apiUser.js';
 import { addFleetMember, createFleetOwner } from '../../backend/fleets.js';
 import { UK_DRIVER } from '../drivers.js';
 import {
-  addDays,
   buildFleetInspection,
   buildFleetJobs,
   buildFleetTruck,
@@ -113,7 +112,7 @@ async function createDriver({ backend, now, fleetOwner }, truck, index) {
     email: `driver${index + 1}@example.com`,
     settings: { ...FLEET_OWNER.settings, name, currentTruckId: truck.id },
   });
-  const shiftedNow = toInstant(Date.parse(now) - index * SHIFT_STAGGER_MINUTES * MINUTE_MS);
+  const shiftedNow = addMinutes(now, -index * SHIFT_STAGGER_MINUTES);
   const workdays = createWorkdays(UK_DRIVER, shiftedNow);
   const loggedWorkdays = workdays
     .slice(-LOGGED_WORKDAY_COUNT)

@@ -1,4 +1,4 @@
-import { countDaysUntil, formatCount } from '@haulworthy/domain';
+import { countDaysBetween, formatCount } from '@haulworthy/domain';
 import { union, xor } from 'es-toolkit';
 import { useController, useWatch } from 'react-hook-form';
 import { Field } from '../../components/form/index.js';
@@ -18,7 +18,7 @@ export function RemindDaysField() {
   const { field, fieldState } = useController({ name: 'remindDays' });
   const dueDate = useWatch({ name: 'dueDate' });
   const today = useToday();
-  const daysUntilDue = dueDate ? countDaysUntil(dueDate, today) : Infinity;
+  const daysUntilDue = dueDate ? countDaysBetween(today, dueDate) : Infinity;
   const hasFutureReminder = field.value.some((dayCount) => dayCount <= daysUntilDue);
   return (
     <Field

@@ -1,4 +1,4 @@
-import { countDaysUntil, formatDaysUntilDue, getDueStatus } from '@haulworthy/domain';
+import { countDaysBetween, formatDaysUntilDue, getDueStatus } from '@haulworthy/domain';
 
 const APPEARANCES = {
   overdue: { tone: 'danger', icon: 'alert-circle' },
@@ -8,6 +8,6 @@ const APPEARANCES = {
 
 /** Returns the `label`, `tone` and `icon` of a badge for `dueDate`. */
 export const describeDue = (dueDate, today) => ({
-  label: formatDaysUntilDue(countDaysUntil(dueDate, today)),
+  label: formatDaysUntilDue(countDaysBetween(today, dueDate)),
   ...APPEARANCES[getDueStatus(dueDate, today)],
 });

@@ -1,4 +1,4 @@
-import { brokerRatingSchema, formatCount, getAgeInDays, toPlainDate } from '@haulworthy/domain';
+import { brokerRatingSchema, countDaysBetween, formatCount, toPlainDate } from '@haulworthy/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -22,7 +22,7 @@ function getDefaultValues({ closedAt, paidOn }, rating, timeZone) {
   if (!paidOn) return { paid: null, daysToPay: '' };
   return {
     paid: true,
-    daysToPay: Math.max(0, getAgeInDays(toPlainDate(closedAt, timeZone), paidOn)),
+    daysToPay: Math.max(0, countDaysBetween(toPlainDate(closedAt, timeZone), paidOn)),
   };
 }
 

@@ -1,5 +1,5 @@
 // Motus is FMCSA's registration system. Its datasets update daily, but lack many firms.
-import { getAgeInDays } from '@haulworthy/domain';
+import { countDaysBetween } from '@haulworthy/domain';
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { buildCoverages } from './coverages.js';
 import {
@@ -41,7 +41,7 @@ function findSuspensionDate({ type, coverages, reinstatementDate }, docketRows, 
       date: parseDate(row.order1_effective_date),
     }))
     .filter(
-      (notice) => getAgeInDays(notice.date, today) <= STATUS_DELAY_DAYS && !isAnswered(notice),
+      (notice) => countDaysBetween(notice.date, today) <= STATUS_DELAY_DAYS && !isAnswered(notice),
     );
   return sortBy(notices, ['date'])[0]?.date;
 }

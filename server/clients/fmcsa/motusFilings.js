@@ -1,4 +1,4 @@
-import { getAgeInDays } from '@haulworthy/domain';
+import { countDaysBetween } from '@haulworthy/domain';
 import { partition, sortBy } from 'es-toolkit';
 import { COVERAGE_KINDS } from './coverages.js';
 import { parseDate, parseDollars } from './formats.js';
@@ -54,7 +54,7 @@ function isReplaced(filings, cancellation) {
 /** An old cancellation alone shows no lapse, because the row of its replacement may be missing. */
 const showsLapse = ({ policies }, cancellation, today) =>
   isNotice(cancellation.row) ||
-  getAgeInDays(cancellation.date, today) <= TOTALS_DELAY_DAYS ||
+  countDaysBetween(cancellation.date, today) <= TOTALS_DELAY_DAYS ||
   policies.some((policy) => cancelsPolicy(cancellation, policy));
 
 /** Adds the insurer, and any cancellation with no replacement, from one docket's `rows`. */

@@ -1,9 +1,9 @@
 import {
-  countDaysUntil,
+  addDays,
+  countDaysBetween,
   createDutyLog,
   getHoursLookbackStart,
   listMembershipDays,
-  toDateTime,
   toPlainDate,
 } from '@haulworthy/domain';
 import { listRuleChanges, readDutyRecords } from '../../repositories/fleetRecords.js';
@@ -28,10 +28,9 @@ export async function listDriverDays(database, driver, { from, to }) {
 export async function listDriverDayPage(database, driver, cursor) {
   const firstDate = toPlainDate(driver.startedAt, driver.timeZone);
   const lastDate = toPlainDate(driver.endedAt ?? new Date().toISOString(), driver.timeZone);
-  const endIndex = Math.min(cursor ?? Infinity, countDaysUntil(lastDate, firstDate) + 1);
+  const endIndex = Math.min(cursor ?? Infinity, countDaysBetween(firstDate, lastDate) + 1);
   const startIndex = Math.max(0, endIndex - PAGE_DAY_COUNT);
-  const getDate = (index) => toDateTime(firstDate, 'UTC').plus({ days: index }).toISODate();
-  const range = { from: getDate(startIndex), to: getDate(endIndex - 1) };
+  const range = { from: addDays(firstDate, startIndex), to: addDays(firstDate, endIndex - 1) };
   const days = await listDriverDays(database, driver, range);
   return {
     items: days.reverse().map((day) => ({ id: day.date, ...day })),

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupBy } from 'es-toolkit';
 
 /** Converts `value`, a non-negative number or decimal string, to a Big. */
 export function toQuantity(parameterName, value) {
@@ -19,11 +20,11 @@ export const sumAmounts = (amounts) =>
 
 /** Sums `{ amount, currency }` items into one such item for each currency. */
 export function sumByCurrency(items) {
-  const currencies = [...new Set(items.map((item) => item.currency))].sort();
-  return currencies.map((currency) => ({
-    currency,
-    amount: sumAmounts(
-      items.filter((item) => item.currency === currency).map((item) => item.amount),
-    ),
-  }));
+  const itemsByCurrency = groupBy(items, (item) => item.currency);
+  return Object.keys(itemsByCurrency)
+    .sort()
+    .map((currency) => ({
+      currency,
+      amount: sumAmounts(itemsByCurrency[currency].map((item) => item.amount)),
+    }));
 }
