@@ -1,7 +1,5 @@
 // Builds invented price files in the formats of the four sources, for seeds and tests.
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { runInTemporaryDirectory } from './places.js';
+import { runWithFiles } from './temporaryFiles.js';
 
 /** Each of `rows` has `period`, `duoarea` and `value`. */
 export const buildEiaFile = (rows) =>
@@ -36,15 +34,6 @@ export const buildFuelFinderPricesFile = (stations) =>
       ],
     })),
   );
-
-/** Writes `contentsByFileName` to a temporary directory, and calls `run` with that directory. */
-export const runWithFiles = (contentsByFileName, run) =>
-  runInTemporaryDirectory(async (directory) => {
-    for (const [fileName, content] of Object.entries(contentsByFileName)) {
-      await writeFile(join(directory, fileName), content);
-    }
-    return run(directory);
-  });
 
 export const importFuelFiles = (backend, contentsByFileName) =>
   runWithFiles(contentsByFileName, (directory) =>

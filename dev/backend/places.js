@@ -1,18 +1,6 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { runWithFiles } from './temporaryFiles.js';
 
 const EXAMPLE_SOURCE = 'examples';
-
-/** Calls `run` with a new directory, and removes the directory afterwards. */
-export async function runInTemporaryDirectory(run) {
-  const directory = await mkdtemp(join(tmpdir(), 'haulworthy-places-'));
-  try {
-    return await run(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
 
 const toFeature = ({ lat, lng, ...properties }) => ({
   type: 'Feature',
@@ -21,13 +9,12 @@ const toFeature = ({ lat, lng, ...properties }) => ({
 });
 
 /** Imports invented `places`, each `{ category, lat, lng, ... }`, with the operator's command. */
-export const importExamplePlaces = (backend, places) =>
-  runInTemporaryDirectory(async (directory) => {
-    const path = join(directory, `${EXAMPLE_SOURCE}.geojson`);
-    const features = places.map(toFeature);
-    await writeFile(path, JSON.stringify({ type: 'FeatureCollection', features }));
-    await backend.runAdmin('import-pois', path, '--attribution', 'Invented examples');
-  });
+export async function importExamplePlaces(backend, places) {
+  const content = JSON.stringify({ type: 'FeatureCollection', features: places.map(toFeature) });
+  await runWithFiles({ [`${EXAMPLE_SOURCE}.geojson`]: content }, (directory) =>
+    backend.runAdmin('import-pois', directory, '--attribution', 'Invented examples'),
+  );
+}
 
 /** Imports the real data in `directory`, in place of the examples. */
 export async function importPoiDirectory(backend, directory) {

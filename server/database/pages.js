@@ -19,3 +19,12 @@ export async function queryPage(database, sql, values, cursor) {
     nextCursor: rows.length > PAGE_SIZE ? pageRows.at(-1).cursor : undefined,
   };
 }
+
+/** Like `queryPage`, for `items` that are ordered outside SQL. `cursor` is the first item's index. */
+export function slicePage(items, cursor = 0, pageSize = PAGE_SIZE) {
+  const endIndex = cursor + pageSize;
+  return {
+    items: items.slice(cursor, endIndex),
+    nextCursor: endIndex < items.length ? endIndex : undefined,
+  };
+}

@@ -1,5 +1,4 @@
-import { getBoundingBox, STOP_REPORT_DENIAL_LIMIT } from '@haulworthy/domain';
-import { isNull, omitBy } from 'es-toolkit';
+import { getBoundingBox, omitEmptyFields, STOP_REPORT_DENIAL_LIMIT } from '@haulworthy/domain';
 import { queryRow, queryRows } from '../database/queries.js';
 
 // Parking reports cannot crowd low bridges out of a response, because each kind has its own limit.
@@ -16,11 +15,9 @@ const VISIBLE_REPORTS = `
   ) tally
   where expires_at > $2 and denies < ${STOP_REPORT_DENIAL_LIMIT}`;
 
-const omitNulls = (row) => omitBy(row, isNull);
-
 export async function findStopReport(database, { userId, now, id }) {
   const row = await queryRow(database, `${VISIBLE_REPORTS} and id = $3`, [userId, now, id]);
-  return row && omitNulls(row);
+  return row && omitEmptyFields(row);
 }
 
 export async function listStopReports(database, { userId, now, lat, lng, radiusKm }) {
@@ -35,7 +32,7 @@ export async function listStopReports(database, { userId, now, lat, lng, radiusK
      where rank <= ${MAX_REPORTS_PER_KIND} order by distance_km, at desc`,
     [userId, now, lat, lng, radiusKm, west, south, east, north],
   );
-  return rows.map(({ rank, distanceKm, ...report }) => omitNulls(report));
+  return rows.map(({ rank, distanceKm, ...report }) => omitEmptyFields(report));
 }
 
 /** Adds a report, in place of the user's own reports of the same thing within `radiusKm`. */

@@ -18,9 +18,9 @@ import {
   listUnpaidTotals,
   queryInvoicePage,
 } from '../repositories/invoices.js';
+import { getFleetToday } from '../services/fleet/today.js';
 import {
   deleteDraft,
-  getFleetToday,
   getInvoice,
   recordInvoicePayment,
   saveDraft,
@@ -44,58 +44,58 @@ const templateQuerySchema = object({
 export function createInvoicesRouter(dependencies) {
   const { pool, rateLimiter } = dependencies;
   const router = Router();
-  const readGuard = requireFleetOwner(dependencies);
-  const writeGuards = [readGuard, requireTier(dependencies, 'fleet')];
+  const requireOwner = requireFleetOwner(dependencies);
+  const requireSubscribedOwner = [requireOwner, requireTier(dependencies, 'fleet')];
 
-  router.get('/invoices', readGuard, async (request, response) => {
+  router.get('/invoices', requireOwner, async (request, response) => {
     const { status, search } = parseInput(filterSchema, request.query);
     const cursor = parsePageCursor(request);
     const filter = { status, search, number: parseInvoiceNumber(search), cursor };
     response.json(await queryInvoicePage(pool, request.fleet.id, filter));
   });
 
-  router.get('/invoices/unpaid-totals', readGuard, async ({ fleet }, response) => {
+  router.get('/invoices/unpaid-totals', requireOwner, async ({ fleet }, response) => {
     response.json({ totals: await listUnpaidTotals(pool, fleet.id, getFleetToday(fleet)) });
   });
 
-  router.get('/invoices/export', readGuard, async ({ fleet }, response) => {
+  router.get('/invoices/export', requireOwner, async ({ fleet }, response) => {
     response.json({ invoices: await listNumberedInvoices(pool, fleet.id) });
   });
 
-  router.get('/invoices/jobs', readGuard, async (request, response) => {
+  router.get('/invoices/jobs', requireOwner, async (request, response) => {
     const filter = { ...parseInput(searchSchema, request.query), cursor: parsePageCursor(request) };
     response.json(await getInvoiceableJobPage(pool, request.fleet.id, filter));
   });
 
-  router.get('/invoices/template', readGuard, async ({ fleet, query }, response) => {
+  router.get('/invoices/template', requireOwner, async ({ fleet, query }, response) => {
     response.json(await getInvoiceTemplate(pool, fleet.id, parseInput(templateQuerySchema, query)));
   });
 
-  router.get('/invoices/:id', readGuard, async (request, response) => {
+  router.get('/invoices/:id', requireOwner, async (request, response) => {
     response.json({ invoice: await getInvoice(pool, request.fleet, parseIdParameter(request)) });
   });
 
-  router.post('/invoices', writeGuards, async ({ fleet, userId, body }, response) => {
+  router.post('/invoices', requireSubscribedOwner, async ({ fleet, userId, body }, response) => {
     await rateLimiter.consume(SAVE_LIMIT, userId);
     response.json({ invoice: await saveDraft(pool, fleet, parseInput(draftSchema, body)) });
   });
 
-  router.delete('/invoices/:id', writeGuards, async (request, response) => {
+  router.delete('/invoices/:id', requireSubscribedOwner, async (request, response) => {
     await deleteDraft(pool, request.fleet, parseIdParameter(request));
     response.status(204).end();
   });
 
-  router.post('/invoices/:id/send', writeGuards, async (request, response) => {
+  router.post('/invoices/:id/send', requireSubscribedOwner, async (request, response) => {
     response.json({ invoice: await sendInvoice(pool, request.fleet, parseIdParameter(request)) });
   });
 
-  router.post('/invoices/:id/pay', writeGuards, async (request, response) => {
+  router.post('/invoices/:id/pay', requireSubscribedOwner, async (request, response) => {
     const id = parseIdParameter(request);
     const { paidOn } = parseInput(invoicePaymentSchema, request.body);
     response.json({ invoice: await recordInvoicePayment(pool, request.fleet, { id, paidOn }) });
   });
 
-  router.post('/invoices/:id/void', writeGuards, async (request, response) => {
+  router.post('/invoices/:id/void', requireSubscribedOwner, async (request, response) => {
     response.json({ invoice: await voidInvoice(pool, request.fleet, parseIdParameter(request)) });
   });
 

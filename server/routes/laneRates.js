@@ -21,10 +21,10 @@ const filterSchema = object({
 export function createLaneRatesRouter(dependencies) {
   const { pool } = dependencies;
   const router = Router();
-  const ownerGuard = requireFleetOwner(dependencies);
-  const tierGuard = requireTier(dependencies, 'fleet');
+  const requireOwner = requireFleetOwner(dependencies);
+  const requireFleetTier = requireTier(dependencies, 'fleet');
 
-  router.get('/lane-rates', ownerGuard, async (request, response) => {
+  router.get('/lane-rates', requireOwner, async (request, response) => {
     const filter = { ...parseInput(filterSchema, request.query), cursor: parsePageCursor(request) };
     const page = await getLanePage(pool, request.fleet.id, filter);
     // The fleet's history stays readable after expiry; the community figure is a live lookup.
@@ -35,18 +35,18 @@ export function createLaneRatesRouter(dependencies) {
     response.json(page);
   });
 
-  router.get('/lane-rates/sharing', ownerGuard, async ({ fleet }, response) => {
+  router.get('/lane-rates/sharing', requireOwner, async ({ fleet }, response) => {
     response.json({ isShared: Boolean(await findContributor(pool, fleet.id)) });
   });
 
-  router.put('/lane-rates/sharing', ownerGuard, tierGuard, async ({ fleet }, response) => {
+  router.put('/lane-rates/sharing', requireOwner, requireFleetTier, async ({ fleet }, response) => {
     await insertContributor(pool, fleet.id);
     await refreshContributions(pool, fleet.id);
     response.status(204).end();
   });
 
   // Withdrawing consent needs no subscription.
-  router.delete('/lane-rates/sharing', ownerGuard, async ({ fleet }, response) => {
+  router.delete('/lane-rates/sharing', requireOwner, async ({ fleet }, response) => {
     await deleteContributor(pool, fleet.id);
     response.status(204).end();
   });

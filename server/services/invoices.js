@@ -3,7 +3,6 @@ import {
   formatInvoiceNumber,
   getInvoiceFieldLabel,
   listMissingInvoiceFields,
-  toPlainDate,
 } from '@haulworthy/domain';
 import { runTransaction } from '../database/queries.js';
 import { createFieldError, HttpError } from '../httpError.js';
@@ -21,6 +20,7 @@ import {
   findSourceRecord,
   insertLineSources,
 } from '../repositories/invoiceSources.js';
+import { getFleetToday } from './fleet/today.js';
 
 const STATUS_CONFLICT_MESSAGES = {
   draft: 'This invoice has not been sent yet.',
@@ -28,8 +28,6 @@ const STATUS_CONFLICT_MESSAGES = {
   paid: 'This invoice is paid, and cannot be changed.',
   void: 'This invoice is void, and cannot be changed.',
 };
-
-export const getFleetToday = (fleet) => toPlainDate(new Date().toISOString(), fleet.timeZone);
 
 function requireStatus({ status }, expectedStatus) {
   if (status !== expectedStatus) throw new HttpError(409, STATUS_CONFLICT_MESSAGES[status]);

@@ -5,6 +5,7 @@ import {
   summarizeLane,
   toLanePlaceKey,
 } from '@haulworthy/domain';
+import { slicePage } from '../database/pages.js';
 import { runTransaction } from '../database/queries.js';
 import SUBDIVISION_NAMES from '../importers/subdivisions.json' with { type: 'json' };
 import {
@@ -13,8 +14,6 @@ import {
   lockContributor,
   replaceContributions,
 } from '../repositories/laneRates.js';
-
-const PAGE_SIZE = 20;
 
 const listLanes = async (database, fleetId) =>
   groupLanes(await listLaneSamples(database, fleetId), SUBDIVISION_NAMES.US);
@@ -28,15 +27,11 @@ function filterLanes(lanes, search) {
   });
 }
 
-/** Lanes are grouped outside SQL, so `cursor` is the number of lanes on the earlier pages. */
-export async function getLanePage(database, fleetId, { distanceUnit, search, cursor = 0 }) {
+export async function getLanePage(database, fleetId, { distanceUnit, search, cursor }) {
   const allLanes = await listLanes(database, fleetId);
   const lanes = search ? filterLanes(allLanes, search) : allLanes;
-  const endIndex = cursor + PAGE_SIZE;
-  return {
-    items: lanes.slice(cursor, endIndex).map((lane) => summarizeLane(lane, distanceUnit)),
-    nextCursor: endIndex < lanes.length ? endIndex : undefined,
-  };
+  const page = slicePage(lanes, cursor);
+  return { ...page, items: page.items.map((lane) => summarizeLane(lane, distanceUnit)) };
 }
 
 export async function addCommunityRates(database, lanes) {

@@ -1,5 +1,5 @@
 import { US_FUEL_AREAS } from '@haulworthy/domain';
-import { RowError } from '../pois/rowError.js';
+import { RowError } from '../rowError.js';
 import { parseItems, parseObservationTime, parsePrice } from './values.js';
 
 // Ultra-low-sulfur diesel. Without a product facet, the response also has gasoline.

@@ -6,8 +6,8 @@ import {
   buildEiaFile,
   buildFuelFinderPricesFile,
   buildFuelFinderStationsFile,
-  runWithFiles,
 } from '../../../dev/backend/fuelFiles.js';
+import { runWithFiles } from '../../../dev/backend/temporaryFiles.js';
 import { buildWorkbook } from '../../../tests/support/workbook.js';
 import { readFuelFile } from './files.js';
 

@@ -1,6 +1,6 @@
 import { pickBy } from 'es-toolkit';
-import { RowError } from '../pois/rowError.js';
-import { parseText } from '../pois/text.js';
+import { RowError } from '../rowError.js';
+import { parseText } from '../text.js';
 import { parseItems, parseObservationTime, parsePrice } from './values.js';
 
 const DIESEL_FUEL_TYPE = 'B7_STANDARD';

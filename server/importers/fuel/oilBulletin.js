@@ -1,7 +1,7 @@
 import { DAY_MS, parseDecimal, toInstant } from '@haulworthy/domain';
 import { readSheet } from 'read-excel-file/node';
 import { REGION_COUNTRIES } from '../coverage.js';
-import { RowError } from '../pois/rowError.js';
+import { RowError } from '../rowError.js';
 import { parseItems, parseObservationTime, parsePrice } from './values.js';
 
 const DIESEL_HEADING_PATTERN = /automotive\s+gas\s+oil/i;

@@ -5,8 +5,8 @@ import {
   toPlausibleFuelPrice,
 } from '@haulworthy/domain';
 import { DateTime } from 'luxon';
-import { RowError } from '../pois/rowError.js';
-import { parseText } from '../pois/text.js';
+import { RowError } from '../rowError.js';
+import { parseText } from '../text.js';
 
 /** Returns the price of one litre or gallon. `input` is `divisor` times that price. */
 export function parsePrice(input, { currency, divisor }) {

@@ -1,7 +1,7 @@
 import { parseDecimal, parseHeight } from '@haulworthy/domain';
 import { attempt, identity, isPlainObject } from 'es-toolkit';
-import { RowError } from './rowError.js';
-import { parseText } from './text.js';
+import { RowError } from '../rowError.js';
+import { parseText } from '../text.js';
 
 const MAX_CLEARANCE_M = 7.62;
 const BOOLEAN_WORDS = { true: true, yes: true, false: false, no: false };

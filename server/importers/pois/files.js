@@ -1,9 +1,9 @@
 import { parse } from 'node:path';
 import { readCsvRows } from '../csv.js';
 import { expandPaths, hasExtension } from '../paths.js';
+import { RowError } from '../rowError.js';
 import { listItemValues, readGeoItems } from './geoItems.js';
 import { parsePoi, POI_COLUMNS } from './row.js';
-import { RowError } from './rowError.js';
 
 const JSON_EXTENSIONS = ['.json', '.geojson'];
 const EXTENSIONS = ['.csv', '.tsv', ...JSON_EXTENSIONS];

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
-import { runInTemporaryDirectory } from '../../../dev/backend/places.js';
+import { runInTemporaryDirectory } from '../../../dev/backend/temporaryFiles.js';
 import { readPoiFile } from './files.js';
 
 const HEADER = 'source_id,category,name,latitude,longitude,country,attributes';

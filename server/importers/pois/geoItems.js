@@ -3,9 +3,9 @@ import { getDistanceKm } from '@haulworthy/domain';
 import { isEqual, mapValues, meanBy } from 'es-toolkit';
 import { matchColumns } from '../csv.js';
 import { readJsonItems } from '../jsonItems.js';
+import { RowError } from '../rowError.js';
 import { readOsmTags } from './osmTags.js';
 import { POI_COLUMNS } from './row.js';
-import { RowError } from './rowError.js';
 
 const MAX_EXACT_EXTENT_KM = 0.1;
 const OSM_FEATURE_KEYS = ['amenity', 'barrier', 'highway', 'shop'];

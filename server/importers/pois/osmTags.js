@@ -1,6 +1,6 @@
 // Reads OpenStreetMap tags as rows. One element can be in several categories.
+import { RowError } from '../rowError.js';
 import { parseClearance } from './attributes.js';
-import { RowError } from './rowError.js';
 
 // Love's, Pilot, Flying J, TA, Petro and Road Ranger.
 const TRUCK_STOP_BRAND_IDS = [

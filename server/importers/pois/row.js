@@ -2,9 +2,9 @@ import { hash } from 'node:crypto';
 import { PLACE_CATEGORIES } from '@haulworthy/domain';
 import { round } from 'es-toolkit';
 import { findRegionAt, REGION_COUNTRIES } from '../coverage.js';
+import { RowError } from '../rowError.js';
+import { parseText } from '../text.js';
 import { parseAttributes } from './attributes.js';
-import { RowError } from './rowError.js';
-import { parseText } from './text.js';
 
 /** The names that each field can have as a CSV heading or a GeoJSON property. */
 export const POI_COLUMNS = {

@@ -8,9 +8,9 @@ import {
   normalizeRegistration,
   summarizeFleetVehicle,
   summarizeHours,
-  toPlainDate,
 } from '@haulworthy/domain';
 import { groupBy, omit, orderBy, pick } from 'es-toolkit';
+import { slicePage } from '../../database/pages.js';
 import { HttpError } from '../../httpError.js';
 import { listOpenDefects, readFleetDefectRecords } from '../../repositories/fleetDefects.js';
 import { findDriverReport } from '../../repositories/fleetRecords.js';
@@ -26,11 +26,10 @@ import {
   listVehicleLinks,
 } from '../../repositories/fleetVehicles.js';
 import { readSummaryInput } from './summaries.js';
+import { getFleetToday } from './today.js';
 
 const VEHICLE_PAGE_SIZE = 50;
 const VEHICLE_SORT_FIELDS = ['isOffRoad', 'overdueCount', 'openDefectCount', 'dueSoonCount'];
-
-export const getFleetToday = (fleet) => toPlainDate(new Date().toISOString(), fleet.timeZone);
 
 /** Takes the driving since the summary was computed off its drive time. */
 function updateDriveTime({ computedAt, ...row }) {
@@ -49,8 +48,8 @@ export async function getDriverPage({ pool }, fleet, { search, cursor }) {
   return { ...page, items: page.items.map(updateDriveTime), totals };
 }
 
-/** Returns a page of vehicles, worst first. `cursor` is the index of its first vehicle. */
-export async function getVehiclePage({ pool }, fleet, { search, cursor = 0 }) {
+/** Returns a page of vehicles, worst first. */
+export async function getVehiclePage({ pool }, fleet, { search, cursor }) {
   const groupByVehicle = async (listRows) =>
     groupBy(await listRows(pool, fleet.id), ({ vehicleId }) => vehicleId);
   const openDefects = await groupByVehicle(listOpenDefects);
@@ -69,11 +68,7 @@ export async function getVehiclePage({ pool }, fleet, { search, cursor = 0 }) {
       ...summarizeFleetVehicle({ openDefects: openDefects[id], deadlines: deadlines[id], today }),
     }))
     .filter(({ reg, driverNames }) => [reg, ...driverNames].some(isMatch));
-  const endIndex = cursor + VEHICLE_PAGE_SIZE;
-  return {
-    items: orderBy(rows, VEHICLE_SORT_FIELDS, ['desc']).slice(cursor, endIndex),
-    nextCursor: endIndex < rows.length ? endIndex : undefined,
-  };
+  return slicePage(orderBy(rows, VEHICLE_SORT_FIELDS, ['desc']), cursor, VEHICLE_PAGE_SIZE);
 }
 
 /** A former driver has only a name and dates: nothing of their present state is shared. */

@@ -15,7 +15,7 @@ import {
   listUnpaidInvoices,
 } from '../../repositories/fleetMoney.js';
 import { listFleetVehicles } from '../../repositories/fleetVehicles.js';
-import { getFleetToday } from './dashboard.js';
+import { getFleetToday } from './today.js';
 
 const JOB_BATCH_SIZE = 500;
 

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, test } from 'node:test';
 import { range } from 'es-toolkit';
-import { runInTemporaryDirectory } from '../../../dev/backend/places.js';
+import { runInTemporaryDirectory } from '../../../dev/backend/temporaryFiles.js';
 import { listNames } from '../../../tests/support/places.js';
 import { setUpBackend } from '../../../tests/support/serverBackend.js';
 import { importPoiFiles } from './importFiles.js';
