@@ -25,6 +25,12 @@ test("another user's file id reads nothing", async () => {
   assert.equal((await stranger.http.get(`/files/${fileId}`)).status, 404);
 });
 
+test('a stored file is sent without compression', async () => {
+  const fileId = await user.uploadFile(Buffer.alloc(20_000));
+  const { headers } = await user.http.get(`/files/${fileId}`, { decompress: false });
+  assert.equal(headers['content-length'], '20000');
+});
+
 test('a file id cannot be a path', async () => {
   assert.equal((await user.http.get('/files/..%2Fother')).status, 422);
 });

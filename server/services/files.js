@@ -54,6 +54,8 @@ export async function listMissingFileIds({ pool, config }, userId, ids) {
 export function sendStoredFile({ config }, response, { userId, id }) {
   const path = getFilePath(config, userId, id);
   if (!existsSync(path)) throw new HttpError(404, 'This file has not been uploaded yet.');
+  // Photos are already compressed. `no-transform` keeps the gzip middleware from buffering them.
+  response.set('Cache-Control', 'no-store, no-transform');
   response.type('application/octet-stream').sendFile(path, { dotfiles: 'allow' });
 }
 
