@@ -20,6 +20,7 @@ export const RULES = {
   eu_weekly_rest_compensation: defineRule(
     'Compensation for a reduced weekly rest',
     citeEu('8(6b)'),
+    'Compensation due',
   ),
   wt_break_6h: defineRule('Break after 6 h of work', citeWorkingTime(5, 7), 'Working time break'),
   wt_break_total: defineRule('Total breaks in a shift', citeWorkingTime(5, 7)),

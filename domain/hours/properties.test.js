@@ -103,17 +103,15 @@ const truncatedInput = fc
     return { ...input, entries, now };
   });
 
-/** A US drive is followed by a reset, which decides every outstanding sleeper pair. */
-function listInfringementsAfterDriving(input, minutes) {
-  const resetHours = input.ruleSet.startsWith('us_') ? 10 : 0;
-  const { entries, now } = buildLog(`drive 0:${minutes}, rest ${resetHours}`, input.now);
+function listInfringementsAfter(input, steps) {
+  const { entries, now } = buildLog(steps, input.now);
   return checkHours({ ...input, entries: [...input.entries, ...entries], now }).infringements;
 }
 
-/** Returns the infringements that appear or grow when a drive lasts `toMinutes`, not `fromMinutes`. */
-function listAddedInfringements(input, fromMinutes, toMinutes) {
-  const earlier = listInfringementsAfterDriving(input, fromMinutes);
-  return listInfringementsAfterDriving(input, toMinutes).filter(
+/** Returns the infringements that appear or grow when `steps` replace `baselineSteps`. */
+function listAddedInfringements(input, baselineSteps, steps) {
+  const earlier = listInfringementsAfter(input, baselineSteps);
+  return listInfringementsAfter(input, steps).filter(
     ({ id, excessMinutes }) =>
       !earlier.some((other) => other.id === id && other.excessMinutes >= excessMinutes),
   );
@@ -122,31 +120,37 @@ function listAddedInfringements(input, fromMinutes, toMinutes) {
 test('driving exactly the time left adds no infringement', () => {
   const property = fc.property(truncatedInput, (input) => {
     const { driveMinutes } = checkHours(input).remainingTimes;
-    // Compensation has its own warning, hours before the end of the week in which it is due.
-    const isDueLater = ({ rule, at }) => rule === 'eu_weekly_rest_compensation' && at > input.now;
-    const added = listAddedInfringements(input, 0, driveMinutes);
-    assert.deepEqual(
-      added.filter((infringement) => !isDueLater(infringement)),
-      [],
-    );
+    assert.deepEqual(listAddedInfringements(input, 'drive 0', `drive 0:${driveMinutes}`), []);
   });
   fc.assert(property, { ...OPTIONS, numRuns: 600 });
 });
 
-test('driving one minute more than the time left adds one', () => {
-  const property = fc.property(truncatedInput, (input) => {
-    // During a ferry rest the time left assumes that the rest is completed, so it can be too low.
-    const dayAgo = addMinutes(input.now, -24 * 60);
-    const entries = input.entries.map((entry) =>
-      entry.statusQualifier === 'ferry' && entry.end > dayAgo
-        ? omit(entry, ['statusQualifier'])
-        : entry,
-    );
-    const { driveMinutes } = checkHours({ ...input, entries }).remainingTimes;
-    assert.notDeepEqual(
-      listAddedInfringements({ ...input, entries }, driveMinutes, driveMinutes + 1),
+test('driving the time that a sleeper pair allows, and completing it, adds no infringement', () => {
+  const shift = joinSteps(defineSteps(shiftStep, 1, 4), defineStep(['rest:sleeper'], 420, 590));
+  const property = fc.property(shift, (steps) => {
+    const input = { ruleSet: 'us_70_8', ...buildLog(steps) };
+    const { pairedDriveMinutes, allowances } = checkHours(input).remainingTimes;
+    const rest = `other 0:01, rest 0:${allowances.pairRestMinutes ?? 0}`;
+    assert.deepEqual(
+      listAddedInfringements(input, rest, `drive 0:${pairedDriveMinutes}, ${rest}`),
       [],
     );
+  });
+  fc.assert(property, OPTIONS);
+});
+
+test('driving one minute more than the time left adds one', () => {
+  const property = fc.property(truncatedInput, (input) => {
+    const { driveMinutes, limits } = checkHours(input).remainingTimes;
+    const listAdded = (restHours) =>
+      listAddedInfringements(
+        input,
+        `drive 0:${driveMinutes}, rest ${restHours}`,
+        `drive 0:${driveMinutes + 1}, rest ${restHours}`,
+      );
+    // Compensation that starts too late is reported when it falls due.
+    const isReportedLater = limits[0].rule === 'eu_weekly_rest_compensation';
+    assert.notDeepEqual([...listAdded(0), ...(isReportedLater ? listAdded(100) : [])], []);
   });
   fc.assert(property, { ...OPTIONS, numRuns: 600 });
 });
@@ -165,7 +169,7 @@ test('the months loaded at start-up give the same remaining times as the whole l
     ];
     const openingBalance = { logStart, days: [] };
     const dutyLog = {
-      entries: entries.filter(({ start }) => start >= firstMonth),
+      entries: entries.filter(({ end }) => end >= firstMonth),
       ruleChanges,
       openingBalance,
       settings: { region: ruleSet.startsWith('us_') ? 'US' : 'UK_EU', timeZone },

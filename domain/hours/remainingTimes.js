@@ -1,7 +1,8 @@
 // A rule reports limits: `{ rule, counts, limitMs, remainingMs, driveMs, since }`. `counts` is a
 // key of COUNTED_STATUSES. `driveMs`, where it differs from `remainingMs`, is how long driving
 // from now stays within the rule. The result rests on the log from `since`. A limit that returns
-// with time, whatever the driver does, has `renewsAt`.
+// with time, whatever the driver does, has `renewsAt`. `pairedMs` is what remains for a driver who
+// goes on to complete a sleeper pair.
 import { sortBy } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../values/time.js';
 import { RULES } from './catalogue.js';
@@ -33,6 +34,12 @@ function toLimit(log, limit) {
     remainingMinutes: toWholeMinutes(remainingMs),
     driveMinutes: toWholeMinutes(driveMs),
     reachedAt: toInstant(log.now + Math.max(0, driveMs)),
+    ...(limit.pairedMs > Math.max(0, driveMs) && {
+      paired: {
+        driveMinutes: toWholeMinutes(limit.pairedMs),
+        reachedAt: toInstant(log.now + limit.pairedMs),
+      },
+    }),
     renewsAt: renewsAt && toInstant(renewsAt),
     isUnconfirmed: hasOverlap(log.gaps, since, log.now) || (since < log.start && !isDeclared),
   };
@@ -54,6 +61,11 @@ export function toRemainingTimes(log, report) {
   const [bindingLimit] = limits;
   return {
     driveMinutes: bindingLimit.driveMinutes,
+    pairedDriveMinutes: toWholeMinutes(
+      Math.min(
+        ...report.limits.map((limit) => limit.pairedMs ?? limit.driveMs ?? limit.remainingMs),
+      ),
+    ),
     isUnconfirmed: limits.some(
       (limit) => limit.isUnconfirmed && (limit === bindingLimit || limit.rule !== AVERAGE_RULE),
     ),

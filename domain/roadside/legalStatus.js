@@ -1,5 +1,6 @@
 // docs/rules/legal-status.md states each rule.
 import { compact, sortBy } from 'es-toolkit';
+import { describePairedDriveTime } from '../hours/log/descriptions.js';
 import { formatDuration } from '../values/time.js';
 import { checkPaperwork } from './paperworkChecks.js';
 import { checkVehicle } from './vehicleChecks.js';
@@ -17,6 +18,11 @@ const NO_TRUCK_CHECK = {
 function checkRemainingHours({ currentEntry, needsSetup, remainingTimes }) {
   const { driveMinutes, isUnconfirmed, limits } = remainingTimes;
   const check = { id: 'hours', fix: { kind: 'openHours' } };
+  const pairedTime = describePairedDriveTime(remainingTimes);
+  if (driveMinutes === 0 && pairedTime) {
+    const detail = `You may drive for ${pairedTime}.`;
+    return { ...check, status: 'unconfirmed', title: 'Sleeper pair not finished', detail };
+  }
   // Unlogged time is computed as rest, so a limit that is reached is reached whatever that time was.
   if (driveMinutes === 0) {
     const detail = `${limits[0].label}: limit reached.`;

@@ -13,6 +13,7 @@ import {
 } from './restLengths.js';
 import { countFailedPairs, satisfiesWeekPair } from './weekPairs.js';
 
+export const COMPENSATION_RULE = 'eu_weekly_rest_compensation';
 const DUE_WEEK_COUNT = 3;
 // How many weeks on each side of a rest decide where it is counted.
 const CONTEXT_WEEK_COUNT = 2;
@@ -139,15 +140,19 @@ function attachToRest(context, { period, due, owedMs }) {
 }
 
 /** The time beyond 24 h of a later reduced rest can be compensation, which adds to its reduction. */
-function moveToLaterReduction(reductions, { period, due, owedMs }) {
+function findLaterReduction(reductions, { period, due, owedMs }) {
   const maxOwedMs = REGULAR_WEEKLY_REST_MS - REDUCED_WEEKLY_REST_MS;
-  const laterReduction = reductions.find(
+  return reductions.find(
     (other) =>
       other.period.start >= period.end &&
       other.period.start + owedMs <= due &&
       other.owedMs + owedMs <= maxOwedMs,
   );
-  if (laterReduction) laterReduction.owedMs += owedMs;
+}
+
+function moveToLaterReduction(reductions, reduction) {
+  const laterReduction = findLaterReduction(reductions, reduction);
+  if (laterReduction) laterReduction.owedMs += reduction.owedMs;
   return Boolean(laterReduction);
 }
 
@@ -163,7 +168,7 @@ function compensateReduction(context, reductions, reduction) {
 }
 
 const createFinding = ({ period, due, owedMs, isConsecutive }) => ({
-  rule: 'eu_weekly_rest_compensation',
+  rule: COMPENSATION_RULE,
   at: due,
   start: period.start,
   end: due,
@@ -172,6 +177,19 @@ const createFinding = ({ period, due, owedMs, isConsecutive }) => ({
   explanation: `A weekly rest that counted as ${formatRested(REGULAR_WEEKLY_REST_MS - owedMs)} left ${formatWorked(owedMs)} to pay back. It had to be added in time, in one block, to a rest of at least 9 h.`,
 });
 
+/** Counts down to the last start of a rest that compensates in time, and after that to `due`. */
+function createLimit({ now }, { period, due, owedMs }, isUnderWay) {
+  const latestStart = due - owedMs;
+  const deadline = isUnderWay || now <= latestStart ? latestStart : due - MINUTE_MS;
+  return {
+    rule: COMPENSATION_RULE,
+    counts: 'elapsed',
+    limitMs: deadline - period.end,
+    remainingMs: deadline - now,
+    since: now,
+  };
+}
+
 /** `overdueMs` is the compensation past its due time that the ongoing rest can still provide. */
 export function checkCompensation(log, rests, periods) {
   const context = { log, rests, periods, surplusPeriods: new Set(), attachedMsByRest: new Map() };
@@ -179,6 +197,7 @@ export function checkCompensation(log, rests, periods) {
   const lastRest = rests.at(-1);
   const findings = [];
   const compensation = [];
+  const limits = [];
   let overdueMs = 0;
   for (const reduction of reductions) {
     if (compensateReduction(context, reductions, reduction)) continue;
@@ -190,7 +209,15 @@ export function checkCompensation(log, rests, periods) {
     }
     compensation.push({ minutes: Math.ceil(owedMs / MINUTE_MS), dueAt: toInstant(due) });
     if (due <= log.now) overdueMs += owedMs;
+    else if (!findLaterReduction(reductions, reduction)) {
+      limits.push(createLimit(log, reduction, isUnderWay));
+    }
   }
   if (overdueMs > 0) overdueMs += getAttachedMs(context, lastRest);
-  return { findings, overdueMs, allowances: { compensation } };
+  return {
+    findings,
+    limits: sortBy(limits, ['remainingMs']).slice(0, 1),
+    overdueMs,
+    allowances: { compensation },
+  };
 }

@@ -22,10 +22,7 @@ function convertOutOfScopeDriving(log) {
   return { ...log, activities };
 }
 
-/** Regulation (EC) 561/2006, with the working time rules that apply beside it. */
-export function checkEuRules(wholeLog) {
-  const log = convertOutOfScopeDriving(wholeLog);
-  const shifts = listShifts(log);
+function checkShifts(log, shifts) {
   const workWeeks = listWeekTotals(log, log.calendar, 'work');
   const reports = [
     checkDrivingBreaks(log, shifts),
@@ -40,4 +37,19 @@ export function checkEuRules(wholeLog) {
     checkNightWork(log, shifts),
   ];
   return mergeReports(reports, shifts.at(-1).start);
+}
+
+const isInFerryRest = ({ rest }) => rest?.isOngoing && rest.interruptionCount > 0;
+
+/** Regulation (EC) 561/2006, with the working time rules that apply beside it. */
+export function checkEuRules(wholeLog) {
+  const log = convertOutOfScopeDriving(wholeLog);
+  const shifts = listShifts(log);
+  const report = checkShifts(log, shifts);
+  if (!shifts.slice(-2).some(isInFerryRest)) return report;
+
+  // Driving now ends the ferry rest, and the parts of an incomplete one count as separate rests.
+  const drive = { status: 'drive', start: log.now, end: log.now };
+  const drivingLog = { ...log, activities: [...log.activities, drive] };
+  return { ...report, limits: checkShifts(drivingLog, listShifts(drivingLog)).limits };
 }

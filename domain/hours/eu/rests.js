@@ -10,10 +10,10 @@ const MAX_INTERRUPTION_MS = HOUR_MS;
 const WEEKLY_REST_CROSSING_MS = 8 * HOUR_MS;
 
 /** `insideMs` is the rest before `windowEnd`. A rest that is under way may last until then. */
-export function createRest(parts, { now, windowEnd }, ferryMs = 0) {
+export function createRest(parts, { now, windowEnd, isOnDuty }, ferryMs = 0) {
   const { end } = parts.at(-1);
   const restMs = sumBy(parts, getLength);
-  const isOngoing = end === now;
+  const isOngoing = end === now && !isOnDuty;
   const possibleMs = isOngoing ? Math.max(0, windowEnd - now) : 0;
   const mayBeRegularWeekly = parts.length === 1 || ferryMs >= WEEKLY_REST_CROSSING_MS;
   return {

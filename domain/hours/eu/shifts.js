@@ -38,8 +38,12 @@ const omitInterruptions = (activities, rest) =>
 function createShift(log, ferrySpans, startIndex, since) {
   const { activities, now } = log;
   const start = activities[startIndex]?.start ?? now;
+  const isOnDuty = activities.at(-1)?.status !== 'rest';
   const findEnd = (windowMs) =>
-    findShiftEnd({ activities, ferrySpans, now, windowEnd: start + windowMs }, startIndex);
+    findShiftEnd(
+      { activities, ferrySpans, now, isOnDuty, windowEnd: start + windowMs },
+      startIndex,
+    );
   const singleDriverEnd = findEnd(WINDOW_MS);
   const isMultiManned = hasOverlap(log.multiMannedSpans, start, singleDriverEnd.rest?.start ?? now);
   const windowMs = isMultiManned ? MULTI_MANNING_WINDOW_MS : WINDOW_MS;

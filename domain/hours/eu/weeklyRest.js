@@ -129,7 +129,7 @@ export function checkWeeklyRest(log, shifts) {
   const minRestMs = getMinRestMs(weeklyRests, weekPairs, compensationMs);
   return {
     findings: [...lateFindings, ...weekPairs.findings, ...compensation.findings],
-    limits: [limit],
+    limits: [limit, ...compensation.limits],
     restOptions: listRestOptions(log, minRestMs),
     allowances: { ...compensation.allowances, nextWeeklyRestMinutes: toWholeMinutes(minRestMs) },
   };

@@ -22,7 +22,7 @@ export function getEntryFields(entry) {
 }
 
 /** Without `fields`, the revision removes `entry`. It is dated after the one that it replaces. */
-export function createRevision({ now }, { id, editedAt }, fields, reason) {
+function createRevision({ now }, { id, editedAt }, fields, reason) {
   const at = editedAt && !isBefore(editedAt, now) ? toInstant(Date.parse(editedAt) + 1) : now;
   const record = { entryId: id, at, reason, entry: fields && getEntryFields(fields) };
   return { collectionName: 'dutyRevisions', record };

@@ -55,3 +55,9 @@ export function describeCorrection({ before, after }, day, format) {
     `Now: ${after ? describeEntry(after) : 'removed'}`,
   ];
 }
+
+/** Returns the longer drive time that depends on completing a sleeper pair, if there is one. */
+export function describePairedDriveTime({ driveMinutes, pairedDriveMinutes, allowances }) {
+  if (!(pairedDriveMinutes > driveMinutes)) return undefined;
+  return `${formatDuration(pairedDriveMinutes)} if you then rest ${formatDuration(allowances.pairRestMinutes)} to finish your sleeper pair`;
+}

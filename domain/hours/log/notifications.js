@@ -1,6 +1,7 @@
 import { partition, uniqBy } from 'es-toolkit';
 import { formatDuration, HOUR_MS, MINUTE_MS, toInstant } from '../../values/time.js';
 import { RULES } from '../catalogue.js';
+import { COMPENSATION_RULE } from '../eu/compensation.js';
 import { COUNTED_STATUSES } from '../spans.js';
 
 const WARNING_MINUTES = [30, 5];
@@ -17,18 +18,31 @@ const createWarnings = (id, label, deadline, body) =>
     body,
   }));
 
+/** Returns `limit`, and the later one that applies to a driver who completes a sleeper pair. */
+function listDeadlines({ paired, ...limit }) {
+  if (!paired) return [limit];
+  return [
+    { ...limit, advice: 'Drive on only if you will finish your sleeper pair.' },
+    { ...limit, ...paired, id: `${limit.rule}/paired` },
+  ];
+}
+
 function listLimitWarnings({ remainingTimes, currentEntry: { status, start } }) {
   const latest = status === 'rest' ? Date.parse(start) + MAX_BREAK_MS : Infinity;
-  const limits = remainingTimes.limits.filter(
-    ({ counts, reachedAt, driveMinutes }) =>
-      COUNTED_STATUSES[counts].includes(status) &&
-      Date.parse(reachedAt) < latest &&
-      driveMinutes <= MAX_WARNING_DISTANCE_MINUTES,
-  );
-  const advice =
+  const limits = remainingTimes.limits
+    .flatMap(listDeadlines)
+    .filter(
+      ({ rule, counts, reachedAt, driveMinutes }) =>
+        rule !== COMPENSATION_RULE &&
+        COUNTED_STATUSES[counts].includes(status) &&
+        Date.parse(reachedAt) < latest &&
+        driveMinutes <= MAX_WARNING_DISTANCE_MINUTES,
+    );
+  const defaultAdvice =
     status === 'drive' ? 'Find a safe place to stop.' : 'Check your hours before you drive.';
-  return uniqBy(limits, (limit) => limit.reachedAt).flatMap(({ rule, label, reachedAt }) =>
-    createWarnings(rule, label, Date.parse(reachedAt), `${RULES[rule].title}. ${advice}`),
+  return uniqBy(limits, (limit) => limit.reachedAt).flatMap(
+    ({ rule, id = rule, label, reachedAt, advice = defaultAdvice }) =>
+      createWarnings(id, label, Date.parse(reachedAt), `${RULES[rule].title}. ${advice}`),
   );
 }
 

@@ -1,5 +1,6 @@
 // The 11-hour limit and the 14-hour window.
 import { minBy } from 'es-toolkit';
+import { MINUTE_MS } from '../../values/time.js';
 import { formatRested, formatWorked } from '../findings.js';
 import { getCurrentRestMs } from '../remainingTimes.js';
 import { getLength, sumActivities } from '../spans.js';
@@ -58,14 +59,22 @@ function listOpenShiftFindings(context, now) {
   });
 }
 
-function listLimits(shift, interval) {
+const getRemainingMs = ({ limitMs, totalMs }) => limitMs - totalMs;
+
+/** `pairedInterval` is what `interval` becomes once the outstanding sleeper pair is complete. */
+function listLimits(shift, interval, pairedInterval) {
   const since = interval.previous?.pair.first.start ?? shift.since;
-  const createLimit = (rule, counts, { limitMs, totalMs }) => {
-    return { rule, counts, limitMs, remainingMs: limitMs - totalMs, since };
-  };
+  const createLimit = (rule, counts, counterName) => ({
+    rule,
+    counts,
+    limitMs: interval[counterName].limitMs,
+    remainingMs: getRemainingMs(interval[counterName]),
+    pairedMs: pairedInterval.pair && getRemainingMs(pairedInterval[counterName]),
+    since,
+  });
   return [
-    createLimit(DRIVING_RULE, 'drive', interval.driving),
-    createLimit(WINDOW_RULE, 'elapsed', interval.window),
+    createLimit(DRIVING_RULE, 'drive', 'driving'),
+    createLimit(WINDOW_RULE, 'elapsed', 'window'),
   ];
 }
 
@@ -122,12 +131,17 @@ export function checkShiftLimits(log, shifts) {
       closedIntervals.push(interval);
   }
   const context = { shift: shifts.at(-1), adverseSpans };
-  // Any later reset pairs with 7 h in the sleeper berth, so those already pause the window.
-  const currentInterval = choosePairing(context, createFutureReset(log.now, 0)).at(-1);
+  const currentInterval = choosePairing(context).at(-1);
+  // Any later reset pairs with 7 h in the sleeper berth, which then pause the window.
+  const pairedInterval = choosePairing(context, createFutureReset(log.now, 0)).at(-1);
+  const { pair } = pairedInterval;
   return {
     calculationPoint: currentInterval.point,
     findings: [...listFindings(closedIntervals), ...listOpenShiftFindings(context, log.now)],
-    limits: listLimits(context.shift, currentInterval),
+    limits: listLimits(context.shift, currentInterval, pairedInterval),
+    allowances: pair && {
+      pairRestMinutes: Math.ceil(getSecondPeriod(pair.first).requiredMs / MINUTE_MS),
+    },
     restOptions: listRestOptions(log, context.shift),
   };
 }

@@ -1,4 +1,4 @@
-import { formatDuration } from '@haulworthy/domain';
+import { describePairedDriveTime, formatDuration } from '@haulworthy/domain';
 import { AppText, Badge, Row, Stack } from '../ui/index.js';
 import { getRemainingTone } from './LimitGauge.js';
 
@@ -8,7 +8,9 @@ function formatReason({ rule, label, driveMinutes }) {
 }
 
 /** The answer to "how long may I still drive?", and the limit that decides it. */
-export function DriveTimeLeft({ remainingTimes: { driveMinutes, isUnconfirmed, limits } }) {
+export function DriveTimeLeft({ remainingTimes }) {
+  const { driveMinutes, isUnconfirmed, limits } = remainingTimes;
+  const pairedTime = describePairedDriveTime(remainingTimes);
   const tone = getRemainingTone(driveMinutes);
   const duration = formatDuration(driveMinutes);
   const reason = formatReason(limits[0]);
@@ -16,7 +18,7 @@ export function DriveTimeLeft({ remainingTimes: { driveMinutes, isUnconfirmed, l
     <Stack
       gap="none"
       accessible
-      aria-label={`Drive time left: ${duration}${isUnconfirmed ? ', unconfirmed' : ''}. ${reason}`}
+      aria-label={`Drive time left: ${duration}${isUnconfirmed ? ', unconfirmed' : ''}. ${reason}${pairedTime ? `. ${pairedTime}` : ''}`}
     >
       <Row spread wrap>
         <AppText variant="heading">Drive time left</AppText>
@@ -28,6 +30,7 @@ export function DriveTimeLeft({ remainingTimes: { driveMinutes, isUnconfirmed, l
       <AppText variant="caption" color={tone === 'success' ? 'muted' : tone}>
         {reason}
       </AppText>
+      {pairedTime !== undefined && <AppText>{pairedTime}</AppText>}
     </Stack>
   );
 }

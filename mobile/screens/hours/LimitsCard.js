@@ -5,7 +5,7 @@ import { useHours } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 // These rarely bind, so their gauges appear only when they could within a shift.
-const OCCASIONAL_RULES = ['wt_night_work', 'wt_weekly_average'];
+const OCCASIONAL_RULES = ['wt_night_work', 'wt_weekly_average', 'eu_weekly_rest_compensation'];
 const NEAR_MINUTES = 10 * 60;
 
 const isShown = ({ rule, driveMinutes }) =>
