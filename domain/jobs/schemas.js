@@ -18,6 +18,7 @@ import { CURRENCIES } from '../values/money.js';
 import { CONSUMPTION_UNITS, DISTANCE_UNITS, FUEL_UNITS } from '../values/units.js';
 
 export const JOB_SITE_LABELS = { pickup: 'Pickup', drop: 'Drop' };
+export const DEADHEAD_LABELS = { UK_EU: 'Empty', US: 'Deadhead' };
 export const CLAIM_STATUS_LABELS = {
   draft: 'Draft',
   sent: 'Sent',
@@ -36,7 +37,7 @@ const requireWhen = (is, message) => ({ is, then: (schema) => schema.required(me
 /** The amounts of a cost sheet are in the currency of its job. */
 const costSheetSchema = object({
   loadedDist: defineDistance('Loaded distance').required(),
-  deadheadDist: defineDistance('Deadhead'),
+  deadheadDist: defineDistance('Empty distance'),
   distanceUnit: defineChoice('Distance unit', DISTANCE_UNITS).required(),
   consumption: defineNumber('Consumption', { max: 200 }).positive().required(),
   consumptionUnit: defineChoice('Consumption unit', CONSUMPTION_UNITS).required(),

@@ -177,3 +177,44 @@ test('the 48-hour average, which older weeks have used up, holds the trip back',
   const plan = planTrip(dutyLog, { ...EMPTY_TRIP, loadedMinutes: 4 * HOUR }, now);
   assert.equal(plan.arrivalAt, '2027-08-02T01:20:00.000Z');
 });
+
+test('arriving 15 minutes early shortens the next EU break to 30', () => {
+  const trip = { deadheadMinutes: HOUR, pickupHours: 1.25, loadedMinutes: 5 * HOUR };
+  assert.equal(
+    formatPlan('eu_561', THREE_WEEKS_OFF, trip),
+    'deadhead 1:00, wait 0:15, loaded 3:30, break 0:30, loaded 1:30',
+  );
+});
+
+test('a working time break is 15 minutes where the shift owes no more', () => {
+  assert.equal(
+    formatPlan('eu_561', 'other 1, rest 0:30, other 5', { loadedMinutes: 2 * HOUR }),
+    'loaded 1:00, workBreak 0:15, loaded 1:00',
+  );
+});
+
+test('a 10th hour of driving is left out where it would only add a break', () => {
+  assert.equal(
+    formatPlan('eu_561', `${THREE_WEEKS_OFF}, rest 4`, { loadedMinutes: 12 * HOUR }),
+    'loaded 4:30, break 0:45, loaded 4:30, reducedDailyRest 9:00, loaded 3:00',
+  );
+});
+
+test('8 h in the sleeper berth pause the window for the trip', () => {
+  assert.equal(
+    formatPlan('us_70_8', 'drive 5, rest:sleeper 8', { loadedMinutes: 5 * HOUR }),
+    'loaded 5:00',
+  );
+});
+
+test('a sleeper pair is completed on the way, when the hours run out', () => {
+  assert.equal(
+    formatPlan('us_70_8', 'drive 7, rest:sleeper 8, drive 1', { loadedMinutes: 9 * HOUR }),
+    'loaded 3:00, sleeperPair 2:00, loaded 6:00',
+  );
+});
+
+test('a GB deadhead is driven early, so that the rest falls before the pickup', () => {
+  const trip = { deadheadMinutes: 3 * HOUR, pickupHours: 30, loadedMinutes: 12 * HOUR };
+  assert.match(formatPlan('gb_domestic', THREE_WEEKS_OFF, trip), /wait 14:00, loaded 12:00$/);
+});

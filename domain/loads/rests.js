@@ -1,16 +1,17 @@
 // Reads from the hours check how long work may go on, and which rest lets it continue.
 // A rest is `{ restKind, label, end }`, with `requiredMinutes` if a rule sets its length.
 import { maxBy, minBy, sumBy } from 'es-toolkit';
+import { COMPENSATION_RULE } from '../hours/eu/compensation.js';
 import { COUNTED_STATUSES } from '../hours/spans.js';
 import { QUALIFIERS } from '../hours/vocabulary.js';
 import { MINUTE_MS } from '../values/time.js';
 import { appendStep, ceilToMinute } from './schedule.js';
 
 // A full break also settles the breaks that a shift owes in total, which a short break may not.
-// A sleeper pair gives back only part of a shift, so it is tried before departure instead.
-const UNPLANNED_REST_KINDS = ['workBreak', 'sleeperPair'];
+// A sleeper pair gives back only part of a shift, so both are taken only by a policy.
+export const PARTIAL_REST_KINDS = ['workBreak', 'sleeperPair'];
 
-const getRemainingTimes = (schedule) => schedule.getHours().remainingTimes;
+export const getRemainingTimes = (schedule) => schedule.getHours().remainingTimes;
 
 const toRest = ({ kind, label, minutes, completesAt, needsSleeper }) => ({
   restKind: kind,
@@ -23,7 +24,7 @@ const toRest = ({ kind, label, minutes, completesAt, needsSleeper }) => ({
 export const findRestOption = (schedule, kind) =>
   getRemainingTimes(schedule).restOptions.find((option) => option.kind === kind);
 
-export const appendRest = (schedule, { end, ...rest }) =>
+const appendRest = (schedule, { end, ...rest }) =>
   appendStep(schedule, { ...rest, kind: 'rest', status: 'rest' }, ceilToMinute(end));
 
 /** Completes `count` rests of `kind` in a row. Adds nothing if the rule set has no such rest. */
@@ -39,7 +40,7 @@ export function completeRest(schedule, kind, count = 1) {
 
 function listRestoringRests(schedule, { rule, label, renewsAt }) {
   const rests = getRemainingTimes(schedule)
-    .restOptions.filter(({ kind }) => !UNPLANNED_REST_KINDS.includes(kind))
+    .restOptions.filter(({ kind }) => !PARTIAL_REST_KINDS.includes(kind))
     .filter(({ restores }) => restores.includes(rule))
     .map(toRest);
   if (!renewsAt) return rests;
@@ -47,8 +48,8 @@ function listRestoringRests(schedule, { rule, label, renewsAt }) {
   return [...rests, { restKind: 'renewal', label: renewalLabel, end: Date.parse(renewsAt) }];
 }
 
-function getAllowedMinutes({ rule, counts, remainingMinutes, driveMinutes }, status) {
-  if (status === 'drive') return Math.min(remainingMinutes, driveMinutes);
+function getAllowedMinutes({ rule, counts, remainingMinutes, driveMinutes, paired }, status) {
+  if (status === 'drive') return paired?.driveMinutes ?? Math.min(remainingMinutes, driveMinutes);
   // The US limits forbid only driving.
   const isLimited = !rule.startsWith('us_') && COUNTED_STATUSES[counts].includes(status);
   return isLimited ? remainingMinutes : Infinity;
@@ -75,10 +76,12 @@ function listCompensationConstraints(schedule) {
 
 /** A constraint allows `minutes` more of `status`, and then needs one of `listRests()`. */
 const listConstraints = (schedule, status) => [
-  ...getRemainingTimes(schedule).limits.map((limit) => ({
-    minutes: getAllowedMinutes(limit, status),
-    listRests: () => listRestoringRests(schedule, limit),
-  })),
+  ...getRemainingTimes(schedule)
+    .limits.filter(({ rule }) => rule !== COMPENSATION_RULE)
+    .map((limit) => ({
+      minutes: getAllowedMinutes(limit, status),
+      listRests: () => listRestoringRests(schedule, limit),
+    })),
   ...listCompensationConstraints(schedule),
 ];
 

@@ -1,7 +1,13 @@
 // Adds work to a schedule, with the rests that it needs. A task is `{ kind, status, minutes }`.
-import { sumBy } from 'es-toolkit';
+import { minBy, sumBy } from 'es-toolkit';
 import { MINUTE_MS } from '../values/time.js';
-import { completeRest, findRestOption, getWorkableMinutes, restUntilWorkable } from './rests.js';
+import {
+  completeRest,
+  findRestOption,
+  getWorkableMinutes,
+  PARTIAL_REST_KINDS,
+  restUntilWorkable,
+} from './rests.js';
 import { appendStep, truncateSchedule } from './schedule.js';
 
 // Some rules have no countdown: the breaks that a shift owes in total, and the weekly rests that
@@ -13,11 +19,17 @@ const PREVENTIVE_RESTS = [
   { kind: 'weeklyRest', count: 2 },
 ];
 
+// A last period of work this short may not be worth the break before it.
+const SHORT_PERIOD_MINUTES = 60;
+
+// The next reset completes the sleeper pair that a provisional infringement waits for.
+const countFinalInfringements = (schedule) =>
+  schedule.getHours().infringements.filter(({ isProvisional }) => !isProvisional).length;
+
 function addsInfringement(schedule, nextSchedule) {
-  const { infringements, remainingTimes } = nextSchedule.getHours();
   return (
-    infringements.length > schedule.getHours().infringements.length ||
-    remainingTimes.allowances.breakOwedMinutes > 0
+    countFinalInfringements(nextSchedule) > countFinalInfringements(schedule) ||
+    nextSchedule.getHours().remainingTimes.allowances.breakOwedMinutes > 0
   );
 }
 
@@ -56,7 +68,7 @@ function isWeeklyRestNear(schedule, taskMinutes) {
 }
 
 /** Completes a weekly rest, reduced where the rules offer that. */
-export function completeWeeklyRest(schedule) {
+function completeWeeklyRest(schedule) {
   const mayReduce = Boolean(findRestOption(schedule, 'reducedWeeklyRest'));
   return completeRest(schedule, mayReduce ? 'reducedWeeklyRest' : 'weeklyRest');
 }
@@ -68,19 +80,49 @@ function advanceWeeklyRest(schedule, { status, minutes }) {
   return endsShift && isWeeklyRestNear(rested, minutes) ? completeWeeklyRest(rested) : rested;
 }
 
-/** Adds each of `tasks` in turn. */
-export function appendTasks(firstSchedule, tasks, { advancesWeeklyRest }) {
+/** Takes a working time break, or finishes a sleeper pair off duty, if that lets work go on. */
+function takeShortRest(schedule, { status }) {
+  if (getWorkableMinutes(schedule, status) > 0) return schedule;
+  const restedSchedules = PARTIAL_REST_KINDS.filter(
+    (kind) => !findRestOption(schedule, kind)?.needsSleeper,
+  ).map((kind) => completeRest(schedule, kind));
+  return restedSchedules.find((rested) => getWorkableMinutes(rested, status) > 0) ?? schedule;
+}
+
+/** Makes a daily rest of the break that is due, if little work would fit between the two. */
+function advanceDailyRest(schedule, { status, minutes }) {
+  const rested = restUntilWorkable(schedule, status);
+  const workableMinutes = getWorkableMinutes(rested, status);
+  if (rested === schedule || workableMinutes >= minutes || workableMinutes > SHORT_PERIOD_MINUTES) {
+    return rested;
+  }
+  const restedSchedules = ['reducedDailyRest', 'dailyRest']
+    .filter((kind) => findRestOption(rested, kind))
+    .map((kind) => completeRest(rested, kind));
+  return minBy(restedSchedules, ({ now }) => now);
+}
+
+/** Adds the rest that `policy` chooses before `work`, which has the minutes of all tasks left. */
+function applyPolicy(firstSchedule, work, policy) {
+  let schedule = firstSchedule;
+  if (policy.takesShortRests) schedule = takeShortRest(schedule, work);
+  if (policy.advancesDailyRest) schedule = advanceDailyRest(schedule, work);
+  return policy.advancesWeeklyRest ? advanceWeeklyRest(schedule, work) : schedule;
+}
+
+/** Adds each of `tasks` in turn. Yields after each period of work. */
+export function* appendTasks(firstSchedule, tasks, policy) {
   let schedule = firstSchedule;
   let totalMinutes = sumBy(tasks, ({ minutes }) => minutes);
   for (const task of tasks) {
     let { minutes } = task;
     while (minutes > 0) {
-      if (advancesWeeklyRest)
-        schedule = advanceWeeklyRest(schedule, { ...task, minutes: totalMinutes });
+      schedule = applyPolicy(schedule, { ...task, minutes: totalMinutes }, policy);
       const period = appendWorkPeriod(schedule, { ...task, minutes });
       schedule = period.schedule;
       minutes -= period.workedMinutes;
       totalMinutes -= period.workedMinutes;
+      yield;
     }
   }
   return schedule;

@@ -15,7 +15,7 @@ async function calculateSampleLoad(options) {
 
 test.each([
   ['Consumption', '0', 'Consumption must be more than 0.'],
-  ['Deadhead', '-5', 'Deadhead cannot be less than 0.'],
+  ['Deadhead', '-5', 'Empty distance cannot be less than 0.'],
   ['Rate', 'lots', '"lots" is not a number.'],
   ['Fuel price', '1,459', '"1,459" could mean 1459 or 1.459. Type the one you mean.'],
 ])('%s of "%s" shows a message and no profit', async (label, text, expectedMessage) => {

@@ -74,7 +74,7 @@ export async function runScenario({ backend, openPhone, usDriver, now }) {
   await captureUsLoad(usPhone, toDateTime(now, 'America/Chicago').plus({ days: 1 }).startOf('day'));
 
   const ukPhone = await openPhone({ now });
-  const ukInputs = { Loaded: '610', Deadhead: '30', Consumption: '9', 'Fuel price': '1.45' };
+  const ukInputs = { Loaded: '610', Empty: '30', Consumption: '9', 'Fuel price': '1.45' };
   await openEvaluation(ukPhone, await createUser(backend), ukInputs);
   await ukPhone.capture('load-new-driver', FULL_HEIGHT);
 }

@@ -1,6 +1,7 @@
 import {
   CONSUMPTION_UNIT_LABELS,
   CURRENCY_SYMBOLS,
+  DEADHEAD_LABELS,
   DISTANCE_UNIT_LABELS,
   FUEL_UNIT_LABELS,
 } from '@haulworthy/domain';
@@ -9,6 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { FieldRow, NumberField, UnitField } from '../../components/form/index.js';
 import { Dialog } from '../../components/modal/Dialog.js';
 import { Button, Card, ListRow } from '../../components/ui/index.js';
+import { useSettings } from '../../hooks/useSettings.js';
 import { PER_FUEL_LABELS, SHORT_CONSUMPTION_LABELS } from './unitLabels.js';
 
 function UnitsDialog({ isCurrencyFixed, onClose }) {
@@ -25,6 +27,7 @@ function UnitsDialog({ isCurrencyFixed, onClose }) {
 
 /** The inputs of a `useLoadForm` form. */
 export function LoadFields({ isCurrencyFixed }) {
+  const { region } = useSettings().settings;
   const [isChoosingUnits, setIsChoosingUnits] = useState(false);
   const [currency, distanceUnit, consumptionUnit, fuelUnit] = useWatch({
     name: ['currency', 'distanceUnit', 'consumptionUnit', 'fuelUnit'],
@@ -40,7 +43,12 @@ export function LoadFields({ isCurrencyFixed }) {
       <NumberField name="rate" label="Rate" unit={symbol} placeholder="Whole load" />
       <FieldRow>
         <NumberField name="loadedDist" label="Loaded" unit={distanceUnit} />
-        <NumberField name="deadheadDist" label="Deadhead" unit={distanceUnit} placeholder="0" />
+        <NumberField
+          name="deadheadDist"
+          label={DEADHEAD_LABELS[region]}
+          unit={distanceUnit}
+          placeholder="0"
+        />
       </FieldRow>
       <FieldRow>
         <NumberField

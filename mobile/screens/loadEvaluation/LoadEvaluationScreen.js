@@ -2,6 +2,7 @@ import { convertLoadToJobFields, loadSchema, OFFER_JOB_FIELDS } from '@haulworth
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { FormScreen } from '../../components/form/index.js';
+import { Spinner } from '../../components/ui/index.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { useLoadEvaluation } from '../../hooks/useLoadEvaluation.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
@@ -18,8 +19,9 @@ export function LoadEvaluationScreen({ navigation, route }) {
   const { createJob } = useJobs();
   const { currentTruck } = useVehicles();
   const { form, schema, offer, setOffer } = useOfferForm(route.params.load);
-  const { evaluation, plan, brokerQuery } = useLoadEvaluation(offer);
+  const { evaluation, plan, isPlanning, brokerQuery } = useLoadEvaluation(offer);
   const [editedSection, setEditedSection] = useState();
+  if (!evaluation) return <Spinner />;
 
   const saveJob = () =>
     createJob({
@@ -32,7 +34,7 @@ export function LoadEvaluationScreen({ navigation, route }) {
     });
 
   return (
-    <VerdictLayout evaluation={evaluation} currency={offer.currency}>
+    <VerdictLayout evaluation={evaluation} currency={offer.currency} isPlanning={isPlanning}>
       <FormScreen
         form={form}
         submitLabel="Make it a job"

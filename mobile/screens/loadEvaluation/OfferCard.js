@@ -1,4 +1,5 @@
 import {
+  DEADHEAD_LABELS,
   formatDuration,
   formatMoney,
   formatNumber,
@@ -30,7 +31,7 @@ function describeSections(offer, settings) {
     ],
     drop: [offer.drop, formatAppointment(offer.dropAt, offer.dropTimeZone)],
     driving: [
-      `${formatDistance(offer.deadheadDist)} deadhead · ${formatDistance(offer.loadedDist)} loaded`,
+      `${formatDistance(offer.deadheadDist)} ${DEADHEAD_LABELS[region].toLowerCase()} · ${formatDistance(offer.loadedDist)} loaded`,
       `${offer.averageSpeed} ${SPEED_UNIT_LABELS[offer.distanceUnit]} on average`,
     ],
     rate: [`${rate} · ${offer.targetMarginPct}% target margin`],

@@ -1,4 +1,4 @@
-import { CURRENCY_SYMBOLS, SPEED_UNIT_LABELS } from '@haulworthy/domain';
+import { CURRENCY_SYMBOLS, DEADHEAD_LABELS, SPEED_UNIT_LABELS } from '@haulworthy/domain';
 import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
@@ -9,6 +9,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
+import { useSettings } from '../../hooks/useSettings.js';
 import { ZonedTimeFields } from '../jobs/ZonedTimeFields.js';
 
 export const STATUS_UNTIL_FREE_LABELS = { drive: 'Driving', other: 'Working', rest: 'Resting' };
@@ -66,11 +67,17 @@ function DropFields() {
 }
 
 function DrivingFields() {
+  const { region } = useSettings().settings;
   const unit = useWatch({ name: 'distanceUnit' });
   return (
     <>
       <FieldRow>
-        <NumberField name="deadheadDist" label="Deadhead" unit={unit} placeholder="0" />
+        <NumberField
+          name="deadheadDist"
+          label={DEADHEAD_LABELS[region]}
+          unit={unit}
+          placeholder="0"
+        />
         <NumberField name="loadedDist" label="Loaded" unit={unit} />
       </FieldRow>
       <NumberField

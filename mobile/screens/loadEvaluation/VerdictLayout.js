@@ -31,7 +31,7 @@ function formatAdvice({ verdict, askRate, needsCheck, answers }, currency) {
 }
 
 /** Keeps the verdict in view above the screen in `children`, so that each edit shows its effect. */
-export function VerdictLayout({ evaluation, currency, children }) {
+export function VerdictLayout({ evaluation, currency, isPlanning, children }) {
   const { colors } = useTheme();
   const { title, icon } = VERDICTS[evaluation.verdict];
   const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
@@ -50,7 +50,7 @@ export function VerdictLayout({ evaluation, currency, children }) {
             {title}
           </AppText>
           <AppText variant={isTextLarge ? 'badge' : 'label'}>
-            {formatAdvice(evaluation, currency)}
+            {isPlanning ? 'Updating…' : formatAdvice(evaluation, currency)}
           </AppText>
         </Stack>
       </Row>
