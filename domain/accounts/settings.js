@@ -29,14 +29,16 @@ const REGION_DEFAULTS = {
   },
 };
 const EU_DEFAULTS = { currency: 'EUR', distanceUnit: 'km', consumptionUnit: 'l_per_100km' };
+// These zones keep UK time, and their drivers use pounds and miles.
+const UK_TIME_ZONE_PATTERN = /^Europe\/(London|Belfast|Guernsey|Isle_of_Man|Jersey)$/;
 const REGION_TIME_ZONE_PATTERNS = { UK_EU: /^Europe\//, US: /^(America\/|Pacific\/Honolulu)/ };
 
 /** `phoneTimeZone` becomes the home-base zone when it lies in `region`. */
 export function createDefaultSettings(region, phoneTimeZone = '') {
   const settings = { region, theme: 'system', ...REGION_DEFAULTS[region] };
   if (!REGION_TIME_ZONE_PATTERNS[region].test(phoneTimeZone)) return settings;
-  const isInEu = region === 'UK_EU' && phoneTimeZone !== 'Europe/London';
-  return { ...settings, ...(isInEu && EU_DEFAULTS), timeZone: phoneTimeZone };
+  if (UK_TIME_ZONE_PATTERN.test(phoneTimeZone)) return settings;
+  return { ...settings, ...(region === 'UK_EU' && EU_DEFAULTS), timeZone: phoneTimeZone };
 }
 
 export const settingsSchema = object({
