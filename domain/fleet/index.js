@@ -1,5 +1,6 @@
 export * from './auditCsv.js';
 export * from './driverSummary.js';
+export { listEmailAddresses } from './emailList.js';
 export * from './flags.js';
 export * from './jobProfit.js';
 export * from './money.js';

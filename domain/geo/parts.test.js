@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPlace, encodeTestPlaceFile, listNames, RUGBY } from '../../tests/support/places.js';
-import { findSuppliers, interpretPartsTerm } from './parts.js';
+import { findSuppliers } from './parts.js';
+import { interpretPartsTerm } from './partsTerms.js';
 import { PARTS_VOCABULARY } from './partsVocabulary.js';
 import { openPlaceFile } from './placeFile.js';
 

@@ -1,7 +1,6 @@
 import {
   defineChoice,
   defineId,
-  defineText,
   INVOICE_STATUS_LABELS,
   invoicePaymentSchema,
   invoiceSchema,
@@ -12,7 +11,7 @@ import { object } from 'yup';
 import { requireTier } from '../middleware/authentication.js';
 import { requireFleetOwner } from '../middleware/fleet.js';
 import { parseIdParameter, parseInput } from '../middleware/input.js';
-import { parsePageCursor } from '../middleware/paging.js';
+import { parseSearchQuery } from '../middleware/paging.js';
 import {
   listNumberedInvoices,
   listUnpaidTotals,
@@ -32,10 +31,7 @@ import { getInvoiceableJobPage, getInvoiceTemplate } from '../services/invoiceTe
 const SAVE_LIMIT = { name: 'invoiceSaves', maxCount: 600, windowSeconds: 60 * 60 };
 
 const draftSchema = invoiceSchema.shape({ id: defineId('id').required() });
-const searchSchema = object({ search: defineText('Search') });
-const filterSchema = searchSchema.shape({
-  status: defineChoice('Status', Object.keys(INVOICE_STATUS_LABELS)),
-});
+const filterSchema = object({ status: defineChoice('Status', Object.keys(INVOICE_STATUS_LABELS)) });
 const templateQuerySchema = object({
   jobId: defineId('jobId'),
   driverId: defineId('driverId').when('jobId', { is: Boolean, then: (field) => field.required() }),
@@ -48,8 +44,8 @@ export function createInvoicesRouter(dependencies) {
   const requireSubscribedOwner = [requireOwner, requireTier(dependencies, 'fleet')];
 
   router.get('/invoices', requireOwner, async (request, response) => {
-    const { status, search } = parseInput(filterSchema, request.query);
-    const cursor = parsePageCursor(request);
+    const { status } = parseInput(filterSchema, request.query);
+    const { search, cursor } = parseSearchQuery(request);
     const filter = { status, search, number: parseInvoiceNumber(search), cursor };
     response.json(await queryInvoicePage(pool, request.fleet.id, filter));
   });
@@ -63,8 +59,7 @@ export function createInvoicesRouter(dependencies) {
   });
 
   router.get('/invoices/jobs', requireOwner, async (request, response) => {
-    const filter = { ...parseInput(searchSchema, request.query), cursor: parsePageCursor(request) };
-    response.json(await getInvoiceableJobPage(pool, request.fleet.id, filter));
+    response.json(await getInvoiceableJobPage(pool, request.fleet.id, parseSearchQuery(request)));
   });
 
   router.get('/invoices/template', requireOwner, async ({ fleet, query }, response) => {

@@ -9,6 +9,7 @@ import {
   createDraftInvoice,
   createSentInvoice,
 } from '../../dev/seed/invoiceRecords.js';
+import { getBody } from '../../tests/support/fleet.js';
 import { setUpBackend } from '../../tests/support/serverBackend.js';
 
 const PAYMENT = { paidOn: '2026-01-05' };
@@ -16,7 +17,6 @@ const PAYMENT = { paidOn: '2026-01-05' };
 const backend = await setUpBackend();
 const owner = await createFleetOwner(backend);
 
-const getBody = async (user, path, params) => readBody(await user.http.get(path, { params }));
 const listNumbers = (invoices) => invoices.map(({ number }) => number);
 
 test('the server computes the totals, whatever the client sends', async () => {

@@ -1,10 +1,10 @@
-import { defineChoice, defineText, DISTANCE_UNITS, getActiveTier } from '@haulworthy/domain';
+import { defineChoice, DISTANCE_UNITS, getActiveTier } from '@haulworthy/domain';
 import { Router } from 'express';
 import { object } from 'yup';
 import { requireTier } from '../middleware/authentication.js';
 import { requireFleetOwner } from '../middleware/fleet.js';
 import { parseInput } from '../middleware/input.js';
-import { parsePageCursor } from '../middleware/paging.js';
+import { parseSearchQuery } from '../middleware/paging.js';
 import { listEntitlements } from '../repositories/entitlements.js';
 import {
   deleteContributor,
@@ -15,7 +15,6 @@ import { addCommunityRates, getLanePage, refreshContributions } from '../service
 
 const filterSchema = object({
   distanceUnit: defineChoice('Distance unit', DISTANCE_UNITS).default('mi'),
-  search: defineText('Search'),
 });
 
 export function createLaneRatesRouter(dependencies) {
@@ -25,7 +24,7 @@ export function createLaneRatesRouter(dependencies) {
   const requireFleetTier = requireTier(dependencies, 'fleet');
 
   router.get('/lane-rates', requireOwner, async (request, response) => {
-    const filter = { ...parseInput(filterSchema, request.query), cursor: parsePageCursor(request) };
+    const filter = { ...parseInput(filterSchema, request.query), ...parseSearchQuery(request) };
     const page = await getLanePage(pool, request.fleet.id, filter);
     // The fleet's history stays readable after expiry; the community figure is a live lookup.
     const entitlements = await listEntitlements(pool, request.userId);

@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
-import { runInTemporaryDirectory } from '../../../dev/backend/temporaryFiles.js';
+import { runWithFiles } from '../../../dev/backend/temporaryFiles.js';
 import { readPoiFile } from './files.js';
 
 const HEADER = 'source_id,category,name,latitude,longitude,country,attributes';
 const ROW = '7,truck_stop,Café 24,52.37,-1.265,GB,"{""hgv"":true}"';
 
 const readContent = (extension, content) =>
-  runInTemporaryDirectory(async (directory) => {
+  runWithFiles({ [`places.${extension}`]: content }, (directory) => {
     const path = join(directory, `places.${extension}`);
-    await writeFile(path, content);
     return Readable.from(readPoiFile({ path, source: 'test' })).toArray();
   });
 
