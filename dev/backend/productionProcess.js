@@ -1,9 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 
-/** Runs the production entry as a process of its own, on a free loopback port. */
+const { scripts } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+const [, ...NODE_ARGUMENTS] = scripts.start.split(' ');
+
+/** Runs the command of `npm start` as a process of its own, on a free loopback port. */
 export async function startProductionProcess(variables) {
-  const child = spawn(process.execPath, ['server/index.js'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     env: { HOST: '127.0.0.1', PORT: '0', RATE_LIMIT_MULTIPLIER: '1000', ...variables },
   });
   const exit = once(child, 'close');

@@ -159,3 +159,11 @@ test("another user's record id reads nothing and changes nothing", async () => {
   assert.deepEqual((await stranger.sync([olderChange, newerChange])).changes, []);
   assert.deepEqual((await owner.sync([])).changes, [change]);
 });
+
+test('requests beyond the concurrency limit are answered, also when they fail', async () => {
+  const { http } = await createUser(backend);
+  const responses = await Promise.all(
+    range(20).map(() => http.post('/sync', { cursor: 'invalid', changes: [] })),
+  );
+  assert.deepEqual(new Set(responses.map(({ status }) => status)), new Set([422]));
+});

@@ -2,8 +2,9 @@ import { hash, randomBytes, randomInt } from 'node:crypto';
 import { EMAIL_CODE_LENGTH } from '@haulworthy/domain';
 import argon2 from 'argon2';
 
-// OWASP's parameters for Argon2id: 19 MiB, two passes, one lane.
-const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+// One of OWASP's equally strong settings for Argon2id: 9 MiB, four passes, one lane. Each of Node's
+// four worker threads keeps this much memory after its first hash.
+const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 9216, timeCost: 4, parallelism: 1 };
 
 export const createToken = () => randomBytes(32).toString('base64url');
 
