@@ -39,6 +39,10 @@ export const vehiclesCollection = {
 
 export const isTruck = (vehicle) => vehicle.type !== 'trailer';
 
+/** A rigid cannot pull the semi-trailer of the tractor that it replaces. */
+export const dropsSemiTrailer = (previousTruck, nextVehicle) =>
+  previousTruck?.type === 'tractor' && nextVehicle?.type === 'rigid';
+
 /** Returns the field of the settings that holds the id of `vehicle` while it is current. */
 export const getCurrentVehicleField = (vehicle) =>
   isTruck(vehicle) ? 'currentTruckId' : 'currentTrailerId';

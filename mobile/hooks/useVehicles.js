@@ -1,5 +1,6 @@
 import {
   createFieldError,
+  dropsSemiTrailer,
   getCurrentVehicleField,
   getTravellingHeight,
   isTruck,
@@ -45,13 +46,15 @@ export function useVehicles() {
       (vehicle) => normalizeRegistration(vehicle.reg) === normalizeRegistration(reg),
     );
 
+  /** Returns the fields of the settings that make `vehicle` current. */
+  const getCurrentVehicleSettings = (vehicle) => ({
+    [getCurrentVehicleField(vehicle)]: vehicle.id,
+    ...(dropsSemiTrailer(currentTruck, vehicle) && { currentTrailerId: null }),
+  });
+
   function createCurrentVehicleEntry(vehicle) {
     const [latestSettings = settings] = records.list('settings');
-    const record = {
-      ...latestSettings,
-      id: SINGLETON_ID,
-      [getCurrentVehicleField(vehicle)]: vehicle.id,
-    };
+    const record = { ...latestSettings, id: SINGLETON_ID, ...getCurrentVehicleSettings(vehicle) };
     return { collectionName: 'settings', record };
   }
 

@@ -2,7 +2,7 @@ import { DISTANCE_UNIT_LABELS } from '@haulworthy/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
-import { NOW, TRACTOR } from '../support/inspectionFixtures.js';
+import { NOW, RIGID, TRACTOR } from '../support/inspectionFixtures.js';
 import { completeInspection, createDriver, pushInspection } from '../support/inspections.js';
 import { launchSignedIn } from '../support/phone.js';
 
@@ -79,6 +79,19 @@ test("a swap to a rigid leaves the tractor's trailer out of the check", async ()
   await press('Start walkaround');
   await screen.findByText('0 of 27 checked');
   expect(screen.getByText('RG70 XYZ')).toBeOnTheScreen();
+});
+
+test("using a rigid from its own screen hands back the tractor's trailer", async () => {
+  await driver.pushRecords('vehicles', [RIGID]);
+  await openHome();
+  await press('Vehicles');
+  await press(/RG70 XYZ/);
+  await press('Use now');
+  await screen.findByText('Hand back');
+  await goBack();
+  await goBack();
+  await screen.findByText(/^Rigid · /);
+  expect(screen.queryByText('T900')).not.toBeOnTheScreen();
 });
 
 test("a UK driver's first truck has an odometer in kilometres", async () => {

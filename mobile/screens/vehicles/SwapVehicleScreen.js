@@ -37,7 +37,7 @@ function VehicleSuggestions({ type, reg, onSelect }) {
 export function SwapVehicleScreen({ navigation }) {
   const confirm = useConfirm();
   const { settings, terms } = useSettings();
-  const { currentTruck, currentTrailer, findByRegistration, swapVehicle, handBack } = useVehicles();
+  const { currentTruck, currentTrailer, findByRegistration, swapVehicle } = useVehicles();
   const { defects } = useDefects();
   const form = useSchemaForm(formSchema, {
     type: currentTruck?.type === 'tractor' ? 'trailer' : (currentTruck?.type ?? 'tractor'),
@@ -47,14 +47,6 @@ export function SwapVehicleScreen({ navigation }) {
   });
   const [type, reg] = useWatch({ control: form.control, name: ['type', 'reg'] });
   const knownVehicle = findByRegistration(reg);
-
-  async function submitSwap(values) {
-    const vehicle = await swapVehicle(values);
-    // A rigid cannot pull the previous tractor's semi-trailer.
-    const hasSemiTrailer = currentTruck?.type === 'tractor' && currentTrailer;
-    if (vehicle.type === 'rigid' && hasSemiTrailer) await handBack(currentTrailer);
-    return vehicle;
-  }
 
   async function offerInspection(vehicle) {
     const { vehicles, ...texts } = isTruck(vehicle)
@@ -76,7 +68,7 @@ export function SwapVehicleScreen({ navigation }) {
   }
 
   return (
-    <FormScreen form={form} submitLabel="Swap" onSubmit={submitSwap} onDone={offerInspection}>
+    <FormScreen form={form} submitLabel="Swap" onSubmit={swapVehicle} onDone={offerInspection}>
       <Card>
         <ChoiceField
           name="type"

@@ -1,5 +1,6 @@
 import {
   changeDraftVehicles,
+  dropsSemiTrailer,
   formatCount,
   formatRegistrations,
   INSPECTION_KIND_LABELS,
@@ -29,13 +30,19 @@ function VehiclePickers({ selectedVehicles, onChange }) {
   const { vehicles, findVehicle } = useVehicles();
   const [trucks, trailers] = partition(union(vehicles, selectedVehicles), isTruck);
   const [[truck], [trailer]] = partition(selectedVehicles, isTruck);
+
+  function selectTruck(id) {
+    const nextTruck = findVehicle(id);
+    onChange(dropsSemiTrailer(truck, nextTruck) ? [nextTruck] : compact([nextTruck, trailer]));
+  }
+
   return (
     <>
       <SelectBox
         label="Truck"
         options={listVehicleOptions(trucks)}
         value={truck?.id ?? NO_VEHICLE}
-        onChange={(id) => onChange(compact([findVehicle(id), trailer]))}
+        onChange={selectTruck}
       />
       <SelectBox
         label="Trailer"
