@@ -70,8 +70,9 @@ function renderChecklist(items) {
   </table>`;
 }
 
-function listRepairFacts({ repair }, context) {
-  if (!repair) return [['Repair certified by', renderWarning('Not rectified yet')]];
+function listRepairFacts({ region, repair }, context) {
+  const { closedDefectTerm } = CHECKLISTS[region];
+  if (!repair) return [['Repair certified by', renderWarning(`Not ${closedDefectTerm} yet`)]];
   const declaration = REPAIR_DECLARATIONS[repair.outcome];
   return [
     [REPAIR_OUTCOME_LABELS[repair.outcome], renderLines(repair.description)],

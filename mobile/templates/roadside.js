@@ -36,10 +36,10 @@ const renderPart = (title, body) =>
 const renderList = (lines, emptyText) =>
   lines.length > 0 ? lines.map((line) => html`<div>${line}</div>`) : emptyText;
 
-function formatDefectCounts({ vehicles, defects }) {
+function formatDefectCounts({ vehicles, defects }, region) {
   if (vehicles.length === 0) return 'No vehicle chosen';
   const openCount = defects.filter(isDefectOpen).length;
-  return `${openCount} open, ${defects.length - openCount} rectified`;
+  return `${openCount} open, ${defects.length - openCount} ${CHECKLISTS[region].closedDefectTerm}`;
 }
 
 function renderSummary(records, { settings, now, findVehicle, attachedDocuments, missingCount }) {
@@ -65,7 +65,7 @@ function renderSummary(records, { settings, now, findVehicle, attachedDocuments,
       upperFirst(terms.inspection),
       renderList(records.reports.map(describeReport), 'None recorded today'),
     ],
-    ['Defects', formatDefectCounts(records)],
+    ['Defects', formatDefectCounts(records, settings.region)],
     ['Hours', `Today and the previous ${records.pastDayCount} days`],
     ['Documents', renderList(records.documents.map(describeDocument), 'None included')],
     ['Left out', missingCount > 0 && `${missingSubject} not on the phone`],

@@ -124,6 +124,11 @@ test('the UK PDF is A4 and holds what an examiner asks for', async () => {
   }
 });
 
+test('the US PDF calls an open defect not corrected', async () => {
+  const phone = await openReport({ region: 'US', defects: { us_tires: {} } });
+  expect((await sharePdf(phone)).text).toContain('Not corrected yet');
+});
+
 test('the US PDF is Letter and carries all three signatures', async () => {
   const phone = await openReport({ region: 'US', defects: { us_tires: {} } });
   await fillRepair();

@@ -5,6 +5,7 @@ import { buildJob } from '../../dev/seed/jobRecords.js';
 import { fill, findControl, goBack, press } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { NOW } from '../support/inspectionFixtures.js';
+import { createDriver } from '../support/inspections.js';
 import { launchSignedIn } from '../support/phone.js';
 import { createLegalDriver } from '../support/roadside.js';
 import { readZipEntries } from '../support/zip.js';
@@ -101,6 +102,14 @@ test('with signal, the PDF includes pictures that were not on the phone', async 
   await press('Roadside mode');
   const { document } = await shareWith(phone, 'Share PDF');
   expect(document.html).toContain('data:image/png;base64,iVBOR');
+});
+
+test('the US PDF counts corrected defects', async () => {
+  const driver = await createDriver(backend, { region: 'US' });
+  const phone = await launchSignedIn(backend, driver, { now: NOW });
+  await press('Roadside mode');
+  const { document } = await shareWith(phone, 'Share PDF');
+  expect(document.html).toContain('0 open, 0 corrected');
 });
 
 test('a logged entry is shown, and cannot be opened for editing', async () => {
