@@ -161,7 +161,7 @@ test('the log is shared as CSV', async () => {
   expect(content).toContain('Entry,Drive,2027-01-04 06:00,2027-01-04 08:00,Europe/London,120');
 });
 
-test('a signed US day is shared as a certified daily sheet', async () => {
+async function completeDailySheet() {
   const { phone } = await openHours('drive 2', 'US');
   await press(/Today’s log/);
   await press(/Sign this log/);
@@ -171,6 +171,20 @@ test('a signed US day is shared as a certified daily sheet', async () => {
   await fill('Main office address', '12 Elm St, Waco');
   await press('Continue to sign');
   await press('Draw signature');
+  return phone;
+}
+
+test('a daily sheet that cannot be saved leaves no signature file', async () => {
+  const { storage, fileSystem } = (await completeDailySheet()).adapters;
+  const expectedFileCount = fileSystem.files.size;
+  storage.isFull = true;
+  await press('Sign and save');
+  await screen.findByText(/Your phone may be full/);
+  expect(fileSystem.files.size).toBe(expectedFileCount);
+});
+
+test('a signed US day is shared as a certified daily sheet', async () => {
+  const phone = await completeDailySheet();
   await press('Sign and save');
   await screen.findByText('Signed');
   await goBack();
