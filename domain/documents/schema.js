@@ -33,5 +33,8 @@ export const documentSchema = object({
     ),
 });
 
+/** True for photographed pages and for an image file. */
+export const hasDocumentImages = ({ file }) => !file || file.mimeType.startsWith('image/');
+
 export const listDocumentFileIds = ({ pages, file }) =>
   [...pages, file].filter(Boolean).map(({ fileId }) => fileId);

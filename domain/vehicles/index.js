@@ -49,6 +49,10 @@ export const getCurrentVehicleField = (vehicle) =>
 
 export const formatRegistrations = (vehicles) => vehicles.map(({ reg }) => reg).join(' + ');
 
+/** Converts `vehicles` to the `options` of a choice control. */
+export const toVehicleOptions = (vehicles) =>
+  vehicles.map(({ id, reg }) => ({ value: id, label: reg }));
+
 /** Returns the form in which registrations are compared: "ab12-cde" equals "AB12 CDE". */
 export const normalizeRegistration = (reg) => reg.toUpperCase().replace(/[\s.#-]/g, '');
 

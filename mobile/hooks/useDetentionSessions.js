@@ -1,5 +1,6 @@
 import {
   createDetentionSession,
+  createFieldError,
   findRunningSession,
   getDetentionSiteFields,
   markDuplicateSessions,
@@ -77,8 +78,7 @@ export function useDetentionSessions() {
   // The position of a late tap is not where the driver left, so it is removed.
   function correctStop(session, { departAt, correctionReason }) {
     if (Date.parse(departAt) > Date.parse(clock.getNow())) {
-      const message = 'That time is in the future.';
-      throw new UserError(message, { fieldErrors: { departAt: message } });
+      throw createFieldError('departAt', 'That time is in the future.');
     }
     const fields = { departAt, correctionReason, departLat: null, departLng: null };
     return updateSession(session, () => fields);

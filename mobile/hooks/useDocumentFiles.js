@@ -4,12 +4,12 @@ import {
   listDocumentFileIds,
   UserError,
 } from '@haulworthy/domain';
-import { getFileExtension } from '../archives/fileNames.js';
+import { getFileExtension, toFileName } from '../archives/fileNames.js';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { renderVaultDocument } from '../templates/vaultDocument.js';
 import { useSettings } from './useSettings.js';
-import { toFileName, useSharing } from './useSharing.js';
+import { useSharing } from './useSharing.js';
 import { useVehicles } from './useVehicles.js';
 
 const PAGE_FILE = { name: 'page.jpg', mimeType: 'image/jpeg' };

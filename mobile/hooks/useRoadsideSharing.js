@@ -1,13 +1,13 @@
 import { formatCount, formatRegistrations, getDocumentTitle } from '@haulworthy/domain';
 import { noop, uniq, withTimeout } from 'es-toolkit';
-import { getFileExtension } from '../archives/fileNames.js';
+import { getFileExtension, toFileName } from '../archives/fileNames.js';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { listRoadsideImageIds, renderRoadsideDocument } from '../templates/roadside.js';
 import { showToast } from './toast.js';
 import { useDriverName } from './useInspections.js';
 import { useSettings } from './useSettings.js';
-import { toFileName, useSharing } from './useSharing.js';
+import { useSharing } from './useSharing.js';
 import { useVehicles } from './useVehicles.js';
 
 // An officer is waiting, and a weak signal can hold a request open for minutes.
@@ -17,8 +17,8 @@ const DOWNLOAD_TIMEOUT_MS = 3000;
 async function listAvailableFileIds(files, fileIds) {
   const downloadAll = () => Promise.allSettled(fileIds.map((fileId) => files.fetchFile(fileId)));
   await withTimeout(downloadAll, DOWNLOAD_TIMEOUT_MS).catch(noop);
-  const presences = await Promise.all(fileIds.map(files.isOnPhone));
-  return fileIds.filter((_fileId, index) => presences[index]);
+  const isOnPhoneByIndex = await Promise.all(fileIds.map(files.isOnPhone));
+  return fileIds.filter((_fileId, index) => isOnPhoneByIndex[index]);
 }
 
 export function useRoadsideSharing() {

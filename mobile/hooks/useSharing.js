@@ -1,18 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { toFileName } from '../archives/fileNames.js';
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { writeZipFiles } from '../archives/zipFiles.js';
-
-const MAX_BASE_NAME_LENGTH = 80;
-
-/** Builds a file name from `name`, which can hold users' text. */
-export function toFileName(name, extension) {
-  const baseName = name
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_BASE_NAME_LENGTH);
-  return `${baseName.replaceAll(' ', '-') || 'Haulworthy'}.${extension}`;
-}
 
 /** Opens the system share sheet. `name` is a file name without its extension. */
 export function useSharing() {

@@ -1,6 +1,6 @@
 import { DISTANCE_UNIT_LABELS } from '@haulworthy/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, goBack, press } from '../support/actions.js';
+import { fill, goBack, press, selectOption } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
 import { NOW, RIGID, TRACTOR } from '../support/inspectionFixtures.js';
 import { completeInspection, createDriver, pushInspection } from '../support/inspections.js';
@@ -92,6 +92,18 @@ test("using a rigid from its own screen hands back the tractor's trailer", async
   await goBack();
   await screen.findByText(/^Rigid · /);
   expect(screen.queryByText('T900')).not.toBeOnTheScreen();
+});
+
+test("picking a rigid in a draft takes the tractor's trailer out of it", async () => {
+  await driver.pushRecords('vehicles', [RIGID]);
+  await openHome();
+  await press('Start walkaround');
+  await press('Change');
+  await selectOption('Truck', 'RG70 XYZ');
+  await screen.findByText('Swapped to RG70 XYZ');
+  expect(screen.getByRole('combobox', { name: 'Trailer' })).toHaveAccessibilityValue({
+    text: 'None',
+  });
 });
 
 test("a UK driver's first truck has an odometer in kilometres", async () => {

@@ -81,14 +81,14 @@ export function ClusterMap({
     const [lng, lat] = geometry.coordinates;
     const { cluster_id: clusterId, point_count: count, hazardCount } = properties;
     const hasHazard = hazardCount > 0;
-    const hazardLook = hasHazard && { tone: 'danger', icon: TONE_ICONS.danger };
+    const hazardProps = hasHazard && { tone: 'danger', icon: TONE_ICONS.danger };
     return {
       id: `cluster ${lat} ${lng}`,
       lat,
       lng,
       label: hasHazard ? `Group of ${count}, with a warning` : `Group of ${count}`,
       zIndex: hasHazard ? 2 : 1,
-      view: <MapPin text={`×${count}`} {...hazardLook} />,
+      view: <MapPin text={`×${count}`} {...hazardProps} />,
       onPress: () => openCluster(clusterId, { lat, lng }),
     };
   }

@@ -1,5 +1,6 @@
 export * from './AppText.js';
 export * from './Badge.js';
+export * from './BadgeList.js';
 export * from './Banner.js';
 export * from './Button.js';
 export * from './Card.js';
@@ -12,8 +13,10 @@ export * from './IconButton.js';
 export * from './layout.js';
 export * from './ListRow.js';
 export * from './ListScreen.js';
+export * from './MissingRecordScreen.js';
 export * from './NumberBadge.js';
 export * from './ProgressBar.js';
+export * from './QueryScreen.js';
 export * from './QueryState.js';
 export * from './Screen.js';
 export * from './SyncBadge.js';

@@ -1,6 +1,6 @@
 import { convertLoadToJobFields } from '@haulworthy/domain';
 import { FormScreen } from '../../components/form/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../components/ui/index.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
 import { LoadFields } from './LoadFields.js';
 import { LoadResults } from './LoadResults.js';

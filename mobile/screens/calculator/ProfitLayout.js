@@ -5,7 +5,7 @@ import { SPACING, useTheme } from '../../styles/theme.js';
 import { Figure, getProfitColor, ProfitFigure } from '../jobs/figures.js';
 import { CostBar } from './CostBar.js';
 
-function Answer({ load, result }) {
+function ProfitSummary({ load, result }) {
   if (!result) return <Figure label="Profit shows as you type" value="–" color="muted" />;
   const { profit, marginPct, breakEvenRate } = result;
   if (!profit) {
@@ -34,7 +34,7 @@ export function ProfitLayout({ load, children }) {
         gap="xs"
         style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
-        <Answer load={load} result={result} />
+        <ProfitSummary load={load} result={result} />
         <CostBar load={load} result={result} />
       </Stack>
       {children}

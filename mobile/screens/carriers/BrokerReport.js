@@ -14,7 +14,7 @@ import { ContactCard } from './ContactCard.js';
 import { FactList } from './FactList.js';
 import { FirmSummary } from './FirmSummary.js';
 import { FmcsaLink } from './FmcsaLink.js';
-import { OfferCard, OfferDialog } from './OfferCheck.js';
+import { BrokerOfferCard, BrokerOfferDialog } from './OfferCheck.js';
 import { PayScoreCard } from './PayScoreCard.js';
 
 const SOUND_MESSAGE =
@@ -63,7 +63,7 @@ export function BrokerReport({ broker, query }) {
         summary={{ tone, title, message }}
         numbers={snapshot ? [`MC ${mc}`, `USDOT ${snapshot.dotNumber}`] : [`MC ${mc}`]}
       />
-      {offer && <OfferCard offer={offer} snapshot={snapshot} />}
+      {offer && <BrokerOfferCard offer={offer} snapshot={snapshot} />}
       {signals.map((signal) => (
         <SignalCard key={signal.fact} signal={signal} />
       ))}
@@ -76,7 +76,7 @@ export function BrokerReport({ broker, query }) {
       {snapshot && <ContactCard registration={snapshot.registration} />}
       <FmcsaLink kind="mc" digits={mc} />
       {isEditingOffer && (
-        <OfferDialog
+        <BrokerOfferDialog
           offer={offer}
           onSubmit={showComparison}
           onClose={() => setIsEditingOffer(false)}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { QueryScreen } from '../../components/ui/index.js';
 import { useCarrierWatch } from '../../hooks/useCarrierWatch.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { CarrierNumberForm } from './CarrierNumberForm.js';

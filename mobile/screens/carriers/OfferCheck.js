@@ -9,7 +9,7 @@ const RESULTS = {
   unregistered: { tone: 'muted', value: 'FMCSA has none to compare' },
 };
 
-export function OfferDialog({ offer, onSubmit, onClose }) {
+export function BrokerOfferDialog({ offer, onSubmit, onClose }) {
   const form = useSchemaForm(brokerOfferSchema, offer ?? { phone: '', email: '', dotNumber: '' });
 
   function submitOffer(values) {
@@ -32,7 +32,7 @@ export function OfferDialog({ offer, onSubmit, onClose }) {
   );
 }
 
-export function OfferCard({ offer, snapshot }) {
+export function BrokerOfferCard({ offer, snapshot }) {
   const facts = compareBrokerOffer(offer, snapshot).map(({ field, label, offered, result }) => ({
     key: field,
     label: `${label}: ${offered}`,

@@ -1,6 +1,12 @@
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
-import { Banner, Button, Card, Screen, UpgradeBanner } from '../../components/ui/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import {
+  Banner,
+  Button,
+  Card,
+  MissingRecordScreen,
+  Screen,
+  UpgradeBanner,
+} from '../../components/ui/index.js';
 import { useDetentionSession } from '../../hooks/useDetentionSessions.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { ClaimCard } from './ClaimCard.js';

@@ -7,8 +7,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
-import { Card } from '../../components/ui/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import { Card, MissingRecordScreen } from '../../components/ui/index.js';
 import { useDetentionSession, useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { ZonedTimeFields } from '../jobs/ZonedTimeFields.js';
 

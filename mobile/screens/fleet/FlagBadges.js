@@ -1,5 +1,5 @@
 import { listFleetFlags } from '@haulworthy/domain';
-import { Badge, Row } from '../../components/ui/index.js';
+import { BadgeList } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 /** A row without flags gets `clearLabel`, unless the `query` that loaded it has since failed. */
@@ -8,11 +8,5 @@ export function FlagBadges({ row, query, clearLabel = 'Compliant' }) {
   const clearBadge = query.isError
     ? { label: 'Not confirmed' }
     : { tone: 'success', label: clearLabel };
-  return (
-    <Row wrap gap="xs">
-      {(flags.length > 0 ? flags : [clearBadge]).map((badge) => (
-        <Badge key={badge.label} {...badge} />
-      ))}
-    </Row>
-  );
+  return <BadgeList badges={flags.length > 0 ? flags : [clearBadge]} gap="xs" />;
 }

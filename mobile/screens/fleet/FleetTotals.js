@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { AppText, Badge, Banner, Card, Row, Stack } from '../../components/ui/index.js';
+import { AppText, BadgeList, Banner, Card, Stack } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 function listTotalBadges(totals) {
@@ -9,7 +9,9 @@ function listTotalBadges(totals) {
     { tone: 'danger', count: urgentCount, text: 'urgent' },
     { tone: 'warning', count: driverCount - urgentCount - compliantCount, text: 'to check' },
     { tone: 'success', count: compliantCount, text: 'compliant' },
-  ].filter(({ count }) => count > 0);
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ tone, count, text }) => ({ tone, label: `${formatNumber(count)} ${text}` }));
 }
 
 function DefectsBanner({ totals: { offRoadCount, openDefectCount } }) {
@@ -43,11 +45,7 @@ export function FleetTotals({ totals }) {
         <Card>
           <Stack gap="sm">
             <AppText variant="title">{formatCount(totals.driverCount, 'driver')}</AppText>
-            <Row wrap gap="xs">
-              {listTotalBadges(totals).map(({ tone, count, text }) => (
-                <Badge key={tone} tone={tone} label={`${formatNumber(count)} ${text}`} />
-              ))}
-            </Row>
+            <BadgeList badges={listTotalBadges(totals)} gap="xs" />
             <AppText variant="caption" color="muted">
               {`${details.join(' · ')}\n${infringementsText} in 28 days`}
             </AppText>

@@ -10,8 +10,7 @@ import { useState } from 'react';
 import { array, object } from 'yup';
 import { FormScreen, TextField, useSchemaForm } from '../../components/form/index.js';
 import { SignatureForm } from '../../components/form/SignatureForm.js';
-import { Banner, Card } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { Banner, Card, QueryScreen } from '../../components/ui/index.js';
 import { useDailySheets } from '../../hooks/useDailySheets.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -32,15 +31,15 @@ function useSheetForm(day, unlocatedEntries) {
   const { currentTruck, currentTrailer } = useVehicles();
   const { latestSheet } = useDailySheets();
   const { sheet = {} } = day;
-  const known = day.sheet ?? latestSheet ?? {};
+  const previousSheet = day.sheet ?? latestSheet ?? {};
   return useSchemaForm(formSchema, {
     date: day.date,
-    driverName: known.driverName ?? settings.name ?? '',
+    driverName: previousSheet.driverName ?? settings.name ?? '',
     miles: sheet.miles ?? (day.totals.driveMinutes > 0 ? '' : 0),
     vehicleNumbers:
       sheet.vehicleNumbers ?? [currentTruck?.reg, currentTrailer?.reg].filter(Boolean).join(', '),
-    carrier: known.carrier ?? settings.company ?? '',
-    officeAddress: known.officeAddress ?? '',
+    carrier: previousSheet.carrier ?? settings.company ?? '',
+    officeAddress: previousSheet.officeAddress ?? '',
     coDriver: sheet.coDriver ?? '',
     shipment: sheet.shipment ?? '',
     locations: unlocatedEntries.map(({ id }) => ({ entryId: id, location: '' })),

@@ -1,13 +1,12 @@
 import { formatDateTime, formatDay, formatDuration } from '@haulworthy/domain';
+import { CorrectionsCard } from '../../components/hours/CorrectionsCard.js';
 import { DayGraph } from '../../components/hours/DayGraph.js';
-import { AppText, Banner, Button, Card, Screen } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { DutyTotals } from '../../components/hours/DutyTotals.js';
+import { AppText, Banner, Button, Card, QueryScreen, Screen } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { CorrectionsCard } from './CorrectionsCard.js';
 import { EntryRow } from './EntryRow.js';
 import { InfringementsCard } from './InfringementsCard.js';
-import { Totals } from './Totals.js';
 
 function CertificationBanner({ day: { sheet, isCertified }, format, onPress }) {
   if (isCertified) {
@@ -46,7 +45,7 @@ export function DayScreen({ navigation, route }) {
     <Screen footer={<Button label="Add entry" icon="add" onPress={addEntry} />}>
       <Card title={formatDay(date, format)}>
         <DayGraph day={day} />
-        <Totals totals={day.totals} ruleSet={day.ruleSet} period="this day" />
+        <DutyTotals totals={day.totals} ruleSet={day.ruleSet} period="this day" />
       </Card>
       {day.unloggedMinutes >= 1 && (
         <Banner tone="warning" title={`${formatDuration(day.unloggedMinutes)} not logged`} />

@@ -1,9 +1,10 @@
-import { formatCount, formatDate, formatDay, formatDuration, toDateTime } from '@haulworthy/domain';
+import { formatCount, formatDate, formatDuration, toDateTime } from '@haulworthy/domain';
 import { useState } from 'react';
-import { DayGraph } from '../../components/hours/DayGraph.js';
+import { DayGraphCard } from '../../components/hours/DayGraphCard.js';
+import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import {
   AppText,
-  Badge,
+  BadgeList,
   Button,
   Card,
   IconButton,
@@ -15,10 +16,8 @@ import {
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useHours } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { Totals } from './Totals.js';
 
 function DayCard({ day, onPress }) {
-  const { settings } = useSettings();
   const { entries, infringements, corrections, unloggedMinutes, isUs } = day;
   const badges = [
     infringements.length > 0 && {
@@ -31,22 +30,11 @@ function DayCard({ day, onPress }) {
     },
     isUs && entries.length > 0 && !day.isCertified && { tone: 'warning', label: 'Not signed' },
     corrections.length > 0 && { icon: 'create-outline', label: 'Corrected' },
-  ].filter(Boolean);
+  ];
   return (
-    <Card title={formatDay(day.date, settings)} onPress={onPress}>
-      {entries.length > 0 ? (
-        <DayGraph day={day} />
-      ) : (
-        <AppText color="muted">Nothing logged</AppText>
-      )}
-      {badges.length > 0 && (
-        <Row wrap>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      )}
-    </Card>
+    <DayGraphCard day={day} onPress={onPress}>
+      <BadgeList badges={badges} />
+    </DayGraphCard>
   );
 }
 
@@ -80,7 +68,7 @@ export function HistoryScreen({ navigation }) {
           />
         </Row>
         {days.length > 0 && (
-          <Totals totals={totals} ruleSet={days.at(-1).ruleSet} period="in the week" />
+          <DutyTotals totals={totals} ruleSet={days.at(-1).ruleSet} period="in the week" />
         )}
       </Card>
       <QueryState query={query} />

@@ -54,19 +54,25 @@ export function LogProblems() {
   const navigation = useNavigation();
   const { settings } = useSettings();
   const { gaps, conflicts, infringements, now } = useHours();
-  const recent = infringements.filter(({ at }) => Date.parse(now) - Date.parse(at) < DAY_MS);
-  const mostSevere =
-    recent.findLast((item) => getInfringementTone(item) === 'danger') ?? recent.at(-1);
+  const recentInfringements = infringements.filter(
+    ({ at }) => Date.parse(now) - Date.parse(at) < DAY_MS,
+  );
+  const worstInfringement =
+    recentInfringements.findLast((item) => getInfringementTone(item) === 'danger') ??
+    recentInfringements.at(-1);
   const conflict = conflicts.at(-1);
   return (
     <>
-      {mostSevere && (
+      {worstInfringement && (
         <Banner
-          tone={getInfringementTone(mostSevere)}
-          title={formatInfringementHeading(mostSevere)}
-          message={formatInfringementGrade(mostSevere)}
+          tone={getInfringementTone(worstInfringement)}
+          title={formatInfringementHeading(worstInfringement)}
+          message={formatInfringementGrade(worstInfringement)}
           onPress={() =>
-            navigation.navigate('Infringement', { id: mostSevere.id, date: mostSevere.date })
+            navigation.navigate('Infringement', {
+              id: worstInfringement.id,
+              date: worstInfringement.date,
+            })
           }
         />
       )}

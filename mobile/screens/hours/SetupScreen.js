@@ -23,21 +23,21 @@ import { useHoursRules } from '../../hooks/useHoursRules.js';
 
 const COUNT_OPTIONS = [0, 1, 2, 3].map((value) => ({ value, label: String(value) }));
 
-const formatTyped = (minutes) => (minutes ? formatClockDuration(minutes) : '');
+const formatHoursInput = (minutes) => (minutes ? formatClockDuration(minutes) : '');
 
 function createDefaultValues(ruleSet, dates, balance = { days: [] }) {
   return {
     ruleSet,
     dailyRestEnd: balance.dailyRestEnd ?? null,
     weeklyRestEnd: balance.weeklyRestEnd ?? null,
-    weeklyRestMinutes: formatTyped(balance.weeklyRestMinutes),
+    weeklyRestMinutes: formatHoursInput(balance.weeklyRestMinutes),
     reducedRestCount: balance.reducedRestCount ?? 0,
     days: dates.map((date) => {
       const day = balance.days.find((candidate) => candidate.date === date);
       return {
         date,
-        driveMinutes: formatTyped(day?.driveMinutes),
-        otherMinutes: formatTyped(day?.otherMinutes),
+        driveMinutes: formatHoursInput(day?.driveMinutes),
+        otherMinutes: formatHoursInput(day?.otherMinutes),
       };
     }),
   };

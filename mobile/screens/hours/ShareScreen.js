@@ -1,13 +1,13 @@
 import { DAY_MS, formatCount, formatHoursCsv, toDateTime } from '@haulworthy/domain';
 import { useState } from 'react';
 import { DateBox } from '../../components/form/index.js';
+import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import { Banner, Button, Card, Chips, QueryState, Screen } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useHours } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSharing } from '../../hooks/useSharing.js';
 import { listHoursImageIds, renderHoursLog } from '../../templates/hoursLog.js';
-import { Totals } from './Totals.js';
 
 const PAST_DAY_COUNTS = [7, 28, 56];
 const MAX_DAY_COUNT = 731;
@@ -76,7 +76,9 @@ export function ShareScreen({ route }) {
         />
         <DateBox label="First day" value={from} onChange={setFrom} error={error} />
         <DateBox label="Last day" value={to} onChange={setTo} />
-        {isReady && <Totals totals={totals} ruleSet={days.at(-1).ruleSet} period="in these days" />}
+        {isReady && (
+          <DutyTotals totals={totals} ruleSet={days.at(-1).ruleSet} period="in these days" />
+        )}
       </Card>
       <QueryState query={query} />
       {unsignedCount > 0 && (

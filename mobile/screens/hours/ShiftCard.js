@@ -13,11 +13,12 @@ export function ShiftCard() {
   const { remainingTimes, rules } = useHours();
   const { entries } = useDutyEntries();
   const { declareForShift } = useDutyActions();
-  const { run: declare } = useAction((name, value) =>
+  const { run: declareException } = useAction((name, value) =>
     declareForShift(remainingTimes.shiftStart, name, value),
   );
   const shiftEntries = listShiftEntries(entries, remainingTimes.shiftStart);
-  const getDeclared = (name) => shiftEntries.map((entry) => entry.details?.[name]).find(Boolean);
+  const getDeclaredValue = (name) =>
+    shiftEntries.map((entry) => entry.details?.[name]).find(Boolean);
   const { family } = RULE_SETS[rules.ruleSet];
   if (family === 'gb' || shiftEntries.length === 0) return null;
   return (
@@ -26,23 +27,25 @@ export function ShiftCard() {
         <CheckRow
           label="Multi-manning"
           hint="A second driver is aboard from the end of the first hour."
-          isChecked={getDeclared('multiManning')}
-          onChange={(isChecked) => declare('multiManning', isChecked)}
+          isChecked={getDeclaredValue('multiManning')}
+          onChange={(isChecked) => declareException('multiManning', isChecked)}
         />
       ) : (
         <>
           <CheckRow
             label="Adverse conditions"
             hint="Weather or traffic that you could not have known of adds up to 2 h."
-            isChecked={getDeclared('adverse')}
-            onChange={(isChecked) => declare('adverse', isChecked)}
+            isChecked={getDeclaredValue('adverse')}
+            onChange={(isChecked) => declareException('adverse', isChecked)}
           />
           <SelectBox
             label="Short-haul exception"
             hint="Only if you end the shift where you began. The 16-hour day needs that on your last 5 shifts too."
             options={SHORT_HAUL_OPTIONS}
-            value={getDeclared('shortHaul') ?? 'none'}
-            onChange={(value) => declare('shortHaul', value === 'none' ? undefined : value)}
+            value={getDeclaredValue('shortHaul') ?? 'none'}
+            onChange={(value) =>
+              declareException('shortHaul', value === 'none' ? undefined : value)
+            }
           />
         </>
       )}

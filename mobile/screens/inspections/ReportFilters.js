@@ -1,4 +1,4 @@
-import { formatDate } from '@haulworthy/domain';
+import { formatDate, toVehicleOptions } from '@haulworthy/domain';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { DateBox, SelectBox } from '../../components/form/index.js';
@@ -38,10 +38,7 @@ export function ReportFilters({ filters, onChange }) {
         <Dialog title="Filter reports" onClose={() => setIsOpen(false)}>
           <SelectBox
             label="Vehicle"
-            options={[
-              ALL_VEHICLES_OPTION,
-              ...allVehicles.map(({ id, reg }) => ({ value: id, label: reg })),
-            ]}
+            options={[ALL_VEHICLES_OPTION, ...toVehicleOptions(allVehicles)]}
             value={vehicleId ?? ALL_VEHICLES_OPTION.value}
             onChange={(value) => setFilter('vehicleId', findVehicle(value)?.id)}
           />

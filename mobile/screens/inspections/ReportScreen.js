@@ -6,7 +6,7 @@ import {
   UserError,
 } from '@haulworthy/domain';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Button, EmptyState, QueryState, Screen } from '../../components/ui/index.js';
+import { Button, MissingRecordScreen, Screen } from '../../components/ui/index.js';
 import { showToast } from '../../hooks/toast.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { useInspection, useInspections } from '../../hooks/useInspections.js';
@@ -40,16 +40,7 @@ export function ReportScreen({ navigation, route }) {
   const membership = useMembership(inspection?.at);
   const allDefects = useDefects().defects;
 
-  if (!inspection) {
-    return (
-      <Screen>
-        <QueryState query={query} />
-        {query.isSuccess && (
-          <EmptyState icon="trash-outline" title="This report has been deleted" />
-        )}
-      </Screen>
-    );
-  }
+  if (!inspection) return <MissingRecordScreen subject="report" query={query} />;
 
   const defects = listReportDefects(inspection, allDefects);
 

@@ -1,8 +1,7 @@
 import { defineInstant } from '@haulworthy/domain';
 import { pick } from 'es-toolkit';
 import { DateTimeField, FormScreen, useSchemaForm } from '../../components/form/index.js';
-import { Card } from '../../components/ui/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import { Card, MissingRecordScreen } from '../../components/ui/index.js';
 import { useAdapters } from '../../context/adapters.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
 import { useSettings } from '../../hooks/useSettings.js';

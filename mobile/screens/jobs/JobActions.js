@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { PaymentDateDialog } from '../../components/form/PaymentDateDialog.js';
 import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { Button, Card, ListRow, Stack } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useJobs } from '../../hooks/useJobs.js';
 import { CancelJobDialog } from './CancelJobDialog.js';
-import { PaymentDialog } from './PaymentDialog.js';
 
 /** The next step of a planned, active or unpaid job. */
 export function MainJobAction({ job, inspection, onClosed }) {
-  const { startJob, closeJob } = useJobs();
+  const { startJob, closeJob, updateJob } = useJobs();
   const [isPaying, setIsPaying] = useState(false);
 
   async function closeActiveJob() {
@@ -34,7 +34,12 @@ export function MainJobAction({ job, inspection, onClosed }) {
   return (
     <>
       <Button label="Mark as paid" onPress={() => setIsPaying(true)} />
-      {isPaying && <PaymentDialog job={job} onClose={() => setIsPaying(false)} />}
+      {isPaying && (
+        <PaymentDateDialog
+          onSubmit={(payment) => updateJob(job, () => payment)}
+          onClose={() => setIsPaying(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { CURRENCY_SYMBOLS, isTruck } from '@haulworthy/domain';
+import { CURRENCY_SYMBOLS, isTruck, toVehicleOptions } from '@haulworthy/domain';
 import { useWatch } from 'react-hook-form';
 import { NumberField, SelectField, TextField, UnitField } from '../../components/form/index.js';
 import { Card } from '../../components/ui/index.js';
@@ -11,11 +11,9 @@ import { SiteFields } from './SiteFields.js';
 export function JobFields({ isCurrencyFixed }) {
   const isInUs = useSettings().settings.region === 'US';
   const [currency, vehicleId] = useWatch({ name: ['currency', 'vehicleId'] });
-  const truckOptions = useVehicles()
-    .allVehicles.filter(
-      (vehicle) => vehicle.id === vehicleId || (isTruck(vehicle) && !vehicle.retiredAt),
-    )
-    .map(({ id, reg }) => ({ value: id, label: reg }));
+  const trucks = useVehicles().allVehicles.filter(
+    (vehicle) => vehicle.id === vehicleId || (isTruck(vehicle) && !vehicle.retiredAt),
+  );
   return (
     <>
       <Card>
@@ -40,8 +38,8 @@ export function JobFields({ isCurrencyFixed }) {
         {isInUs && (
           <TextField name="brokerMc" label="Broker’s MC number" keyboardType="number-pad" />
         )}
-        {truckOptions.length > 0 && (
-          <SelectField name="vehicleId" label="Vehicle" options={truckOptions} />
+        {trucks.length > 0 && (
+          <SelectField name="vehicleId" label="Vehicle" options={toVehicleOptions(trucks)} />
         )}
       </Card>
       <PrivateJobField />

@@ -1,8 +1,7 @@
 import { AddPhotoButtons } from '../../components/media/AddPhotoButtons.js';
 import { PhotoGrid } from '../../components/media/PhotoGrid.js';
 import { useConfirm } from '../../components/modal/ConfirmProvider.js';
-import { Card, EmptyState, Screen } from '../../components/ui/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import { Card, EmptyState, MissingRecordScreen, Screen } from '../../components/ui/index.js';
 import { useJob, useJobs } from '../../hooks/useJobs.js';
 
 const PHOTO_FIELDS_BY_ROUTE = {

@@ -1,7 +1,6 @@
 import { isJobUnpaid } from '@haulworthy/domain';
 import { useRef } from 'react';
-import { Card, QueryState, Screen } from '../../components/ui/index.js';
-import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen.js';
+import { Card, MissingRecordScreen, QueryState, Screen } from '../../components/ui/index.js';
 import { useJob } from '../../hooks/useJobs.js';
 import { useJobTimeline } from '../../hooks/useJobTimeline.js';
 import { useSettings } from '../../hooks/useSettings.js';

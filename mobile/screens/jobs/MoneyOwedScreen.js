@@ -19,9 +19,9 @@ import {
   EmptyState,
   ListRow,
   ListScreen,
+  QueryScreen,
   Row,
 } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
 import { useJobs } from '../../hooks/useJobs.js';

@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, QueryState, ScreenFrame, Stack } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { Button, QueryScreen, QueryState, ScreenFrame, Stack } from '../../components/ui/index.js';
 import { useThread } from '../../hooks/useConversations.js';
 import { SPACING } from '../../styles/theme.js';
 import { ConversationFooter } from './ConversationFooter.js';

@@ -15,8 +15,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
-import { Banner, Card } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { Banner, Card, QueryScreen } from '../../components/ui/index.js';
 import { useListing, useListingActions } from '../../hooks/useListings.js';
 import { useSettings } from '../../hooks/useSettings.js';
 

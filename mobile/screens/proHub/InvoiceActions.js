@@ -1,11 +1,11 @@
 import { formatInvoiceNumber, listMissingInvoiceFields } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { PaymentDateDialog } from '../../components/form/PaymentDateDialog.js';
 import { ConfirmButton } from '../../components/modal/ConfirmButton.js';
 import { Button } from '../../components/ui/index.js';
 import { useInvoiceActions } from '../../hooks/useInvoices.js';
 import { useInvoiceSharing } from '../../hooks/useInvoiceSharing.js';
-import { PaymentDateDialog } from '../jobs/PaymentDialog.js';
 
 export function DraftButtons({ invoice }) {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { addJobToInvoiceDraft, createInvoiceDraft, invoiceSchema } from '@haulworthy/domain';
 import { useWatch } from 'react-hook-form';
 import { FormScreen, useSchemaForm } from '../../components/form/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
+import { QueryScreen } from '../../components/ui/index.js';
 import { useInvoice, useInvoiceActions, useInvoiceTemplate } from '../../hooks/useInvoices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';

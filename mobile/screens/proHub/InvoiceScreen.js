@@ -16,12 +16,12 @@ import {
   Card,
   DetailRow,
   ListRow,
+  QueryScreen,
   QueryState,
   Screen,
   Stack,
   UpgradeBanner,
 } from '../../components/ui/index.js';
-import { QueryScreen } from '../../components/ui/QueryScreen.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useInvoice } from '../../hooks/useInvoices.js';
 import { useInvoiceSharing } from '../../hooks/useInvoiceSharing.js';

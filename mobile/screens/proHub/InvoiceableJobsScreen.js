@@ -14,7 +14,7 @@ import { useInvoiceableJobs } from '../../hooks/useInvoices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { FleetGate } from '../fleet/FleetGate.js';
 
-function JobCard({ job, onPress }) {
+function InvoiceableJobCard({ job, onPress }) {
   const { settings } = useSettings();
   const pricedCharges = job.charges.filter(({ amount }) => amount);
   const claimCount = job.charges.filter(({ source }) => source.kind === 'claim').length;
@@ -51,7 +51,10 @@ function JobList() {
       items={items}
       keyExtractor={({ driverId, id }) => `${driverId}/${id}`}
       renderItem={(job) => (
-        <JobCard job={job} onPress={() => openForm({ driverId: job.driverId, jobId: job.id })} />
+        <InvoiceableJobCard
+          job={job}
+          onPress={() => openForm({ driverId: job.driverId, jobId: job.id })}
+        />
       )}
       header={<SearchBox placeholder="Customer, load or town" onSearch={setSearch} />}
       empty={

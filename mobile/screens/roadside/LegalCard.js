@@ -5,7 +5,8 @@ import { useLegalStatus } from '../../hooks/useLegalStatus.js';
 import { SPACING } from '../../styles/theme.js';
 import { describeLegalStatus, LegalAnswer } from './LegalAnswer.js';
 import { LegalCheckRow } from './LegalCheckRow.js';
-import { SetupSteps, useSetupSteps } from './SetupSteps.js';
+import { SetupSteps } from './SetupSteps.js';
+import { useSetupSteps } from './useSetupSteps.js';
 
 // Few enough to keep the duty status buttons on the first screen of a small phone.
 const MAX_ROW_COUNTS = { failing: 2, unconfirmed: 1, legal: 0 };

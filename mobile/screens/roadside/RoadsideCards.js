@@ -1,6 +1,5 @@
 import {
   describeReportResult,
-  findDocumentType,
   formatDateTime,
   formatDay,
   formatInspectionName,
@@ -14,9 +13,8 @@ import { AppText, Badge, Card, ListRow, Row, Stack } from '../../components/ui/i
 import { useHours } from '../../hooks/useHours.js';
 import { useDriverName } from '../../hooks/useInspections.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { useVehicles } from '../../hooks/useVehicles.js';
 import { DefectRow } from '../inspections/DefectRow.js';
-import { DocumentRow } from '../vault/DocumentRow.js';
+import { StoredDocumentRow } from '../vault/DocumentRow.js';
 
 function DriverCard({ records: { vehicles, reports, to }, isLocked }) {
   const { settings } = useSettings();
@@ -97,18 +95,14 @@ function LogCard({ records: { pastDayCount } }) {
 
 function DocumentsCard({ records: { documents, to } }) {
   const navigation = useNavigation();
-  const { settings } = useSettings();
-  const { findVehicle } = useVehicles();
+
   return (
     <Card title="Documents">
       {documents.map((document) => (
-        <DocumentRow
+        <StoredDocumentRow
           key={document.id}
-          type={findDocumentType(document.type)}
           document={document}
-          vehicle={findVehicle(document.vehicleId)}
           today={to}
-          settings={settings}
           onPress={() => navigation.navigate('RoadsideDocument', { documentId: document.id })}
         />
       ))}

@@ -9,7 +9,9 @@ import {
   LOG_CERTIFICATION,
 } from '@haulworthy/domain';
 import { compact } from 'es-toolkit';
+import { CorrectionsCard } from '../../components/hours/CorrectionsCard.js';
 import { DayGraph } from '../../components/hours/DayGraph.js';
+import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import { SignatureImage } from '../../components/media/SignatureImage.js';
 import {
   AppText,
@@ -22,9 +24,7 @@ import {
 } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { CorrectionsCard } from '../hours/CorrectionsCard.js';
 import { STATUS_ICONS } from '../hours/statusIcons.js';
-import { Totals } from '../hours/Totals.js';
 
 function SheetCard({ sheet, format }) {
   return (
@@ -51,7 +51,7 @@ function DayCards({ day }) {
     <>
       <Card title={formatDay(day.date, format)}>
         <DayGraph day={day} />
-        <Totals totals={day.totals} ruleSet={day.ruleSet} period="this day" />
+        <DutyTotals totals={day.totals} ruleSet={day.ruleSet} period="this day" />
         {day.unloggedMinutes >= 1 && (
           <DetailRow label="Not logged" value={formatDuration(day.unloggedMinutes)} />
         )}

@@ -1,16 +1,12 @@
-import { findDocumentType, listDocumentFileIds } from '@haulworthy/domain';
+import { hasDocumentImages, listDocumentFileIds } from '@haulworthy/domain';
 import { Platform, StyleSheet } from 'react-native';
 import { StoredImage } from '../../components/media/StoredImage.js';
 import { Card, Screen } from '../../components/ui/index.js';
 import { useRoadsideLock } from '../../hooks/useRoadsideLock.js';
 import { useRoadsideRecords } from '../../hooks/useRoadsideRecords.js';
-import { useSettings } from '../../hooks/useSettings.js';
-import { useVehicles } from '../../hooks/useVehicles.js';
 import { DocumentCopy } from '../vault/DocumentCopy.js';
-import { DocumentRow } from '../vault/DocumentRow.js';
+import { StoredDocumentRow } from '../vault/DocumentRow.js';
 import { RemovedRecord } from './RemovedRecord.js';
-
-const hasImages = ({ file }) => !file || file.mimeType.startsWith('image/');
 
 function DocumentPages({ document }) {
   return listDocumentFileIds(document).map((fileId, index) => (
@@ -25,8 +21,6 @@ function DocumentPages({ document }) {
 }
 
 export function RoadsideDocumentScreen({ route }) {
-  const { settings } = useSettings();
-  const { findVehicle } = useVehicles();
   const { isLocked } = useRoadsideLock();
   const { documents, to } = useRoadsideRecords();
   const document = documents.find(({ id }) => id === route.params.documentId);
@@ -39,17 +33,11 @@ export function RoadsideDocumentScreen({ route }) {
   }
 
   // On Android, DocumentCopy enlarges a page in the gallery app, next to the driver's own photos.
-  const avoidsGallery = isLocked && Platform.OS === 'android' && hasImages(document);
+  const avoidsGallery = isLocked && Platform.OS === 'android' && hasDocumentImages(document);
   return (
     <Screen>
       <Card>
-        <DocumentRow
-          type={findDocumentType(document.type)}
-          document={document}
-          vehicle={findVehicle(document.vehicleId)}
-          today={to}
-          settings={settings}
-        />
+        <StoredDocumentRow document={document} today={to} />
       </Card>
       {avoidsGallery ? <DocumentPages document={document} /> : <DocumentCopy document={document} />}
     </Screen>

@@ -1,10 +1,10 @@
-import { formatDate, formatDay, HOURS_DISCLAIMER } from '@haulworthy/domain';
-import { DayGraph } from '../../components/hours/DayGraph.js';
+import { formatDate, HOURS_DISCLAIMER } from '@haulworthy/domain';
+import { DayGraphCard } from '../../components/hours/DayGraphCard.js';
+import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import { AppText, Card, ListScreen, QueryState } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useRoadsideRecords } from '../../hooks/useRoadsideRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { Totals } from '../hours/Totals.js';
 
 export function RoadsideHoursScreen({ navigation }) {
   const { settings } = useSettings();
@@ -13,23 +13,17 @@ export function RoadsideHoursScreen({ navigation }) {
 
   const header = totals && (
     <Card title={`${formatDate(from, settings)} to ${formatDate(to, settings)}`}>
-      <Totals totals={totals} ruleSet={days.at(-1).ruleSet} period="in these days" />
+      <DutyTotals totals={totals} ruleSet={days.at(-1).ruleSet} period="in these days" />
       <AppText variant="caption" color="muted">
         {HOURS_DISCLAIMER}
       </AppText>
     </Card>
   );
   const renderDay = (day) => (
-    <Card
-      title={formatDay(day.date, settings)}
+    <DayGraphCard
+      day={day}
       onPress={() => navigation.navigate('RoadsideDay', { date: day.date })}
-    >
-      {day.entries.length > 0 ? (
-        <DayGraph day={day} />
-      ) : (
-        <AppText color="muted">Nothing logged</AppText>
-      )}
-    </Card>
+    />
   );
   return (
     <ListScreen

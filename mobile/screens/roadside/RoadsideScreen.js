@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Row, Screen } from '../../components/ui/index.js';
-import { useAuth } from '../../context/auth.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
-import { useRoadsideLock } from '../../hooks/useRoadsideLock.js';
 import { useRoadsideRecords } from '../../hooks/useRoadsideRecords.js';
 import { useRoadsideSharing } from '../../hooks/useRoadsideSharing.js';
 import { RoadsideCards } from './RoadsideCards.js';
+import { useLockExpiry } from './useLockExpiry.js';
 
 function RoadsideFooter({ records, lockButtonProps }) {
   const { days } = useDutyDays(records);
@@ -45,18 +42,6 @@ export function RoadsideScreen({ navigation }) {
       />
     </Screen>
   );
-}
-
-/** Ends the lock with the session, so that signing in again is a way out of it. */
-function useLockExpiry() {
-  const { addSignOutCleanup } = useAuth();
-  const { removePin, removeStaleLock } = useRoadsideLock();
-  // Only the PIN goes at sign-out: removing the lock would show Home while the session is closing.
-  const registerExpiry = useEffectEvent(() => {
-    removeStaleLock().catch(noop);
-    return addSignOutCleanup(removePin);
-  });
-  useEffect(() => registerExpiry(), []);
 }
 
 export function LockedRoadsideScreen({ navigation }) {

@@ -1,4 +1,4 @@
-import { formatFileSize, listDocumentFileIds } from '@haulworthy/domain';
+import { formatFileSize, hasDocumentImages, listDocumentFileIds } from '@haulworthy/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { StoredImage } from '../../components/media/StoredImage.js';
@@ -17,7 +17,6 @@ export function DocumentCopy({ document }) {
     setViewedFile(await locateFile(document, fileId)),
   );
   const { file } = document;
-  const hasImages = !file || file.mimeType.startsWith('image/');
 
   function reportViewerError() {
     setViewedFile(undefined);
@@ -26,7 +25,7 @@ export function DocumentCopy({ document }) {
 
   return (
     <Card>
-      {hasImages ? (
+      {hasDocumentImages(document) ? (
         listDocumentFileIds(document).map((fileId, index) => (
           <Touchable
             key={fileId}

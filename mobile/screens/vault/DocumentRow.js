@@ -1,5 +1,7 @@
-import { formatDate, getDocumentStatus } from '@haulworthy/domain';
+import { findDocumentType, formatDate, getDocumentStatus } from '@haulworthy/domain';
 import { Badge, ListRow } from '../../components/ui/index.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { useVehicles } from '../../hooks/useVehicles.js';
 
 const HOLDER_ICONS = { driver: 'id-card-outline', vehicle: 'truck', operator: 'briefcase-outline' };
 
@@ -26,5 +28,21 @@ export function DocumentRow({ type, document, vehicle, today, settings, onPress 
     >
       <DocumentStatusBadge document={document} today={today} settings={settings} />
     </ListRow>
+  );
+}
+
+/** A DocumentRow that looks up the type and the vehicle of `document`. */
+export function StoredDocumentRow({ document, today, onPress }) {
+  const { settings } = useSettings();
+  const { findVehicle } = useVehicles();
+  return (
+    <DocumentRow
+      type={findDocumentType(document.type)}
+      document={document}
+      vehicle={findVehicle(document.vehicleId)}
+      today={today}
+      settings={settings}
+      onPress={onPress}
+    />
   );
 }

@@ -1,30 +1,25 @@
-import { findDocumentType, getDocumentStatus } from '@haulworthy/domain';
+import { getDocumentStatus } from '@haulworthy/domain';
 import { sortBy } from 'es-toolkit';
 import { Button, Card, EmptyState, ListScreen } from '../../components/ui/index.js';
 import { useDocuments } from '../../hooks/useDocuments.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useVehicles } from '../../hooks/useVehicles.js';
-import { DocumentRow } from './DocumentRow.js';
+import { StoredDocumentRow } from './DocumentRow.js';
 
 const STATUS_RANKS = { expired: 0, expiring: 1, undated: 2, valid: 2 };
 
 export function VaultScreen({ navigation }) {
   const { documents } = useDocuments();
-  const { findVehicle } = useVehicles();
-  const { settings, terms } = useSettings();
+  const { terms } = useSettings();
   const today = useToday();
   return (
     <ListScreen
       items={sortBy(documents, [(document) => STATUS_RANKS[getDocumentStatus(document, today)]])}
       renderItem={(document) => (
         <Card>
-          <DocumentRow
-            type={findDocumentType(document.type)}
+          <StoredDocumentRow
             document={document}
-            vehicle={findVehicle(document.vehicleId)}
             today={today}
-            settings={settings}
             onPress={() => navigation.navigate('Document', { documentId: document.id })}
           />
         </Card>

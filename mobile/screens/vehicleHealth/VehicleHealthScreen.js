@@ -1,3 +1,4 @@
+import { isTruck, toVehicleOptions } from '@haulworthy/domain';
 import { useState } from 'react';
 import {
   Button,
@@ -28,7 +29,7 @@ const OTHER_TRUCK_TEXT = {
 
 function TruckPicker({ trucks, truck, onChange }) {
   if (trucks.length === 1) return <ListRow icon="truck" iconColor="text" title={truck.reg} />;
-  const options = trucks.map(({ id, reg }) => ({ value: id, label: reg }));
+  const options = toVehicleOptions(trucks);
   return <Chips scrolls label="Truck" options={options} value={truck.id} onChange={onChange} />;
 }
 
@@ -38,7 +39,7 @@ export function VehicleHealthScreen({ navigation }) {
   const isPro = useEntitlement().hasTier('pro');
   const [selectedId, setSelectedId] = useState(currentTruck?.id);
   const [confirmedId, setConfirmedId] = useState();
-  const trucks = vehicles.filter(({ type }) => type !== 'trailer');
+  const trucks = vehicles.filter(isTruck);
   const truck = trucks.find(({ id }) => id === selectedId) ?? trucks[0];
 
   if (!truck) {

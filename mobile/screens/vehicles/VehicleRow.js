@@ -1,5 +1,5 @@
 import { describeReportResult, formatTime } from '@haulworthy/domain';
-import { Badge, ListRow, Row } from '../../components/ui/index.js';
+import { BadgeList, ListRow } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { formatTypeAndHeight, getVehicleIcon } from './describeVehicle.js';
 
@@ -18,13 +18,12 @@ function listBadges(
       label: `Checked ${formatTime(todaysInspection.at, settings)}`,
     },
     isCurrent && !todaysInspection && { tone: 'warning', label: 'No pre-trip today' },
-  ].filter(Boolean);
+  ];
 }
 
 /** `status` is a result of `useVehicleStatus`. Only a current vehicle is due a pre-trip. */
 export function VehicleRow({ vehicle, status, isCurrent, onPress }) {
   const { settings } = useSettings();
-  const badges = listBadges(status, isCurrent, settings);
   return (
     <ListRow
       icon={getVehicleIcon(vehicle)}
@@ -32,13 +31,7 @@ export function VehicleRow({ vehicle, status, isCurrent, onPress }) {
       subtitle={formatTypeAndHeight(vehicle, settings.region)}
       onPress={onPress}
     >
-      {badges.length > 0 && (
-        <Row wrap gap="xs">
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      )}
+      <BadgeList badges={listBadges(status, isCurrent, settings)} gap="xs" />
     </ListRow>
   );
 }

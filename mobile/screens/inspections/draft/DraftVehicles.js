@@ -6,6 +6,7 @@ import {
   INSPECTION_KIND_LABELS,
   isTruck,
   toOptions,
+  toVehicleOptions,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { compact, partition, union } from 'es-toolkit';
@@ -21,7 +22,7 @@ import { formatTravellingHeight, getVehicleIcon } from '../../vehicles/describeV
 const NO_VEHICLE = 'none';
 
 const listVehicleOptions = (vehicles) => [
-  ...vehicles.map(({ id, reg }) => ({ value: id, label: reg })),
+  ...toVehicleOptions(vehicles),
   { value: NO_VEHICLE, label: 'None' },
 ];
 

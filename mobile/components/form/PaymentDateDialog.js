@@ -1,7 +1,6 @@
 import { defineDate } from '@haulworthy/domain';
 import { object } from 'yup';
-import { DateField, FormDialog, useSchemaForm } from '../../components/form/index.js';
-import { useJobs } from '../../hooks/useJobs.js';
+import { DateField, FormDialog, useSchemaForm } from './index.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const formSchema = object({
@@ -22,12 +21,5 @@ export function PaymentDateDialog({ onSubmit, onClose }) {
     <FormDialog form={form} title="Mark as paid" onSubmit={onSubmit} onClose={onClose}>
       <DateField name="paidOn" label="Paid on" />
     </FormDialog>
-  );
-}
-
-export function PaymentDialog({ job, onClose }) {
-  const { updateJob } = useJobs();
-  return (
-    <PaymentDateDialog onSubmit={(values) => updateJob(job, () => values)} onClose={onClose} />
   );
 }

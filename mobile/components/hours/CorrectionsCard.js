@@ -1,5 +1,5 @@
 import { describeCorrection, formatDateTime } from '@haulworthy/domain';
-import { AppText, Card, ListRow } from '../../components/ui/index.js';
+import { AppText, Card, ListRow } from '../ui/index.js';
 
 export function CorrectionsCard({ day, format }) {
   return (

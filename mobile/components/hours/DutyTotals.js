@@ -1,8 +1,8 @@
 import { formatDuration } from '@haulworthy/domain';
-import { DetailRow, Stack } from '../../components/ui/index.js';
+import { DetailRow, Stack } from '../ui/index.js';
 
 /** `period` completes the labels, as in "Driving today". EU working time leaves out availability. */
-export function Totals({ totals, ruleSet, period }) {
+export function DutyTotals({ totals, ruleSet, period }) {
   const { driveMinutes, otherMinutes, onDutyMinutes } = totals;
   const [dutyLabel, dutyMinutes] =
     ruleSet === 'eu_561' ? ['All work', driveMinutes + otherMinutes] : ['On duty', onDutyMinutes];
