@@ -2,7 +2,7 @@ import { API_HEADER, UserError } from '@haulworthy/domain';
 import axios from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-export const NO_SIGNAL_MESSAGE = 'No signal — try again';
+const NO_SIGNAL_MESSAGE = 'No signal — try again';
 
 /** A failed request. `status` is undefined, and `isNoSignal` true, when the server gave no answer. */
 export class ApiError extends UserError {

@@ -1,10 +1,9 @@
 import {
+  addMinutes,
   calculateSessionClaim,
   DETENTION_NOTICE_MINUTES,
   formatTime,
-  MINUTE_MS,
   omitDuplicateSessions,
-  toInstant,
 } from '@haulworthy/domain';
 import { useRecords } from './useRecords.js';
 import { useScheduledNotifications } from './useScheduledNotifications.js';
@@ -14,7 +13,7 @@ function createNotification(session, region) {
   const { freeEndAt } = calculateSessionClaim(session);
   return {
     id: `${session.id}/${freeEndAt}`,
-    at: toInstant(Date.parse(freeEndAt) - DETENTION_NOTICE_MINUTES * MINUTE_MS),
+    at: addMinutes(freeEndAt, -DETENTION_NOTICE_MINUTES),
     expiresAt: freeEndAt,
     title: `Free time ends at ${formatTime(freeEndAt, { region, timeZone: session.timeZone })}`,
     body: `Still waiting at ${session.facility}? Tap to send the broker a detention notice.`,

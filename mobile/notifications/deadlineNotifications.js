@@ -2,6 +2,7 @@ import {
   formatDate,
   formatDaysUntilDue,
   getDeadlineTitle,
+  joinDetails,
   listDeadlineReminders,
 } from '@haulworthy/domain';
 import { MAX_PENDING_COUNT } from './plan.js';
@@ -22,7 +23,7 @@ export function listDeadlineNotifications({ deadlines, vehicles, settings, today
       id: `${deadline.id}/${deadline.dueDate}/${daysBefore}`,
       at,
       expiresAt,
-      title: [getDeadlineTitle(deadline, region), vehicle?.reg].filter(Boolean).join(' · '),
+      title: joinDetails([getDeadlineTitle(deadline, region), vehicle?.reg]),
       body: `${formatDaysUntilDue(daysBefore)}: ${formatDate(deadline.dueDate, dateFormat)}`,
       route: 'Deadline',
       params: { deadlineId: deadline.id },

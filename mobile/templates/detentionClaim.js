@@ -8,6 +8,7 @@ import {
   formatPosition,
   formatTimeZone,
   JOB_SITE_LABELS,
+  joinDetails,
   listDetentionEvents,
   MINUTE_MS,
 } from '@haulworthy/domain';
@@ -17,7 +18,7 @@ import { html } from './html.js';
 const renderParties = ({ session, job, vehicle, settings, email }) =>
   renderFacts([
     ['To', job && formatJobBroker(job)],
-    ['From', [settings.company, settings.name, email].filter(Boolean).join(' · ')],
+    ['From', joinDetails([settings.company, settings.name, email])],
     ['Load reference', job?.ref],
     ['Route', job && formatJobRoute(job)],
     ['Vehicle', vehicle?.reg],
@@ -65,7 +66,7 @@ function describeEvent(event, { photos, correctionReason }) {
 }
 
 /** The body of the claim for a stopped `session`. `images` maps its photos' file ids to base64. */
-export function renderDetentionClaimBody({ images, ...details }) {
+function renderDetentionClaimBody({ images, ...details }) {
   const { session, settings } = details;
   const claim = calculateSessionClaim(session);
   const format = { region: settings.region, timeZone: session.timeZone };

@@ -13,6 +13,7 @@ import {
   formatTimeZone,
   formatUsDutyStatus,
   HOURS_DISCLAIMER,
+  joinDetails,
   LOG_CERTIFICATION,
   RULE_SETS,
 } from '@haulworthy/domain';
@@ -119,7 +120,7 @@ export const listHoursImageIds = (days) =>
 /** `days` come from `attachDayRecords`, and `images` maps `listHoursImageIds` to base64. */
 export function renderHoursBody({ days, settings, images }) {
   const period = `${formatDate(days[0].date, settings)} to ${formatDate(days.at(-1).date, settings)}`;
-  return html`<p>${[settings.name, settings.company, period].filter(Boolean).join(' · ')}</p>
+  return html`<p>${joinDetails([settings.name, settings.company, period])}</p>
     <p class="muted">${HOURS_DISCLAIMER}</p>
     ${days.map((day, index) => renderDay(day, index, { settings, images }))}`;
 }

@@ -1,8 +1,7 @@
 import {
-  formatDay,
+  formatDayTime,
   formatInfringementGrade,
   formatInfringementHeading,
-  formatTime,
 } from '@haulworthy/domain';
 import { ListRow } from '../ui/index.js';
 import { TONE_ICONS } from '../ui/toneIcons.js';
@@ -19,7 +18,7 @@ export function InfringementRow({ infringement, format, onPress }) {
       icon={TONE_ICONS[tone]}
       iconColor={tone}
       title={formatInfringementHeading(infringement)}
-      subtitle={`${formatInfringementGrade(infringement)}\n${formatDay(at, format)}, ${formatTime(at, format)}`}
+      subtitle={`${formatInfringementGrade(infringement)}\n${formatDayTime(at, format)}`}
       onPress={onPress}
     />
   );

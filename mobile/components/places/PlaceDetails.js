@@ -1,4 +1,4 @@
-import { formatDistanceAndDirection, toDialString } from '@haulworthy/domain';
+import { formatDistanceAndDirection, joinDetails, toDialString } from '@haulworthy/domain';
 import { StyleSheet } from 'react-native';
 import { usePlaceLinks } from '../../hooks/usePlaceLinks.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -13,7 +13,7 @@ export function PlaceDetails({ place, position, note, children }) {
   const { region, distanceUnit } = useSettings().settings;
   const { callNumber, openDirections } = usePlaceLinks();
   const title = getPlaceTitle(place, region);
-  const facts = [note, ...listPlaceFacts(place)].filter(Boolean).join(' · ');
+  const facts = joinDetails([note, ...listPlaceFacts(place)]);
   const accessBadge = getTruckAccessBadge(place);
   const buttonStyle = [styles.button, { backgroundColor: colors.primarySurface }];
   return (

@@ -15,6 +15,7 @@ export * from './ListRow.js';
 export * from './ListScreen.js';
 export * from './MissingRecordScreen.js';
 export * from './NumberBadge.js';
+export * from './PeriodStepper.js';
 export * from './ProgressBar.js';
 export * from './QueryScreen.js';
 export * from './QueryState.js';

@@ -1,8 +1,8 @@
 import { calculateLoadProfit, calculateProfitAfterRunningCosts } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
+import { MoneyRow, ProfitFigure } from '../../components/figures.js';
 import { AppText, Card } from '../../components/ui/index.js';
 import { useCostProfile } from '../../hooks/useCostProfile.js';
-import { MoneyRow, ProfitFigure } from '../jobs/figures.js';
 import { CostLegend } from './CostBar.js';
 import { PER_DISTANCE_LABELS } from './unitLabels.js';
 

@@ -1,8 +1,8 @@
 import { calculateLoadProfit, formatMoney } from '@haulworthy/domain';
 import { StyleSheet } from 'react-native';
+import { Figure, getProfitColor, ProfitFigure } from '../../components/figures.js';
 import { Badge, Row, Stack } from '../../components/ui/index.js';
 import { SPACING, useTheme } from '../../styles/theme.js';
-import { Figure, getProfitColor, ProfitFigure } from '../jobs/figures.js';
 import { CostBar } from './CostBar.js';
 
 function ProfitSummary({ load, result }) {

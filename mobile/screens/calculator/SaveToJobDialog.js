@@ -1,16 +1,14 @@
-import { formatJobRoute } from '@haulworthy/domain';
+import { formatJobRoute, joinDetails } from '@haulworthy/domain';
 import { Dialog } from '../../components/modal/Dialog.js';
 import { Button, ListRow } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 
 const describeJob = (job) =>
-  [
+  joinDetails([
     job.state === 'active' ? 'Active' : 'Planned',
     job.ref,
     job.costSheet && 'Replaces its cost sheet',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export function SaveToJobDialog({ jobs, onSelectJob, onNewJob, onClose }) {
   const { run: selectJob } = useAction(onSelectJob);

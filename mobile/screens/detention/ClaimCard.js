@@ -1,8 +1,8 @@
 import { CLAIM_STATUS_LABELS, toOptions } from '@haulworthy/domain';
+import { Figure } from '../../components/figures.js';
 import { Badge, Card, Chips, DetailRow } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
-import { Figure } from '../jobs/figures.js';
 import { describeSession } from './describeSession.js';
 
 /** The amount and status of a stopped session's claim. */

@@ -1,9 +1,9 @@
 import { calculateSessionClaim, formatMoney, formatTime, formatTimeZone } from '@haulworthy/domain';
 import { Duration } from 'luxon';
+import { Figure } from '../../components/figures.js';
 import { Badge, Stack } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { Figure } from '../jobs/figures.js';
 import { DUPLICATE_BADGE } from './describeSession.js';
 
 const TICK_INTERVAL_MS = 1000;

@@ -1,4 +1,4 @@
-import { formatDate, formatJobRoute } from '@haulworthy/domain';
+import { formatDate, formatJobRoute, joinDetails } from '@haulworthy/domain';
 import { orderBy } from 'es-toolkit';
 import {
   AppText,
@@ -33,7 +33,7 @@ function SessionRow({ session, region, onPress }) {
     <Card onPress={onPress}>
       <ListRow
         title={session.facility}
-        subtitle={[date, duration].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([date, duration])}
         trailing={<AppText variant="label">{amount}</AppText>}
       >
         <Badge {...badge} />

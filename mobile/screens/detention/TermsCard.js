@@ -5,11 +5,11 @@ import {
   JOB_SITE_LABELS,
   toOptions,
 } from '@haulworthy/domain';
+import { MoneyRow } from '../../components/figures.js';
 import { Button, Card, Chips, DetailRow } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { MoneyRow } from '../jobs/figures.js';
 
 /** Without `onEdit` the terms are read-only. */
 export function TermsCard({ session, job, onEdit }) {

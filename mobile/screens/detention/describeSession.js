@@ -3,6 +3,7 @@ import {
   CLAIM_STATUS_LABELS,
   formatDuration,
   formatMoney,
+  joinDetails,
   MINUTE_MS,
 } from '@haulworthy/domain';
 
@@ -39,6 +40,6 @@ export function describeSession(session) {
     badge: { label, ...CLAIM_STATUS_BADGES[session.claimStatus] },
     amount,
     duration,
-    summary: [duration, amount, label].filter(Boolean).join(' · '),
+    summary: joinDetails([duration, amount, label]),
   };
 }

@@ -5,16 +5,16 @@ import {
   formatJobRoute,
   formatMoney,
   jobCorrectionSchema,
+  joinDetails,
 } from '@haulworthy/domain';
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
+import { MoneyRow } from '../../components/figures.js';
 import { FormDialog, NumberField, useSchemaForm } from '../../components/form/index.js';
 import { AppText, Badge, Card, EmptyState, ListRow, Stack } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useFleetActions, useFleetDriverRecords } from '../../hooks/useFleetDashboard.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { MoneyRow } from '../jobs/figures.js';
 import { JobBadges } from '../jobs/JobBadges.js';
 
 function CorrectionDialog({ driverId, job, onClose }) {
@@ -59,11 +59,7 @@ function FleetJobCard({ job, onPress }) {
   const details = [formatDay(job.closedAt ?? job.createdAt, settings), job.brokerName, job.ref];
   return (
     <Card>
-      <ListRow
-        title={formatJobRoute(job)}
-        subtitle={compact(details).join(' · ')}
-        onPress={onPress}
-      />
+      <ListRow title={formatJobRoute(job)} subtitle={joinDetails(details)} onPress={onPress} />
       <Stack gap="xs">
         <MoneyRow label="Rate" amount={revenue} currency={job.currency} />
         <MoneyRow label="Costs" amount={costs} currency={job.currency} />

@@ -1,6 +1,5 @@
-import { formatSyncAge } from '@haulworthy/domain';
+import { formatSyncAge, joinDetails } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { SearchBox } from '../../components/form/SearchBox.js';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.js';
@@ -18,7 +17,7 @@ export function DriverState({ driver, query }) {
     <>
       <AppText variant="caption">{formatDriverStatus(driver)}</AppText>
       <AppText variant="caption" color="muted">
-        {compact([driver.truckReg, formatSyncAge(driver.lastSyncedAt, now)]).join(' · ')}
+        {joinDetails([driver.truckReg, formatSyncAge(driver.lastSyncedAt, now)])}
       </AppText>
       <FlagBadges row={driver} query={query} />
     </>

@@ -1,13 +1,11 @@
-import { formatCount, formatMoney, toDateTime } from '@haulworthy/domain';
+import { formatCount, formatMoney, formatMonth } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { BarChart } from '../../components/charts/BarChart.js';
+import { MoneyRow, ProfitFigure } from '../../components/figures.js';
 import { AppText, Banner, Button, Card } from '../../components/ui/index.js';
-import { MoneyRow, ProfitFigure } from '../jobs/figures.js';
 
 const PREVIEW_BAR_COUNT = 5;
-
-const formatMonth = (month, pattern) => toDateTime(month, 'UTC').toFormat(pattern);
 
 export const createMoneyBar = (label, amount, currency) => ({
   label,
@@ -61,7 +59,7 @@ function ProfitGroupCard({ title, summary, group }) {
 export function MoneyCards({ summary }) {
   const { currency, months, invoiceAges, unpaidAmount } = summary;
   const profitBars = months.map(({ month, profit }) =>
-    createMoneyBar(formatMonth(month, 'LLLL yyyy'), profit, currency),
+    createMoneyBar(formatMonth(month), profit, currency),
   );
   const cashBars = months.flatMap(({ month, cashIn, cashOut }) => [
     createMoneyBar(`${formatMonth(month, 'LLLL')} in`, cashIn, currency),

@@ -3,15 +3,12 @@ import { useState } from 'react';
 import { DayGraphCard } from '../../components/hours/DayGraphCard.js';
 import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import {
-  AppText,
   BadgeList,
   Button,
   Card,
-  IconButton,
+  PeriodStepper,
   QueryState,
-  Row,
   Screen,
-  Stack,
 } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useHours } from '../../hooks/useHours.js';
@@ -41,32 +38,20 @@ function DayCard({ day, onPress }) {
 export function HistoryScreen({ navigation }) {
   const { settings } = useSettings();
   const { today } = useHours();
-  const [weeksAgo, setWeeksAgo] = useState(0);
-  const monday = toDateTime(today.date, 'UTC').startOf('week').minus({ weeks: weeksAgo });
+  const [weekOffset, setWeekOffset] = useState(0);
+  const monday = toDateTime(today.date, 'UTC').startOf('week').plus({ weeks: weekOffset });
   const week = { from: monday.toISODate(), to: monday.endOf('week').toISODate() };
   const { days = [], totals, query } = useDutyDays(week);
   const shareWeek = () => navigation.navigate('ShareHours', { ...week, to: days.at(-1)?.date });
   return (
     <Screen footer={<Button label="Share this week" icon="share-outline" onPress={shareWeek} />}>
       <Card>
-        <Row>
-          <IconButton
-            icon="chevron-back"
-            label="Previous week"
-            onPress={() => setWeeksAgo(weeksAgo + 1)}
-          />
-          <Stack fill>
-            <AppText variant="heading" role="heading" align="center">
-              Week of {formatDate(week.from, settings)}
-            </AppText>
-          </Stack>
-          <IconButton
-            icon="chevron-forward"
-            label="Next week"
-            disabled={weeksAgo === 0}
-            onPress={() => setWeeksAgo(weeksAgo - 1)}
-          />
-        </Row>
+        <PeriodStepper
+          title={`Week of ${formatDate(week.from, settings)}`}
+          unit="week"
+          offset={weekOffset}
+          onChange={setWeekOffset}
+        />
         {days.length > 0 && (
           <DutyTotals totals={totals} ruleSet={days.at(-1).ruleSet} period="in the week" />
         )}

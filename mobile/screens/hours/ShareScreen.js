@@ -1,4 +1,4 @@
-import { DAY_MS, formatCount, formatHoursCsv, toDateTime } from '@haulworthy/domain';
+import { addDays, countDaysBetween, formatCount, formatHoursCsv } from '@haulworthy/domain';
 import { useState } from 'react';
 import { DateBox } from '../../components/form/index.js';
 import { DutyTotals } from '../../components/hours/DutyTotals.js';
@@ -15,8 +15,7 @@ const MAX_DAY_COUNT = 731;
 function findRangeError({ from, to }, today) {
   if (from > today) return 'The first day cannot be in the future.';
   if (from > to) return 'The first day cannot be after the last day.';
-  const isTooLong =
-    Date.parse(to < today ? to : today) - Date.parse(from) >= MAX_DAY_COUNT * DAY_MS;
+  const isTooLong = countDaysBetween(from, to < today ? to : today) >= MAX_DAY_COUNT;
   return isTooLong ? 'Share at most two years at a time.' : undefined;
 }
 
@@ -25,7 +24,7 @@ export function ShareScreen({ route }) {
   const { readImages, sharePdf, shareCsv } = useSharing();
   const today = useHours().today.date;
   const presets = PAST_DAY_COUNTS.map((days) => ({
-    value: toDateTime(today, 'UTC').minus({ days }).toISODate(),
+    value: addDays(today, -days),
     label: `${days} days`,
   }));
   const [from, setFrom] = useState(route.params?.from ?? presets[0].value);

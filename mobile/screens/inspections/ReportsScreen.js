@@ -4,11 +4,12 @@ import {
   formatRegistrations,
   INSPECTION_KIND_LABELS,
   isDefectOpen,
+  joinDetails,
   listReportDefects,
   REGION_TERMS,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import {
   Banner,
@@ -36,10 +37,10 @@ function DraftBanners() {
       key={draft.id}
       icon="create-outline"
       title={`Unfinished ${REGION_TERMS[draft.region].inspection}`}
-      message={compact([
+      message={joinDetails([
         formatRegistrations(findVehicles(draft.vehicleIds)),
         formatDateTime(draft.startedAt, settings),
-      ]).join(' · ')}
+      ])}
       onPress={() => navigation.navigate('NewInspection', { draftId: draft.id })}
     />
   ));

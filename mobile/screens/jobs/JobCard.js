@@ -1,4 +1,4 @@
-import { formatJobRoute, listPlannedJobs } from '@haulworthy/domain';
+import { formatJobRoute, joinDetails, listPlannedJobs } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Card, ListRow } from '../../components/ui/index.js';
 import { useJobs } from '../../hooks/useJobs.js';
@@ -26,7 +26,7 @@ export function JobCard() {
       <ListRow
         icon="cube-outline"
         title={formatJobRoute(job)}
-        subtitle={[activeJob ? 'Active job' : 'Next job', job.ref].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([activeJob ? 'Active job' : 'Next job', job.ref])}
         onPress={openJob}
       />
       {activeJob ? (

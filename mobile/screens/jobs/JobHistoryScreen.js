@@ -9,19 +9,18 @@ import {
   toOptions,
 } from '@haulworthy/domain';
 import { useState } from 'react';
+import { ProfitFigure } from '../../components/figures.js';
 import {
-  AppText,
   Banner,
   Button,
   Card,
   Chips,
   DetailRow,
   EmptyState,
-  IconButton,
   ListScreen,
+  PeriodStepper,
   QueryState,
   Row,
-  Stack,
 } from '../../components/ui/index.js';
 import { useDetentionSessions } from '../../hooks/useDetentionSessions.js';
 import { useJobHistoryQuery } from '../../hooks/useJobHistoryQuery.js';
@@ -29,7 +28,6 @@ import { useJobs } from '../../hooks/useJobs.js';
 import { useJobsExport } from '../../hooks/useJobsExport.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';
-import { ProfitFigure } from './figures.js';
 import { JobRow } from './JobRow.js';
 
 const UNIT_OPTIONS = toOptions({ week: 'Week', month: 'Month' });
@@ -89,24 +87,12 @@ export function JobHistoryScreen({ navigation }) {
         />
         <Button label="Export all" variant="text" onPress={() => exportJobs('All jobs')} />
       </Row>
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={`Previous ${unit}`}
-          onPress={() => setSelection({ unit, offset: offset - 1 })}
-        />
-        <Stack fill>
-          <AppText variant="heading" role="heading" align="center">
-            {periodName}
-          </AppText>
-        </Stack>
-        <IconButton
-          icon="chevron-forward"
-          label={`Next ${unit}`}
-          disabled={offset === 0}
-          onPress={() => setSelection({ unit, offset: offset + 1 })}
-        />
-      </Row>
+      <PeriodStepper
+        title={periodName}
+        unit={unit}
+        offset={offset}
+        onChange={(nextOffset) => setSelection({ unit, offset: nextOffset })}
+      />
       {periodJobs.length > 0 && <TotalsCard jobs={periodJobs} sessions={sessions} />}
     </>
   );

@@ -4,11 +4,12 @@ import {
   formatDay,
   formatJobRoute,
   formatMoney,
+  joinDetails,
   sumPaidClaims,
 } from '@haulworthy/domain';
 import { View } from 'react-native';
+import { getProfitColor } from '../../components/figures.js';
 import { AppText, Badge, Card, ListRow } from '../../components/ui/index.js';
-import { getProfitColor } from './figures.js';
 import { JobBadges } from './JobBadges.js';
 
 function formatJobDay(job, settings) {
@@ -40,7 +41,7 @@ export function JobRow({ job, sessions, settings, onPress }) {
     <Card onPress={onPress}>
       <ListRow
         title={formatJobRoute(job)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={<JobAmount job={job} />}
       />
       <JobBadges job={job}>

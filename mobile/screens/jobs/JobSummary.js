@@ -5,10 +5,11 @@ import {
   formatDate,
   formatJobBroker,
   formatJobRoute,
+  joinDetails,
   sumPaidClaims,
 } from '@haulworthy/domain';
+import { MoneyRow, ProfitFigure } from '../../components/figures.js';
 import { AppText, Card, DetailRow, Stack } from '../../components/ui/index.js';
-import { MoneyRow, ProfitFigure } from './figures.js';
 import { JobBadges } from './JobBadges.js';
 
 function getProfitLabel(job, costs) {
@@ -20,7 +21,7 @@ function getProfitLabel(job, costs) {
 export function JobSummary({ job, vehicle, sessions, onDutyMinutes, settings }) {
   const { currency } = job;
   const { revenue, costs, profit } = calculateJobProfit(job);
-  const details = [job.ref, formatJobBroker(job), vehicle?.reg].filter(Boolean).join(' · ');
+  const details = joinDetails([job.ref, formatJobBroker(job), vehicle?.reg]);
   return (
     <Card>
       <Stack gap="xs">

@@ -11,6 +11,7 @@ import {
 } from '@haulworthy/domain';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Figure } from '../../components/figures.js';
 import {
   AppText,
   Badge,
@@ -28,7 +29,6 @@ import { useJobs } from '../../hooks/useJobs.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SPACING } from '../../styles/theme.js';
-import { Figure } from './figures.js';
 
 // Most freight is paid on 30-day terms.
 const LATE_AGE_DAYS = 30;

@@ -1,6 +1,7 @@
 import {
   CURRENCY_SYMBOLS,
   formatListingPrice,
+  joinDetails,
   LISTING_KIND_LABELS,
   listingFilterSchema,
   toOptions,
@@ -26,7 +27,7 @@ function describeFilter({ search, maxPricePerWeek, verifiedOnly }, currency) {
     maxPricePerWeek && `Up to ${formatListingPrice(maxPricePerWeek, currency)}`,
     verifiedOnly && 'Verified only',
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }
 
 function FilterDialog({ filter, currency, onSubmit, onClose }) {

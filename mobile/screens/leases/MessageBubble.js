@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '@haulworthy/domain';
+import { formatDayTime } from '@haulworthy/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Stack } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -7,7 +7,7 @@ import { CARD_SHADOW, RADIUS, SPACING, useTheme } from '../../styles/theme.js';
 export function MessageBubble({ message: { body, sentAt, isOwn }, otherName }) {
   const { colors } = useTheme();
   const { settings } = useSettings();
-  const time = `${formatDay(sentAt, settings)}, ${formatTime(sentAt, settings)}`;
+  const time = formatDayTime(sentAt, settings);
   const sideStyle = isOwn
     ? { alignSelf: 'flex-end', backgroundColor: colors.primarySurface }
     : { alignSelf: 'flex-start', backgroundColor: colors.card };

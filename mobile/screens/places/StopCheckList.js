@@ -34,10 +34,10 @@ function EmptyList({ isBridgeTab, query }) {
 }
 
 function listBridges(placeFile, position, reports) {
-  const query = { position, limit: MAX_LIST_LENGTH, radiusKm: LIST_RADIUS_KM };
+  const search = { position, limit: MAX_LIST_LENGTH, radiusKm: LIST_RADIUS_KM };
   return [
     ...reports.filter(({ kind }) => kind === 'low_bridge'),
-    ...placeFile.findNearest({ ...query, categories: ['low_bridge'] }),
+    ...placeFile.findNearest({ ...search, categories: ['low_bridge'] }),
   ];
 }
 

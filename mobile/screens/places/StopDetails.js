@@ -4,6 +4,7 @@ import {
   formatPlaceText,
   formatReportAge,
   getBridgeRisk,
+  joinDetails,
 } from '@haulworthy/domain';
 import { PlaceAddress } from '../../components/places/PlaceAddress.js';
 import { AppText, Badge, Stack } from '../../components/ui/index.js';
@@ -33,13 +34,11 @@ function StopHeading({ title, item, position }) {
 }
 
 const describeBridge = ({ name, attributes }) =>
-  [
+  joinDetails([
     name,
     attributes.onDeck && 'The limit is on the bridge itself',
     attributes.approximate && 'Position approximate',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 function BridgeDetails({ item, limit, description, position, vehicleHeightM }) {
   const { region } = useSettings().settings;

@@ -3,6 +3,7 @@ import {
   formatCurrencyTotals,
   formatDate,
   formatJobRoute,
+  joinDetails,
   sumByCurrency,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -31,7 +32,7 @@ function InvoiceableJobCard({ job, onPress }) {
         }
       >
         <AppText variant="caption" color="muted">
-          {[job.ref, formatDate(job.closedAt, settings)].filter(Boolean).join(' · ')}
+          {joinDetails([job.ref, formatDate(job.closedAt, settings)])}
         </AppText>
         {claimCount > 0 && <Badge tone="primary" icon="hourglass-outline" label={claimLabel} />}
         {job.isBillable && job.paidOn ? <Badge tone="success" label="Marked as paid" /> : null}

@@ -1,4 +1,4 @@
-import { formatInvoiceNumber, formatMoney } from '@haulworthy/domain';
+import { formatInvoiceNumber, formatMoney, joinDetails } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SearchBox } from '../../components/form/SearchBox.js';
@@ -43,7 +43,7 @@ function InvoiceCard({ invoice, today }) {
     <Card onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}>
       <ListRow
         title={invoice.customerName}
-        subtitle={[formatInvoiceNumber(invoice), invoice.reference].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([formatInvoiceNumber(invoice), invoice.reference])}
         trailing={
           <AppText variant="heading">{formatMoney(invoice.total, invoice.currency)}</AppText>
         }

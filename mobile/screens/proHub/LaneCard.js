@@ -1,10 +1,10 @@
-import { formatCount, formatJobRoute, formatMoney, toDateTime } from '@haulworthy/domain';
+import { formatCount, formatJobRoute, formatMoney, formatMonth } from '@haulworthy/domain';
 import { TrendChart } from '../../components/charts/TrendChart.js';
 import { Dialog } from '../../components/modal/Dialog.js';
 import { AppText, Badge, Card, DetailRow, Row, Stack } from '../../components/ui/index.js';
 import { PER_DISTANCE_LABELS } from '../calculator/unitLabels.js';
 
-const formatMonth = (month, format = 'LLL yyyy') => toDateTime(month, 'UTC').toFormat(format);
+const formatShortMonth = (month) => formatMonth(month, 'LLL yyyy');
 
 function describeTrend({ trendPct, months }) {
   const monthName = formatMonth(months.at(-2).month, 'LLL');
@@ -60,13 +60,13 @@ export function LaneHistoryDialog({ lane, onClose }) {
           label="Rate"
           points={points}
           formatValue={formatRate}
-          formatInstant={formatMonth}
+          formatInstant={formatShortMonth}
         />
       )}
       {[...lane.months].reverse().map(({ month, jobCount, medianRate }) => (
         <DetailRow
           key={month}
-          label={`${formatMonth(month)} · ${formatCount(jobCount, 'job')}`}
+          label={`${formatShortMonth(month)} · ${formatCount(jobCount, 'job')}`}
           value={formatRate(medianRate)}
         />
       ))}

@@ -1,4 +1,4 @@
-import { describePayScore, formatCount } from '@haulworthy/domain';
+import { describePayScore, formatCount, joinDetails } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Badge, Button, Card, EmptyState, ListRow } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
@@ -17,7 +17,7 @@ function BrokerCard({ broker: { mc, name, jobCount, payScore } }) {
     <Card onPress={() => navigation.navigate('BrokerCheck', { mc })}>
       <ListRow
         title={name ?? `MC ${mc}`}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(facts)}
         trailing={
           hasScore && (
             <AppText variant="title">

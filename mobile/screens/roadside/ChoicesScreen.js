@@ -1,5 +1,9 @@
-import { formatDate, getDocumentTitle, ROADSIDE_PAST_DAY_COUNTS } from '@haulworthy/domain';
-import { compact } from 'es-toolkit';
+import {
+  formatDate,
+  getDocumentTitle,
+  joinDetails,
+  ROADSIDE_PAST_DAY_COUNTS,
+} from '@haulworthy/domain';
 import { AppText, Button, Card, CheckRow, Chips, Screen } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDocuments } from '../../hooks/useDocuments.js';
@@ -19,9 +23,7 @@ export function ChoicesScreen({ navigation }) {
     label: `${value} days`,
   }));
   const describeDocument = ({ vehicleId, expiry }) =>
-    compact([findVehicle(vehicleId)?.reg, expiry && `Expiry ${formatDate(expiry, settings)}`]).join(
-      ' · ',
-    );
+    joinDetails([findVehicle(vehicleId)?.reg, expiry && `Expiry ${formatDate(expiry, settings)}`]);
   return (
     <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
       {periods.length > 1 && (

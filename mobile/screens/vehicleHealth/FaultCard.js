@@ -1,4 +1,4 @@
-import { FAULT_URGENCY_LABELS } from '@haulworthy/domain';
+import { FAULT_URGENCY_LABELS, joinDetails } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Badge, Button, Card, Row, Stack } from '../../components/ui/index.js';
 import { URGENCY_TONES } from './describeHealth.js';
@@ -10,7 +10,7 @@ export function FaultCard({ fault: { code, system, meaning, urgency, part }, isS
       <Stack gap="xs">
         <AppText variant="heading">{meaning}</AppText>
         <AppText variant="caption" color="muted" selectable>
-          {[code, system, isStale && 'Out of date'].filter(Boolean).join(' · ')}
+          {joinDetails([code, system, isStale && 'Out of date'])}
         </AppText>
       </Stack>
       <Row wrap spread>

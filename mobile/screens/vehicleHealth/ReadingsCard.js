@@ -1,3 +1,4 @@
+import { joinDetails } from '@haulworthy/domain';
 import { StyleSheet } from 'react-native';
 import { Card, DetailRow, Row } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -37,7 +38,7 @@ export function ReadingsCard({ vehicle, getReading }) {
       <DetailRow
         key={name}
         label={metrics[name].label}
-        value={[metrics[name].formatValue(value), STATE_NOTES[state]].filter(Boolean).join(' · ')}
+        value={joinDetails([metrics[name].formatValue(value), STATE_NOTES[state]])}
         color={state === 'current' ? 'text' : 'muted'}
       />
     );

@@ -1,6 +1,6 @@
 import { formatMoney } from '@haulworthy/domain';
 import { View } from 'react-native';
-import { AppText, DetailRow } from '../../components/ui/index.js';
+import { AppText, DetailRow } from './ui/index.js';
 
 export const getProfitColor = (profit) => (Number(profit) < 0 ? 'danger' : 'success');
 
