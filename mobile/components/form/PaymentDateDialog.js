@@ -1,7 +1,9 @@
 import { defineDate } from '@haulworthy/domain';
 import { object } from 'yup';
-import { DateField, FormDialog, useSchemaForm } from './index.js';
 import { useToday } from '../../hooks/useToday.js';
+import { DateField } from './DateField.js';
+import { FormDialog } from './FormDialog.js';
+import { useSchemaForm } from './useSchemaForm.js';
 
 const formSchema = object({
   paidOn: defineDate('Payment date')

@@ -7,9 +7,9 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
+import { ZonedTimeFields } from '../../components/form/ZonedTimeFields.js';
 import { Card, MissingRecordScreen } from '../../components/ui/index.js';
 import { useDetentionSession, useDetentionSessions } from '../../hooks/useDetentionSessions.js';
-import { ZonedTimeFields } from '../jobs/ZonedTimeFields.js';
 
 const EMPTY_VALUES = { ratePerHour: '', maxClaimAmount: '', appointmentAt: null };
 const FIELD_NAMES = ['facility', 'timeZone', 'freeHours', ...Object.keys(EMPTY_VALUES)];

@@ -8,12 +8,12 @@ import {
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { InfringementRow } from '../../components/hours/InfringementRow.js';
+import { STATUS_ICONS } from '../../components/hours/statusIcons.js';
 import { Dialog } from '../../components/modal/Dialog.js';
 import { Badge, Card, EmptyState, ListRow } from '../../components/ui/index.js';
 import { PagedListScreen } from '../../components/ui/PagedListScreen.js';
 import { useFleetDriverRecords } from '../../hooks/useFleetDashboard.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { STATUS_ICONS } from '../hours/statusIcons.js';
 
 const formatEntryDetails = (entry, day, region) =>
   compact([

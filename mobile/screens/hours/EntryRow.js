@@ -6,8 +6,8 @@ import {
   MINUTE_MS,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
+import { STATUS_ICONS } from '../../components/hours/statusIcons.js';
 import { AppText, Badge, ListRow } from '../../components/ui/index.js';
-import { STATUS_ICONS } from './statusIcons.js';
 
 /** Without `day`, the times carry their date. */
 export function EntryRow({ entry, day, format, now }) {

@@ -1,11 +1,11 @@
 import { DUTY_STATUS_LABELS, DUTY_STATUSES } from '@haulworthy/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { STATUS_ICONS } from '../../components/hours/statusIcons.js';
 import { AppText, Icon, Row, Touchable } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDutyActions } from '../../hooks/useDutyActions.js';
 import { useDutyEntries } from '../../hooks/useDutyEntries.js';
 import { RADIUS, SPACING, useTheme } from '../../styles/theme.js';
-import { STATUS_ICONS } from './statusIcons.js';
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.05;
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/form/index.js';
+import { ZonedTimeFields } from '../../components/form/ZonedTimeFields.js';
 import { Button, Stack } from '../../components/ui/index.js';
-import { ZonedTimeFields } from './ZonedTimeFields.js';
 
 /** The name of `site` (pickup or drop), and its optional appointment. */
 export function SiteFields({ site }) {

@@ -9,8 +9,8 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/form/index.js';
+import { ZonedTimeFields } from '../../components/form/ZonedTimeFields.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { ZonedTimeFields } from '../jobs/ZonedTimeFields.js';
 
 export const STATUS_UNTIL_FREE_LABELS = { drive: 'Driving', other: 'Working', rest: 'Resting' };
 

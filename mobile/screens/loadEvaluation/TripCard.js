@@ -1,8 +1,8 @@
 import { formatDuration, formatZonedDayTime, listTripSteps, MINUTE_MS } from '@haulworthy/domain';
+import { STATUS_ICONS } from '../../components/hours/statusIcons.js';
 import { TimelineItem } from '../../components/TimelineItem.js';
 import { Badge, Card, Stack } from '../../components/ui/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { STATUS_ICONS } from '../hours/statusIcons.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 // A rest that the rules require has their label.

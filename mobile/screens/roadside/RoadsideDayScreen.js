@@ -12,6 +12,7 @@ import { compact } from 'es-toolkit';
 import { CorrectionsCard } from '../../components/hours/CorrectionsCard.js';
 import { DayGraph } from '../../components/hours/DayGraph.js';
 import { DutyTotals } from '../../components/hours/DutyTotals.js';
+import { STATUS_ICONS } from '../../components/hours/statusIcons.js';
 import { SignatureImage } from '../../components/media/SignatureImage.js';
 import {
   AppText,
@@ -24,7 +25,6 @@ import {
 } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { STATUS_ICONS } from '../hours/statusIcons.js';
 
 function SheetCard({ sheet, format }) {
   return (

@@ -1,7 +1,8 @@
 import { listTimeZoneOptions, toDateTime, toInstant } from '@haulworthy/domain';
 import { useController } from 'react-hook-form';
-import { DateTimeField, SelectBox } from '../../components/form/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { DateTimeField } from './DateField.js';
+import { SelectBox } from './SelectField.js';
 
 /** An optional instant in the field `name`, picked in the zone that the field `timeZoneName` holds. */
 export function ZonedTimeFields({ name, label, hint, timeZoneName, timeZoneLabel }) {
