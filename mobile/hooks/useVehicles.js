@@ -75,8 +75,7 @@ export function useVehicles() {
     return savedVehicle;
   }
 
-  const makeCurrent = (vehicle) =>
-    updateSettings({ [getCurrentVehicleField(vehicle)]: vehicle.id });
+  const makeCurrent = (vehicle) => updateSettings(getCurrentVehicleSettings(vehicle));
 
   /** Makes the vehicle `reg` current and returns it. An unknown one is added, and needs `heightM`. */
   async function swapVehicle({ type, reg, heightM, odometerUnit }) {
