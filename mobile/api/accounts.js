@@ -11,6 +11,9 @@ export const postResetConfirmation = async (api, body) =>
 
 export const getAccount = async (api) => (await api.get('/account')).data.user;
 
+export const checkAccountExists = async (api, userId) =>
+  (await api.get(`/auth/accounts/${userId}`)).data.exists;
+
 export const getAccountExport = async (api) =>
   (await api.get('/account/export', { timeout: EXPORT_TIMEOUT_MS })).data.records;
 

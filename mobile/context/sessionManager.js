@@ -39,10 +39,8 @@ export function createSessionManager(adapters) {
     secureStore.setItem(SESSION_KEY, JSON.stringify({ token, user }));
 
   function openUserDatabase({ token, user }) {
-    const onUnauthorized = () =>
-      state.database?.localValues.getValue(UNCONFIRMED_DELETION)
-        ? eraseSession(state.database)
-        : endSession({ notice: SIGNED_OUT_NOTICE, email: user.email });
+    // After a failure the session stays open, so the next 401 tries again.
+    const onUnauthorized = () => handleUnauthorized(user).catch(noop);
     return openDatabase({ adapters, userId: user.id, token, onUnauthorized });
   }
 
@@ -68,6 +66,17 @@ export function createSessionManager(adapters) {
     await endSession();
     await database.erase();
     await adapters.sharing.clearSharedFiles();
+  }
+
+  /** Tells a deletion whose response was lost from a token that was only revoked. */
+  const isAccountDeleted = async (database, user) =>
+    database?.localValues.getValue(UNCONFIRMED_DELETION) &&
+    !(await accountsApi.checkAccountExists(publicApi, user.id));
+
+  async function handleUnauthorized(user) {
+    const { database } = state;
+    if (await isAccountDeleted(database, user)) await eraseSession(database);
+    else await endSession({ notice: SIGNED_OUT_NOTICE, email: user.email });
   }
 
   /** Resolves to the stored session, unless an earlier installation of the app left it. */
@@ -120,17 +129,13 @@ export function createSessionManager(adapters) {
     revokePendingTokens();
   }
 
-  /** If the response is lost, the next 401 confirms the deletion. */
   async function deleteAccount(confirmation) {
-    const { database, token } = state;
-    const isRetry = database.localValues.getValue(UNCONFIRMED_DELETION);
+    const { database, token, user } = state;
     await setDeletionUnconfirmed(database, true);
     await accountsApi
       .deleteAccount(createApiClient({ apiUrl, token }), confirmation)
       .catch(async (error) => {
-        if (isRetry && error.status === 401) return;
-        if (error.status < 500) await setDeletionUnconfirmed(database, false);
-        throw error;
+        if (error.status !== 401 || !(await isAccountDeleted(database, user))) throw error;
       });
     await eraseSession(database);
   }

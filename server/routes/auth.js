@@ -5,7 +5,8 @@ import {
   resetRequestSchema,
 } from '@haulworthy/domain';
 import { Router } from 'express';
-import { parseInput } from '../middleware/input.js';
+import { parseIdParameter, parseInput } from '../middleware/input.js';
+import { findUserById } from '../repositories/users.js';
 import { logIn, registerAccount } from '../services/accounts.js';
 import { confirmReset, requestReset } from '../services/passwordReset.js';
 
@@ -15,7 +16,7 @@ const LOGIN_LIMIT = { name: 'login', maxCount: 10, windowSeconds: 15 * 60 };
 const RESET_LIMIT = { name: 'reset', maxCount: 5, windowSeconds: 60 * 60 };
 
 export function createAuthRouter(dependencies) {
-  const { rateLimiter } = dependencies;
+  const { pool, rateLimiter } = dependencies;
   const router = Router();
 
   router.use('/auth', async (request, _response, next) => {
@@ -44,6 +45,11 @@ export function createAuthRouter(dependencies) {
   router.post('/auth/reset/confirm', async (request, response) => {
     const confirmation = parseInput(resetConfirmationSchema, request.body);
     response.json(await confirmReset(dependencies, confirmation));
+  });
+
+  // A phone that lost the response to DELETE /account has no valid token to ask with.
+  router.get('/auth/accounts/:id', async (request, response) => {
+    response.json({ exists: Boolean(await findUserById(pool, parseIdParameter(request))) });
   });
 
   return router;

@@ -34,6 +34,11 @@ export const ACCOUNT_ROWS = [
     build: ({ member }) => ({ body: { email: member.email } }),
   },
   { route: 'POST /auth/reset/confirm', statuses: allowAnyone(200), build: buildResetConfirmation },
+  {
+    route: 'GET /auth/accounts/:id',
+    statuses: allowAnyone(200),
+    build: ({ member }) => ({ params: { id: member.id } }),
+  },
   { route: 'GET /account', statuses: { others: 200 } },
   { route: 'GET /account/export', statuses: { others: 200 } },
   {
