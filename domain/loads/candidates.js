@@ -7,14 +7,19 @@ import {
   listNewDayDepartures,
   listRestedDepartures,
 } from './departures.js';
+import { getWorkableMinutes } from './rests.js';
 import { ceilToMinute } from './schedule.js';
 import { appendTasks } from './tasks.js';
 
 const DEFAULT_POLICY = { advancesWeeklyRest: true, takesShortRests: true };
-const OTHER_POLICIES = [
+
+const listOtherPolicies = ({ schedule }) => [
   { ...DEFAULT_POLICY, advancesWeeklyRest: false },
   { ...DEFAULT_POLICY, takesShortRests: false },
-  { ...DEFAULT_POLICY, advancesDailyRest: true },
+  // No break is taken for one more hour of work.
+  { ...DEFAULT_POLICY, shortPeriodMinutes: 60, deferrableMinutes: Infinity },
+  // No break is taken for driving that fits into the last day.
+  { ...DEFAULT_POLICY, deferrableMinutes: getWorkableMinutes(schedule, 'drive') },
 ];
 
 const listLoadTasks = (trip) => [
@@ -82,8 +87,10 @@ export function* searchCandidates(free, trip) {
     yield* addDepartures(listNewDayDepartures(free, trip));
   }
   yield* addDepartures(listRestedDepartures(free, direct));
-  for (const { departure } of uniq([getBest(), direct])) {
-    for (const policy of OTHER_POLICIES) yield* addCandidate(departure, policy);
+  for (const candidate of uniq([getBest(), direct])) {
+    for (const policy of listOtherPolicies(candidate)) {
+      yield* addCandidate(candidate.departure, policy);
+    }
   }
   return getBest();
 }

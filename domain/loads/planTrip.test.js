@@ -28,8 +28,8 @@ const formatPlan = (...parameters) =>
 
 test('a US trip has its 30-minute break and its 10-hour reset', () => {
   assert.equal(
-    formatPlan('us_70_8', THREE_WEEKS_OFF, { loadedMinutes: 15 * HOUR }),
-    'loaded 8:00, break 0:30, loaded 3:00, dailyRest 10:00, loaded 4:00',
+    formatPlan('us_70_8', THREE_WEEKS_OFF, { loadedMinutes: 18 * HOUR }),
+    'loaded 8:00, break 0:30, loaded 3:00, dailyRest 10:00, loaded 7:00',
   );
 });
 
@@ -217,4 +217,11 @@ test('a sleeper pair is completed on the way, when the hours run out', () => {
 test('a GB deadhead is driven early, so that the rest falls before the pickup', () => {
   const trip = { deadheadMinutes: 3 * HOUR, pickupHours: 30, loadedMinutes: 12 * HOUR };
   assert.match(formatPlan('gb_domestic', THREE_WEEKS_OFF, trip), /wait 14:00, loaded 12:00$/);
+});
+
+test('no break is taken for driving that fits into the last day', () => {
+  assert.equal(
+    formatPlan('us_70_8', THREE_WEEKS_OFF, { loadedMinutes: 15 * HOUR }),
+    'loaded 8:00, dailyRest 10:00, loaded 7:00',
+  );
 });

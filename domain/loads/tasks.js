@@ -1,5 +1,5 @@
 // Adds work to a schedule, with the rests that it needs. A task is `{ kind, status, minutes }`.
-import { minBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { MINUTE_MS } from '../values/time.js';
 import {
   completeRest,
@@ -18,9 +18,6 @@ const PREVENTIVE_RESTS = [
   { kind: 'weeklyRest' },
   { kind: 'weeklyRest', count: 2 },
 ];
-
-// A last period of work this short may not be worth the break before it.
-const SHORT_PERIOD_MINUTES = 60;
 
 // The next reset completes the sleeper pair that a provisional infringement waits for.
 const countFinalInfringements = (schedule) =>
@@ -89,35 +86,44 @@ function takeShortRest(schedule, { status }) {
   return restedSchedules.find((rested) => getWorkableMinutes(rested, status) > 0) ?? schedule;
 }
 
-/** Makes a daily rest of the break that is due, if little work would fit between the two. */
-function advanceDailyRest(schedule, { status, minutes }) {
+/** Returns the work that fits between the break that is due and the next rest, or 0. */
+function getMinutesAfterBreak(schedule, { status, minutes }) {
   const rested = restUntilWorkable(schedule, status);
+  const isBreak = rested !== schedule && rested.steps.at(-1).restKind === 'break';
   const workableMinutes = getWorkableMinutes(rested, status);
-  if (rested === schedule || workableMinutes >= minutes || workableMinutes > SHORT_PERIOD_MINUTES) {
-    return rested;
-  }
-  const restedSchedules = ['reducedDailyRest', 'dailyRest']
-    .filter((kind) => findRestOption(rested, kind))
-    .map((kind) => completeRest(rested, kind));
-  return minBy(restedSchedules, ({ now }) => now);
+  return isBreak && workableMinutes < minutes ? workableMinutes : 0;
 }
 
-/** Adds the rest that `policy` chooses before `work`, which has the minutes of all tasks left. */
-function applyPolicy(firstSchedule, work, policy) {
-  let schedule = firstSchedule;
-  if (policy.takesShortRests) schedule = takeShortRest(schedule, work);
-  if (policy.advancesDailyRest) schedule = advanceDailyRest(schedule, work);
-  return policy.advancesWeeklyRest ? advanceWeeklyRest(schedule, work) : schedule;
+/** Completes a daily rest, reduced where the rules offer that. */
+function completeDailyRest(schedule) {
+  const mayReduce = Boolean(findRestOption(schedule, 'reducedDailyRest'));
+  return completeRest(schedule, mayReduce ? 'reducedDailyRest' : 'dailyRest');
 }
 
-/** Adds each of `tasks` in turn. Yields after each period of work. */
+/**
+ * Adds each of `tasks` in turn, and yields after each period of work. A daily rest replaces a break
+ * that gives at most `policy.shortPeriodMinutes`, until `policy.deferrableMinutes` are deferred.
+ */
 export function* appendTasks(firstSchedule, tasks, policy) {
+  const { takesShortRests, advancesWeeklyRest, shortPeriodMinutes = Infinity } = policy;
+  let { deferrableMinutes = 0 } = policy;
   let schedule = firstSchedule;
   let totalMinutes = sumBy(tasks, ({ minutes }) => minutes);
+
+  function advanceDailyRest(work) {
+    const minutes = getMinutesAfterBreak(schedule, work);
+    if (minutes === 0 || minutes > Math.min(shortPeriodMinutes, deferrableMinutes)) return;
+    deferrableMinutes -= minutes;
+    schedule = completeDailyRest(schedule);
+  }
+
   for (const task of tasks) {
     let { minutes } = task;
     while (minutes > 0) {
-      schedule = applyPolicy(schedule, { ...task, minutes: totalMinutes }, policy);
+      const work = { ...task, minutes: totalMinutes };
+      if (takesShortRests) schedule = takeShortRest(schedule, work);
+      if (deferrableMinutes > 0) advanceDailyRest(work);
+      if (advancesWeeklyRest) schedule = advanceWeeklyRest(schedule, work);
       const period = appendWorkPeriod(schedule, { ...task, minutes });
       schedule = period.schedule;
       minutes -= period.workedMinutes;
