@@ -47,3 +47,8 @@ test('during a ferry rest, the time left counts a first part of 9 h as a reduced
   const steps = 'drive 4, rest 9, drive 0:20, rest:ferry 1';
   assert.equal(getRemainingTimes('eu_561', steps).driveMinutes, 270);
 });
+
+test('no time is left during a ferry rest that would be too short if it ended', () => {
+  const steps = `${repeatSteps(3, 'available 15, rest 9')}, drive 4, rest 9, drive 0:20, rest:ferry 1`;
+  assert.equal(getRemainingTimes('eu_561', steps).driveMinutes, 0);
+});

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { mergeReports } from '../remainingTimes.js';
 import { checkAverageWeek } from '../workingTime/averageWeek.js';
 import { checkBreakTotals, checkWorkBreaks } from '../workingTime/breaks.js';
@@ -39,6 +40,8 @@ function checkShifts(log, shifts) {
   return mergeReports(reports, shifts.at(-1).start);
 }
 
+const sumExcessMs = ({ findings }) => sumBy(findings, ({ excessMs }) => excessMs);
+
 const isInFerryRest = ({ rest }) => rest?.isOngoing && rest.interruptionCount > 0;
 
 /** Regulation (EC) 561/2006, with the working time rules that apply beside it. */
@@ -51,5 +54,7 @@ export function checkEuRules(wholeLog) {
   // Driving now ends the ferry rest, and the parts of an incomplete one count as separate rests.
   const drive = { status: 'drive', start: log.now, end: log.now };
   const drivingLog = { ...log, activities: [...log.activities, drive] };
-  return { ...report, limits: checkShifts(drivingLog, listShifts(drivingLog)).limits };
+  const drivingReport = checkShifts(drivingLog, listShifts(drivingLog));
+  const mayEndRest = sumExcessMs(drivingReport) <= sumExcessMs(report);
+  return mayEndRest ? { ...report, limits: drivingReport.limits } : report;
 }
