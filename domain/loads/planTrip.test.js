@@ -225,3 +225,10 @@ test('no break is taken for driving that fits into the last day', () => {
     'loaded 8:00, dailyRest 10:00, loaded 7:00',
   );
 });
+
+test('a working time break serves as the first part of the driving break', () => {
+  assert.equal(
+    formatPlan('eu_561', THREE_WEEKS_OFF, { loadingMinutes: 4 * HOUR, loadedMinutes: 7 * HOUR }),
+    'loading 4:00, loaded 2:00, workBreak 0:15, loaded 2:30, break 0:30, loaded 2:30',
+  );
+});

@@ -23,11 +23,18 @@ const PREVENTIVE_RESTS = [
 const countFinalInfringements = (schedule) =>
   schedule.getHours().infringements.filter(({ isProvisional }) => !isProvisional).length;
 
-function addsInfringement(schedule, nextSchedule) {
-  return (
-    countFinalInfringements(nextSchedule) > countFinalInfringements(schedule) ||
-    nextSchedule.getHours().remainingTimes.allowances.breakOwedMinutes > 0
-  );
+const owesBreak = (schedule) => schedule.getHours().remainingTimes.allowances.breakOwedMinutes > 0;
+
+function isBreakDue(schedule, status) {
+  const rested = restUntilWorkable(schedule, status);
+  return rested !== schedule && rested.steps.at(-1).restKind === 'break';
+}
+
+/** A shift may owe break time only while `task` goes on after a break that is due. */
+function addsInfringement(schedule, period, task) {
+  if (countFinalInfringements(period.schedule) > countFinalInfringements(schedule)) return true;
+  if (!owesBreak(period.schedule)) return false;
+  return period.workedMinutes === task.minutes || !isBreakDue(period.schedule, task.status);
 }
 
 function workUntilLimit(schedule, { minutes, ...step }) {
@@ -40,10 +47,10 @@ function workUntilLimit(schedule, { minutes, ...step }) {
 /** Adds one unbroken period of `task`, and returns `{ schedule, workedMinutes }`. */
 function appendWorkPeriod(schedule, task) {
   const period = workUntilLimit(schedule, task);
-  if (!addsInfringement(schedule, period.schedule)) return period;
+  if (!addsInfringement(schedule, period, task)) return period;
   for (const { kind, count } of PREVENTIVE_RESTS) {
     const laterPeriod = workUntilLimit(completeRest(schedule, kind, count), task);
-    if (!addsInfringement(schedule, laterPeriod.schedule)) return laterPeriod;
+    if (!addsInfringement(schedule, laterPeriod, task)) return laterPeriod;
   }
   // No rest prevents it, so the log has caused it already.
   return period;
@@ -86,12 +93,11 @@ function takeShortRest(schedule, { status }) {
   return restedSchedules.find((rested) => getWorkableMinutes(rested, status) > 0) ?? schedule;
 }
 
-/** Returns the work that fits between the break that is due and the next rest, or 0. */
+/** Returns the work that fits between an optional break that is due and the next rest, or 0. */
 function getMinutesAfterBreak(schedule, { status, minutes }) {
-  const rested = restUntilWorkable(schedule, status);
-  const isBreak = rested !== schedule && rested.steps.at(-1).restKind === 'break';
-  const workableMinutes = getWorkableMinutes(rested, status);
-  return isBreak && workableMinutes < minutes ? workableMinutes : 0;
+  if (owesBreak(schedule) || !isBreakDue(schedule, status)) return 0;
+  const workableMinutes = getWorkableMinutes(completeRest(schedule, 'break'), status);
+  return workableMinutes < minutes ? workableMinutes : 0;
 }
 
 /** Completes a daily rest, reduced where the rules offer that. */
