@@ -16,7 +16,7 @@ export const appendWait = (schedule, end) =>
   appendStep(schedule, { kind: 'wait', status: 'rest' }, end);
 
 /** Returns the rests that `schedule` plans after the timestamp `start`. */
-export const listRestSteps = ({ steps }, start) =>
+const listRestSteps = ({ steps }, start) =>
   steps.filter(({ end, restKind }) => end > start && restKind);
 
 function getRestRank(kind) {
