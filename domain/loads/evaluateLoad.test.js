@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BOND, createAuthority, createSnapshot } from '../../tests/support/carrierFixtures.js';
-import { addMinutes } from '../../tests/support/hours.js';
 import { buildDutyLog } from '../../tests/support/loads.js';
+import { addMinutes } from '../values/time.js';
 import { evaluateLoad } from './evaluateLoad.js';
 import { convertOfferToTrip, createLoadOffer, createLoadOfferSchema } from './offer.js';
 import { planTrip } from './planTrip.js';

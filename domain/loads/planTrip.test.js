@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMinutes, repeatSteps } from '../../tests/support/hours.js';
+import { repeatSteps } from '../../tests/support/hours.js';
 import { buildDutyLog, EMPTY_TRIP } from '../../tests/support/loads.js';
 import { formatClockDuration } from '../hours/log/durations.js';
-import { MINUTE_MS } from '../values/time.js';
+import { addMinutes, MINUTE_MS } from '../values/time.js';
 import { listTripSteps, planTrip } from './planTrip.js';
 
 const HOUR = 60;

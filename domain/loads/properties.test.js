@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { difference, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { addMinutes, MONDAY_MORNING } from '../../tests/support/hours.js';
+import { MONDAY_MORNING } from '../../tests/support/hours.js';
 import { buildDutyLog } from '../../tests/support/loads.js';
 import { checkHours } from '../hours/checkHours.js';
 import { RULE_SETS } from '../hours/vocabulary.js';
-import { MINUTE_MS } from '../values/time.js';
+import { addMinutes, MINUTE_MS } from '../values/time.js';
 import { planTrip } from './planTrip.js';
 
 const OPTIONS = { seed: 561, numRuns: 50, unbiased: true };

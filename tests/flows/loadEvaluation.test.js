@@ -1,8 +1,8 @@
+import { addMinutes } from '@haulworthy/domain';
 import { screen } from '@testing-library/react-native';
 import { buildJob, SAMPLE_COST_SHEET } from '../../dev/seed/jobRecords.js';
 import { fill, goBack, pickDate, press, selectOption } from '../support/actions.js';
 import { setUpFlowBackend } from '../support/flowBackend.js';
-import { addMinutes } from '../support/hours.js';
 import { fillAll, launchDriver, NOW, SAMPLE_LOAD_INPUTS } from '../support/jobs.js';
 import { waitUntil } from '../support/waitUntil.js';
 

@@ -1,10 +1,7 @@
 // Builds duty logs from a short notation: "drive 4:30, rest 0:45, rest:sleeper 8, gap 2".
-import { checkHours, MINUTE_MS, toInstant } from '@haulworthy/domain';
+import { addMinutes, checkHours } from '@haulworthy/domain';
 
 export const MONDAY_MORNING = '2027-01-04T06:00:00.000Z';
-
-export const addMinutes = (instant, minutes) =>
-  toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
 export function toMinutes(duration) {
   const [hours, minutes = 0] = duration.split(':').map(Number);
