@@ -4,6 +4,7 @@ import {
   dutyEntrySchema,
   dutyLocationSchema,
   dutyRevisionSchema,
+  isPlainDutyEntry,
   openingBalanceSchema,
   ruleChangeSchema,
 } from './schemas.js';
@@ -29,6 +30,7 @@ export const hoursCollections = [
     name: 'dutyEntries',
     label: 'Duty entries',
     schema: dutyEntrySchema,
+    isKnownValid: isPlainDutyEntry,
     partitionField: 'start',
     startupMonthCount: STARTUP_MONTH_COUNT,
     spansMonths: true,

@@ -9,10 +9,13 @@ import {
   defineText,
   defineTimeZone,
 } from '../values/fields.js';
+import { isInstant } from '../values/time.js';
 import { DUTY_STATUSES, QUALIFIERS, RULE_SETS, SHORT_HAUL_LABELS } from './vocabulary.js';
 
 const defineOptionalObject = (schema) => schema.noUnknown().default(undefined);
 const defineInteger = (label, max) => defineNumber(label, { maxDecimals: 0, max });
+
+const isInOrder = (start, end) => !(Date.parse(end) < Date.parse(start));
 
 export const dutyEntrySchema = object({
   status: defineChoice('Status', DUTY_STATUSES).required(),
@@ -21,7 +24,7 @@ export const dutyEntrySchema = object({
     name: 'order',
     message: 'The end cannot be before the start.',
     skipAbsent: true,
-    test: (end, { parent }) => !(Date.parse(end) < Date.parse(parent.start)),
+    test: (end, { parent }) => isInOrder(parent.start, end),
   }),
   statusQualifier: defineChoice('Kind', Object.keys(QUALIFIERS)),
   details: defineOptionalObject(
@@ -35,6 +38,13 @@ export const dutyEntrySchema = object({
     }),
   ),
 });
+
+/** True for what a status tap writes. `dutyEntrySchema` accepts every such entry. */
+export const isPlainDutyEntry = ({ status, start, end, ...otherFields }) =>
+  DUTY_STATUSES.includes(status) &&
+  isInstant(start) &&
+  (end === undefined || (isInstant(end) && isInOrder(start, end))) &&
+  Object.keys(otherFields).length === 0;
 
 /** Replaces the entry `entryId` with `entry`, adds it if there is none, or removes it. */
 export const dutyRevisionSchema = object({

@@ -18,8 +18,9 @@ export function listFileIds({ collection, record }) {
   return record && getFileIds ? getFileIds(record).filter(Boolean) : [];
 }
 
-function findRecordError({ schema }, record) {
+function findRecordError({ schema, isKnownValid }, record) {
   if (!isPlainObject(record)) return 'record must be an object.';
+  if (isKnownValid?.(record)) return undefined;
   const unknownField = Object.keys(record).find((field) => !Object.hasOwn(schema.fields, field));
   if (unknownField !== undefined) return `Unknown field: ${unknownField.slice(0, 60)}.`;
   try {

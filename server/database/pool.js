@@ -20,7 +20,7 @@ export function createPool(options, logger) {
 
 /** Returns a pool, or throws a one-line error with the address tried, without its password. */
 export async function connectDatabase(connectionString, logger) {
-  const pool = createPool({ connectionString, types }, logger);
+  const pool = createPool({ connectionString, types, max: 16 }, logger);
   try {
     await pool.query('select 1');
     return pool;

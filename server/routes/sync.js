@@ -5,7 +5,7 @@ import { createFieldError } from '../httpError.js';
 import { syncRecords } from '../services/sync/index.js';
 
 // A burst of full pages waits here. In the pool's queue it would time out, and fail other routes.
-const MAX_CONCURRENT_SYNC_COUNT = 8;
+const MAX_CONCURRENT_SYNC_COUNT = 12;
 
 export function createSyncRouter(dependencies) {
   const semaphore = new Semaphore(MAX_CONCURRENT_SYNC_COUNT);
