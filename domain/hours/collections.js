@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { getHoursLookbackStart } from './log/summary.js';
 import {
   dailySheetSchema,
   dutyEntrySchema,
@@ -33,7 +34,7 @@ export const hoursCollections = [
     isKnownValid: isPlainDutyEntry,
     partitionField: 'start',
     startupMonthCount: STARTUP_MONTH_COUNT,
-    spansMonths: true,
+    getLookbackStart: getHoursLookbackStart,
     isOpen: (entry) => !entry.end,
     isPermanent: true,
     findEditError,
@@ -45,7 +46,7 @@ export const hoursCollections = [
     schema: dutyRevisionSchema,
     partitionField: 'at',
     startupMonthCount: STARTUP_MONTH_COUNT,
-    spansMonths: true,
+    getLookbackStart: getHoursLookbackStart,
     isPermanent: true,
     findEditError: () => 'A correction cannot be changed. Make another correction.',
   },

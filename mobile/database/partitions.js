@@ -1,6 +1,7 @@
 // A partition is one stored value: the records of one month (UTC) of a collection, or all of them.
 // A partition with an open or unsynced record has a `pinned/` key, which makes it load at start.
 import { COLLECTIONS, getCollection } from '@haulworthy/domain';
+import { sortBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { setPartitions } from './state.js';
 
@@ -55,30 +56,39 @@ export function createPartitions({ userStorage, localValues, store }) {
     [...indexes[collectionName].unloadedNames].map((name) => ({ collectionName, name }));
 
   function listStartupPartitions(collection, now) {
-    const { name, spansMonths, startupMonthCount = DEFAULT_STARTUP_MONTH_COUNT } = collection;
+    const { name, startupMonthCount = DEFAULT_STARTUP_MONTH_COUNT } = collection;
     const firstMonth = now
       .minus({ months: startupMonthCount - 1 })
       .toISODate()
       .slice(0, 7);
-    const earlierMonths = [...indexes[name].unloadedNames].filter((month) => month < firstMonth);
-    const precedingMonth = spansMonths ? earlierMonths.sort().at(-1) : undefined;
     return listUnloaded(name).filter(
       (partition) =>
         partition.name === WHOLE_COLLECTION ||
         partition.name >= firstMonth ||
-        partition.name === precedingMonth ||
         pinKeys.has(getPinKey(partition)),
     );
   }
 
-  function loadStartup(keys, now) {
+  /** Returns the partition of the record that was under way at the start of the lookback. */
+  function listPrecedingPartitions({ name, partitionField, getLookbackStart }, now) {
+    if (!getLookbackStart) return [];
+    const lookbackStart = getLookbackStart(now);
+    const month = lookbackStart.slice(0, 7);
+    if (getRecords(name, month).some((record) => record[partitionField] <= lookbackStart))
+      return [];
+    const earlierPartitions = listUnloaded(name).filter((partition) => partition.name < month);
+    return sortBy(earlierPartitions, ['name']).slice(-1);
+  }
+
+  async function loadStartup(keys, now) {
     for (const key of keys) {
       const [kind, collectionName, name] = key.split('/');
       if (kind === 'records') indexes[collectionName]?.unloadedNames.add(name);
       if (kind === 'pinned') pinKeys.add(key);
     }
     const nowInUtc = DateTime.fromISO(now, { zone: 'utc' });
-    return load(COLLECTIONS.flatMap((collection) => listStartupPartitions(collection, nowInUtc)));
+    await load(COLLECTIONS.flatMap((collection) => listStartupPartitions(collection, nowInUtc)));
+    await load(COLLECTIONS.flatMap((collection) => listPrecedingPartitions(collection, now)));
   }
 
   const loadMonths = (collectionName, includesMonth = () => true) =>

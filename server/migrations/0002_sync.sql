@@ -31,6 +31,7 @@ create table files (
   created_at timestamptz not null default now(),
   primary key (user_id, id)
 );
+create index on files (id);
 
 -- A file that is not listed here is removed by the daily clean-up.
 create view referenced_files as

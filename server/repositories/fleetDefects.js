@@ -50,8 +50,12 @@ export async function readSharedDefectRecords(database, viewerId, { since, revie
 export const findSharedFile = (database, viewerId, id) =>
   queryRow(
     database,
-    `select user_id, id from shared_files join files using (user_id, id)
-     where viewer_id = $1 and id = $2 order by created_at limit 1`,
+    // `offset 0` keeps the check as a subquery for the file's author, not a join over the fleet.
+    `select user_id, id from files
+     where id = $2 and exists (
+       select from shared_files where viewer_id = $1 and user_id = files.user_id and id = $2 offset 0
+     )
+     order by created_at limit 1`,
     [viewerId, id],
   );
 
