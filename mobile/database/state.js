@@ -25,11 +25,14 @@ const createMergingSlice = (name, initialState) =>
 
 const localValuesSlice = createMergingSlice('localValues', {});
 
-// `records` and `files` are each `{ isRunning, errorMessage, isNoSignal }`.
+// `records` and `files` are each `{ isRunning, errorMessage, isNoSignal }`. `absentFileIds` are
+// the prefetched files that are not on this phone, and `unavailableFileIds` those the server lacks.
 const syncSlice = createMergingSlice('sync', {
   records: {},
   files: {},
   fileProgress: { doneCount: 0, totalCount: 0 },
+  absentFileIds: undefined,
+  unavailableFileIds: [],
 });
 
 export const { setPartitions } = recordsSlice.actions;

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { difference, partition } from 'es-toolkit';
 import { useSelector } from 'react-redux';
 import { useDatabase } from '../context/database.js';
 import { selectUnsyncedEntries } from '../database/selectors.js';
@@ -6,7 +6,13 @@ import { useLocalValue } from './useLocalValue.js';
 
 export function useSync() {
   const { sync } = useDatabase();
-  const { records, files, fileProgress } = useSelector((state) => state.sync);
+  const {
+    records,
+    files,
+    fileProgress,
+    absentFileIds = [],
+    unavailableFileIds,
+  } = useSelector((state) => state.sync);
   const [syncPosition] = useLocalValue('syncPosition');
   const [unreadableValueCount = 0, setUnreadableValueCount] = useLocalValue('unreadableValueCount');
   const [rejectedEntries, pendingEntries] = partition(
@@ -14,12 +20,15 @@ export function useSync() {
     ({ record }) => record.syncState === 'rejected',
   );
   const failedTask = [records, files].find((task) => task.errorMessage);
+  const downloadCount = difference(absentFileIds, unavailableFileIds).length;
   return {
     pendingEntries,
     rejectedEntries,
     unreadableValueCount,
     syncedAt: syncPosition?.syncedAt,
-    isSyncing: Boolean(records.isRunning || files.isRunning),
+    hasUnpulledRecords: !syncPosition?.syncedAt || Boolean(syncPosition.hasMore),
+    downloadCount,
+    unavailableFileCount: absentFileIds.length - downloadCount,
     isNoSignal: Boolean(failedTask?.isNoSignal),
     errorMessage: failedTask?.errorMessage,
     fileProgress,

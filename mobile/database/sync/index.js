@@ -1,5 +1,6 @@
 import { selectUnsyncedEntries } from '../selectors.js';
 import { mergeSyncStatus } from '../state.js';
+import { updateAbsentFileIds } from './prefetchFiles.js';
 import { createRetryingTask } from './retryingTask.js';
 import { syncFiles } from './syncFiles.js';
 import { requeueEntry, syncRecords } from './syncRecords.js';
@@ -14,6 +15,8 @@ export function createSync(context) {
   );
   const recordTask = createRetryingTask(
     async () => {
+      // After a restart, unfinished downloads show before the server has answered.
+      if (!store.getState().sync.absentFileIds) await updateAbsentFileIds(context);
       await syncRecords(context);
       fileTask.run();
     },

@@ -1,9 +1,10 @@
-import { COLLECTIONS, MAX_FILE_IDS_PER_QUERY } from '@haulworthy/domain';
+import { MAX_FILE_IDS_PER_QUERY } from '@haulworthy/domain';
 import { chunk, partition, uniq } from 'es-toolkit';
 import { findMissingFileIds, putFile } from '../../api/files.js';
 import { listEntryFileIds } from '../recordFormat.js';
-import { selectRecords, selectUnsyncedEntries } from '../selectors.js';
+import { selectUnsyncedEntries } from '../selectors.js';
 import { mergeSyncStatus } from '../state.js';
+import { prefetchFiles } from './prefetchFiles.js';
 
 // Statuses for which sending the same file again cannot succeed.
 const REFUSAL_STATUSES = [400, 413];
@@ -65,20 +66,6 @@ async function uploadFiles(context) {
   for (const [index, entry] of incompleteEntries.entries()) {
     await uploadEntryFiles(context, entry, missingIds);
     setProgress(index + 1);
-  }
-}
-
-async function prefetchFiles({ store, files }) {
-  const fileIds = COLLECTIONS.filter(({ prefetchesFiles }) => prefetchesFiles).flatMap(({ name }) =>
-    selectRecords(store.getState(), name).flatMap((record) =>
-      listEntryFileIds({ collectionName: name, record }),
-    ),
-  );
-  for (const fileId of fileIds) {
-    await files.fetchFile(fileId).catch((error) => {
-      // Another phone has not uploaded this file yet. The next sync asks again.
-      if (error.cause?.status !== 404) throw error;
-    });
   }
 }
 

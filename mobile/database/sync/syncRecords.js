@@ -5,6 +5,7 @@ import { toChange } from '../recordFormat.js';
 import { selectUnsyncedEntries } from '../selectors.js';
 import { writeEntries } from '../writeEntries.js';
 import { mergeResponse } from './mergeResponse.js';
+import { updateAbsentFileIds } from './prefetchFiles.js';
 
 // Small enough to go up within the request timeout on a weak signal.
 const MAX_BATCH_LENGTH = 128 * 1024;
@@ -46,12 +47,14 @@ async function exchangePage(context) {
   return userStorage.runExclusive(async () => {
     if (response.cursorReset) await requeueAllRecords(context);
     await writeEntries(context, await mergeResponse(partitions, changes, response));
+    if (!response.hasMore) await updateAbsentFileIds(context);
 
     // The cursor is saved after the records, so a crash between the two only repeats a page.
     const { needsFullPull, syncedAt } = localValues.getValue('syncPosition') ?? {};
     const hasMore = Boolean(needsFullPull) || response.hasMore;
     await localValues.writeValue('syncPosition', {
       cursor: needsFullPull ? 0 : response.cursor,
+      hasMore,
       syncedAt: hasMore ? syncedAt : clock.getNow(),
     });
     return hasMore;

@@ -16,12 +16,19 @@ import { describeSync } from './describeSync.js';
 
 const getLabel = ({ collectionName }) => getCollection(collectionName).label;
 
-function PendingCard({ pendingEntries, fileProgress: { doneCount, totalCount } }) {
+function PendingCard({ sync }) {
+  const { doneCount, totalCount } = sync.fileProgress;
+  const rows = Object.entries({
+    ...countBy(sync.pendingEntries, getLabel),
+    'Records from your backup': sync.hasUnpulledRecords && 'More to come',
+    'Vault files to download': sync.downloadCount,
+    'Vault files still on another phone': sync.unavailableFileCount,
+  }).filter(([, value]) => value);
   return (
     <Card title="Waiting to sync">
-      {pendingEntries.length === 0 && <AppText color="muted">Nothing is waiting.</AppText>}
-      {Object.entries(countBy(pendingEntries, getLabel)).map(([label, count]) => (
-        <DetailRow key={label} label={label} value={count} />
+      {rows.length === 0 && <AppText color="muted">Nothing is waiting.</AppText>}
+      {rows.map(([label, value]) => (
+        <DetailRow key={label} label={label} value={value} />
       ))}
       {doneCount < totalCount && (
         <>
@@ -60,7 +67,7 @@ export function SyncScreen() {
         />
       </Card>
       {sync.unreadableValueCount > 0 && <UnreadableCard onDismiss={sync.dismissUnreadableNotice} />}
-      <PendingCard pendingEntries={sync.pendingEntries} fileProgress={sync.fileProgress} />
+      <PendingCard sync={sync} />
       {sync.rejectedEntries.length > 0 && (
         <Card title="Not accepted by the server">
           <AppText color="muted">These records stay on this phone.</AppText>

@@ -5,9 +5,12 @@ export function describeSync({
   pendingEntries,
   rejectedEntries,
   unreadableValueCount,
+  hasUnpulledRecords,
+  downloadCount,
   isNoSignal,
   errorMessage,
 }) {
+  const isDownloading = hasUnpulledRecords || downloadCount > 0;
   if (rejectedEntries.length > 0 || unreadableValueCount > 0) {
     return {
       label: 'Check sync',
@@ -19,13 +22,24 @@ export function describeSync({
   if (isNoSignal) {
     return {
       label: 'No signal',
-      message: 'Everything is saved on this phone, and syncs by itself when the signal is back.',
+      message: isDownloading
+        ? 'Some records or vault files are not on this phone yet. They arrive when the signal is back.'
+        : 'Everything is saved on this phone, and syncs by itself when the signal is back.',
       icon: 'cloud-offline-outline',
       tone: 'warning',
     };
   }
   if (errorMessage)
     return { label: 'Sync failed', message: errorMessage, icon: 'warning', tone: 'warning' };
+  if (isDownloading) {
+    const subject = hasUnpulledRecords ? 'your records' : formatCount(downloadCount, 'vault file');
+    return {
+      label: 'Downloading',
+      message: `Bringing ${subject} to this phone. Keep the app open where there is signal.`,
+      icon: 'cloud-download-outline',
+      tone: 'primary',
+    };
+  }
   if (pendingEntries.length > 0) {
     return {
       label: 'Syncing',
