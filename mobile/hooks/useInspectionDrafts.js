@@ -1,5 +1,5 @@
 import { coversVehicle, createDefects, createInspection, isDraftExpired } from '@haulworthy/domain';
-import { isEqual, orderBy } from 'es-toolkit';
+import { compact, isEqual, maxBy, orderBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../context/adapters.js';
@@ -8,8 +8,13 @@ import { useClockSelector } from './useClockSelector.js';
 import { useDriverName, useInspections } from './useInspections.js';
 import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
+import { useSharedVehicles } from './useSharedVehicles.js';
 import { useSignedTransaction } from './useSignedTransaction.js';
 import { useVehicles } from './useVehicles.js';
+
+/** A slow clock must not date a report inside a membership that has ended, which would share it. */
+const clampToMembershipEnd = (instant, memberships) =>
+  maxBy(compact([instant, ...memberships.map(({ endedAt }) => endedAt)]), Date.parse);
 
 /** `drafts` are newest first, and `activeDraft` is the newest that has not expired. */
 export function useInspectionDrafts() {
@@ -51,6 +56,7 @@ function useBlankDraft({ vehicleIds: requestedIds, kind = 'pre' }) {
 export function useInspectionDraft({ draftId, vehicleIds, kind }) {
   const { records } = useDatabase();
   const transactSigned = useSignedTransaction();
+  const { memberships } = useSharedVehicles();
   const { findVehicles } = useVehicles();
   const { drafts, activeDraft } = useInspectionDrafts();
   const blankDraft = useBlankDraft({ vehicleIds, kind });
@@ -85,7 +91,7 @@ export function useInspectionDraft({ draftId, vehicleIds, kind }) {
         vehicles,
         position,
         signatureFileId,
-        now: at,
+        now: clampToMembershipEnd(at, memberships),
       });
       // Another phone can delete the draft while the driver is signing.
       const hasDraft = records.list('inspectionDrafts').some((stored) => stored.id === id);

@@ -18,6 +18,7 @@ create table feed_entries (
   id uuid not null,
   version bigint not null,
   updated_at timestamptz not null,
+  first_received_at timestamptz not null default now(),
   deleted boolean not null,
   file_ids uuid[] not null,
   primary key (user_id, id, collection),

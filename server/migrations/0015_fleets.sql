@@ -28,8 +28,9 @@ create table fleet_memberships (
   sequence_number integer generated always as identity,
   fleet_id uuid not null references fleets on delete cascade,
   user_id uuid not null references users on delete cascade,
-  started_at timestamptz not null,
-  ended_at timestamptz check (ended_at >= started_at),
+  -- In milliseconds, so that a phone and the server agree on which records are in the membership.
+  started_at timestamptz(3) not null,
+  ended_at timestamptz(3) check (ended_at >= started_at),
   -- The driver's feed version and settings at `ended_at`.
   final_sync_version bigint,
   final_name text,
@@ -126,6 +127,13 @@ language sql stable as $$
     + interval '2 days'
 $$;
 
+-- A report or defect that was made offline has this grace period to arrive after the membership.
+create function is_received_in_time(author_id uuid, collection_name text, record_id uuid, ended_at timestamptz)
+returns boolean language sql stable as $$
+  select first_received_at < ended_at + interval '7 days' from feed_entries
+  where user_id = author_id and id = record_id and collection = collection_name
+$$;
+
 create function list_inspection_file_ids(items jsonb, signature_file_id uuid) returns setof uuid
 language sql immutable as $$
   select signature_file_id
@@ -147,6 +155,7 @@ begin
   insert into retained_inspections
   select membership_id, old.* from fleet_periods join users on users.id = user_id
   where user_id = old.user_id and period @> old.at and membership_id is not null
+    and (ended_at is null or is_received_in_time(user_id, 'inspections', old.id, ended_at))
     and not exists (
       select from pre_membership_records as earlier
       where earlier.membership_id = fleet_periods.membership_id and record_id = old.id
@@ -161,6 +170,7 @@ create view fleet_inspections as
 select fleet_id, membership_id, inspections.*
 from fleet_periods join inspections using (user_id)
 where period @> at and (ended_at is null or get_retention_end(region, at) > now())
+  and (ended_at is null or is_received_in_time(user_id, 'inspections', id, ended_at))
   and not exists (
     select from pre_membership_records as earlier
     where earlier.membership_id = fleet_periods.membership_id and record_id = id
@@ -209,6 +219,7 @@ from fleet_periods
 join defects using (user_id)
 left join fleet_vehicle_links using (fleet_id, user_id, vehicle_id)
 where period @> at
+  and (ended_at is null or is_received_in_time(user_id, 'defects', id, ended_at))
   and not exists (
     select from pre_membership_records as earlier
     where earlier.membership_id = fleet_periods.membership_id and record_id = id
