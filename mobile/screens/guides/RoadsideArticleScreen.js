@@ -1,5 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Card, DetailRow, Row, Screen, Stack } from '../../components/ui/index.js';
+import {
+  AppText,
+  Card,
+  DetailRow,
+  EmptyState,
+  Row,
+  Screen,
+  Stack,
+} from '../../components/ui/index.js';
 import { ROADSIDE_GUIDES } from '../../content/roadside/index.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { GuideSources } from './GuideSources.js';
@@ -7,6 +15,14 @@ import { GuideSources } from './GuideSources.js';
 export function RoadsideArticleScreen({ route }) {
   const guide = ROADSIDE_GUIDES[useSettings().settings.region];
   const article = guide.articles.find(({ code }) => code === route.params.articleCode);
+  // Another phone can change the region while the article is open.
+  if (!article) {
+    return (
+      <Screen>
+        <EmptyState icon="book-outline" title="This page is for another region" />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <AppText variant="title" role="heading">

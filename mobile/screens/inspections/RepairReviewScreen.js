@@ -6,15 +6,13 @@ import { Card } from '../../components/ui/index.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { useDriverName } from '../../hooks/useInspections.js';
 import { DefectCard } from './DefectCard.js';
+import { MissingDefectScreen } from './MissingDefectScreen.js';
 
 const formSchema = repairReviewSchema.pick(['driverName']);
 
-/** The third signature of a US report: the next driver's, before driving. */
-export function RepairReviewScreen({ navigation, route }) {
-  const { defectId } = route.params;
+function RepairReviewForm({ defect, onDone }) {
   const driverName = useDriverName() ?? '';
-  const { findDefect, signRepairReview } = useDefects();
-  const defect = findDefect(defectId);
+  const { signRepairReview } = useDefects();
   const [review, setReview] = useState();
   const form = useSchemaForm(formSchema, { driverName });
 
@@ -25,7 +23,7 @@ export function RepairReviewScreen({ navigation, route }) {
         declaration={REVIEW_DECLARATION}
         signerName={review.driverName}
         onSign={(signature) => signRepairReview(review, signature)}
-        onDone={() => navigation.goBack()}
+        onDone={onDone}
         onBack={() => setReview(undefined)}
       />
     );
@@ -34,7 +32,7 @@ export function RepairReviewScreen({ navigation, route }) {
     <FormScreen
       form={form}
       submitLabel="Sign"
-      onSubmit={(values) => ({ ...values, defectId })}
+      onSubmit={(values) => ({ ...values, defectId: defect.id })}
       onDone={setReview}
     >
       <DefectCard defect={defect} />
@@ -48,4 +46,11 @@ export function RepairReviewScreen({ navigation, route }) {
       </Card>
     </FormScreen>
   );
+}
+
+/** The third signature of a US report: the next driver's, before driving. */
+export function RepairReviewScreen({ navigation, route }) {
+  const defect = useDefects().findDefect(route.params.defectId);
+  if (!defect) return <MissingDefectScreen />;
+  return <RepairReviewForm defect={defect} onDone={() => navigation.goBack()} />;
 }

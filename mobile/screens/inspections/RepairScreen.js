@@ -17,12 +17,11 @@ import { Card } from '../../components/ui/index.js';
 import { useAdapters } from '../../context/adapters.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { DefectRow } from './DefectRow.js';
+import { MissingDefectScreen } from './MissingDefectScreen.js';
 
-export function RepairScreen({ navigation, route }) {
-  const { defectId } = route.params;
+function RepairForm({ defect, onDone }) {
   const { clock } = useAdapters();
-  const { findDefect, signRepair } = useDefects();
-  const defect = findDefect(defectId);
+  const { signRepair } = useDefects();
   const [repair, setRepair] = useState();
   const form = useSchemaForm(createRepairFormSchema(defect, clock.getNow), {
     outcome: 'repaired',
@@ -38,7 +37,7 @@ export function RepairScreen({ navigation, route }) {
         declaration={REPAIR_DECLARATIONS[repair.outcome]}
         signerName={repair.repairerName}
         onSign={(signature) => signRepair(repair, signature)}
-        onDone={() => navigation.goBack()}
+        onDone={onDone}
         onBack={() => setRepair(undefined)}
       />
     );
@@ -47,7 +46,7 @@ export function RepairScreen({ navigation, route }) {
     <FormScreen
       form={form}
       submitLabel="Sign"
-      onSubmit={(values) => ({ ...values, defectId })}
+      onSubmit={(values) => ({ ...values, defectId: defect.id })}
       onDone={setRepair}
     >
       <Card>
@@ -66,4 +65,10 @@ export function RepairScreen({ navigation, route }) {
       </Card>
     </FormScreen>
   );
+}
+
+export function RepairScreen({ navigation, route }) {
+  const defect = useDefects().findDefect(route.params.defectId);
+  if (!defect) return <MissingDefectScreen />;
+  return <RepairForm defect={defect} onDone={() => navigation.goBack()} />;
 }

@@ -5,6 +5,7 @@ import { useDongles } from '../../hooks/useDongles.js';
 import { useDongleScan } from '../../hooks/useDongleScan.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
 import { useTheme } from '../../styles/theme.js';
+import { MissingVehicleScreen } from '../vehicles/MissingVehicleScreen.js';
 import { StatusBanner } from './StatusBanner.js';
 
 export function PairDongleScreen({ navigation, route }) {
@@ -28,11 +29,12 @@ export function PairDongleScreen({ navigation, route }) {
     return isLikelyDongle ? undefined : 'May not be a dongle';
   }
 
+  const vehicle = findVehicle(vehicleId);
+  if (!vehicle) return <MissingVehicleScreen />;
   return (
     <Screen footer={<Button label="Search again" disabled={isScanning} onPress={restartScan} />}>
       <AppText>
-        Plug the dongle into {findVehicle(vehicleId).reg}, turn the ignition on, then choose it
-        below.
+        Plug the dongle into {vehicle.reg}, turn the ignition on, then choose it below.
       </AppText>
       <StatusBanner status={status} />
       {status === 'finished' && devices.length === 0 && (

@@ -14,6 +14,7 @@ import { useObdSnapshots } from '../../hooks/useObdSnapshots.js';
 import { useRecordRange } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
+import { MissingVehicleScreen } from '../vehicles/MissingVehicleScreen.js';
 import { describeHealth, summarizeFaults } from './describeHealth.js';
 import { TrendCard } from './TrendCard.js';
 
@@ -42,6 +43,7 @@ export function SnapshotHistoryScreen({ navigation, route }) {
   const { snapshots } = useObdSnapshots(vehicleId);
   const [needsOlderMonths, setNeedsOlderMonths] = useState(snapshots.length === 0);
   const olderMonthsQuery = useRecordRange('obdSnapshots', { enabled: needsOlderMonths });
+  if (!vehicle) return <MissingVehicleScreen />;
 
   const emptyState = (
     <EmptyState

@@ -4,6 +4,7 @@ import { EmptyState, ListRow, Screen, SyncBadge } from '../../components/ui/inde
 import { useObdSnapshots } from '../../hooks/useObdSnapshots.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
+import { MissingVehicleScreen } from '../vehicles/MissingVehicleScreen.js';
 import { describeHealth } from './describeHealth.js';
 import { FaultCard } from './FaultCard.js';
 import { ReadingsCard } from './ReadingsCard.js';
@@ -27,6 +28,7 @@ export function SnapshotScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  if (!vehicle) return <MissingVehicleScreen />;
   if (!snapshot) {
     return (
       <Screen>

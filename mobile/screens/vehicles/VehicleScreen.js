@@ -8,11 +8,9 @@ import {
   Button,
   Card,
   DetailRow,
-  EmptyState,
   ListRow,
   ListScreen,
   Row,
-  Screen,
 } from '../../components/ui/index.js';
 import { useDefects } from '../../hooks/useDefects.js';
 import { useLatestOdometer } from '../../hooks/useInspections.js';
@@ -22,6 +20,7 @@ import { useVehicleStatus } from '../../hooks/useVehicleStatus.js';
 import { FleetVehicleCard } from '../fleet/FleetVehicleCard.js';
 import { DefectRow } from '../inspections/DefectRow.js';
 import { OutstandingDefects } from '../inspections/OutstandingDefects.js';
+import { MissingVehicleScreen } from './MissingVehicleScreen.js';
 import { VehicleRow } from './VehicleRow.js';
 
 function VehicleActions({ vehicle, isCurrent }) {
@@ -67,12 +66,7 @@ export function VehicleScreen({ navigation, route }) {
   const vehicle = findVehicle(vehicleId);
   const lastReading = useLatestOdometer(vehicle);
   const defects = useDefects().defects.filter((defect) => defect.vehicleId === vehicleId);
-  if (!vehicle)
-    return (
-      <Screen>
-        <EmptyState icon="truck" title="This vehicle is not on this phone" />
-      </Screen>
-    );
+  if (!vehicle) return <MissingVehicleScreen />;
 
   const closedDefects = defects.filter(
     (defect) => !isDefectOpen(defect) && !needsRepairReview(defect),
