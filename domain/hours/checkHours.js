@@ -11,9 +11,6 @@ const FAMILY_CHECKERS = { eu: checkEuRules, gb: checkGbRules, us: checkUsRules }
 
 const toInstantSpan = ({ start, end }) => ({ start: toInstant(start), end: toInstant(end) });
 
-const isConflict = ({ entry, overriddenEntries }) =>
-  overriddenEntries?.some(({ status }) => status !== entry.status);
-
 export function checkLog(log) {
   const families = uniq(log.rulePeriods.map(({ start }) => log.getFamilyAt(start)));
   // Each family reads the whole log, and judges only the time in which it was in force.
@@ -26,7 +23,7 @@ export function checkLog(log) {
     remainingTimes: toRemainingTimes(log, reports.get(log.getFamilyAt(log.now))),
     gaps: log.gaps.map(toInstantSpan),
     conflicts: log.segments
-      .filter(isConflict)
+      .filter(({ isConflict }) => isConflict)
       .map((segment) => ({ ...toInstantSpan(segment), date: log.calendar.getDate(segment.start) })),
   };
 }

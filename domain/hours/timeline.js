@@ -1,5 +1,5 @@
 // Turns entries, in any order and with overlaps, into one status for each instant.
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 // Where entries overlap, the higher rank stands, so driving time is never lost.
 const STATUS_RANKS = { rest: 0, available: 1, other: 2, drive: 3 };
@@ -31,18 +31,40 @@ export const compareEntryRanks = (first, second) =>
   (first.statusQualifier ?? '').localeCompare(second.statusQualifier ?? '') ||
   String(first.id).localeCompare(String(second.id));
 
-function splitAtBoundaries(cluster) {
-  if (cluster.length === 1) return cluster;
-  const boundaries = uniq(cluster.flatMap(({ start, end }) => [start, end])).sort((a, b) => a - b);
-  cluster.sort((first, second) => compareEntryRanks(first.entry, second.entry));
-  return boundaries.slice(1).map((end, index) => {
-    const start = boundaries[index];
-    const [entry, ...overriddenEntries] = cluster
-      .filter((segment) => segment.start < end && segment.end > start)
-      .map((segment) => segment.entry);
-    return { start, end, entry, overriddenEntries };
+/**
+ * Removes from each segment the time that an earlier one with the same status and qualifier covers.
+ * Few segments then share an instant, however many entries do.
+ */
+function trimRepeatedTime(cluster) {
+  const coveredUntilByKey = new Map();
+  return cluster.flatMap(({ start, end, entry }) => {
+    const key = `${entry.status}/${entry.statusQualifier ?? ''}`;
+    const coveredUntil = coveredUntilByKey.get(key) ?? start;
+    if (end <= coveredUntil) return [];
+    coveredUntilByKey.set(key, end);
+    return [{ start: Math.max(start, coveredUntil), end, entry }];
   });
 }
+
+function splitAtBoundaries(cluster) {
+  if (cluster.length === 1) return cluster;
+  const segments = trimRepeatedTime(cluster);
+  const segmentsByStart = groupBy(segments, ({ start }) => start);
+  const boundaries = uniq(segments.flatMap(({ start, end }) => [start, end])).sort((a, b) => a - b);
+  let activeSegments = [];
+  return boundaries.slice(1).map((end, index) => {
+    const start = boundaries[index];
+    activeSegments = activeSegments
+      .filter((segment) => segment.end > start)
+      .concat(segmentsByStart[start] ?? []);
+    const entries = activeSegments.map(({ entry }) => entry).sort(compareEntryRanks);
+    const isConflict = entries.some(({ status }) => status !== entries[0].status);
+    return { start, end, entry: entries[0], isConflict, cluster };
+  });
+}
+
+const compareSegments = (first, second) =>
+  first.start - second.start || compareEntryRanks(first.entry, second.entry);
 
 /** Returns sorted spans, each with the `entry` that stands. An open entry ends at `now`. */
 export function listSegments(entries, now) {
@@ -51,13 +73,20 @@ export function listSegments(entries, now) {
 
   const clusters = [];
   let clusterEnd = -Infinity;
-  for (const segment of segments.sort((first, second) => first.start - second.start)) {
+  for (const segment of segments.sort(compareSegments)) {
     if (segment.start >= clusterEnd) clusters.push([segment]);
     else clusters[clusters.length - 1].push(segment);
     if (segment.end > clusterEnd) clusterEnd = segment.end;
   }
   return clusters.flatMap(splitAtBoundaries);
 }
+
+/** Returns the entries of `segments` from `start` to `end`, also those that another overrides. */
+export const listSegmentEntries = (segments, start, end) =>
+  uniq(segments.map((segment) => segment.cluster ?? segment))
+    .flat()
+    .filter((segment) => segment.start < end && segment.end > start)
+    .map(({ entry }) => entry);
 
 /** Returns the spans from `start` to `end` that no segment covers. */
 export function listGaps(segments, start, end) {

@@ -1,7 +1,8 @@
-import { isEqual, keyBy, maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { isEqual, keyBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../../values/time.js';
 import { toDate } from '../calendar.js';
 import { getOverlap, listOverlapping } from '../spans.js';
+import { listSegmentEntries } from '../timeline.js';
 import { QUALIFIERS, RULE_SETS } from '../vocabulary.js';
 import { overlapsSpan, sumSegmentMinutes } from './entries.js';
 
@@ -56,9 +57,7 @@ export function describeDay(log, { infringements }, dayIndex) {
     lines,
     totals: sumSegmentMinutes(segments, start, end),
     unloggedMinutes: sumBy(gaps, (gap) => getOverlap(gap, start, end)) / MINUTE_MS,
-    entries: uniq(
-      segments.flatMap(({ entry, overriddenEntries = [] }) => [entry, ...overriddenEntries]),
-    ),
+    entries: listSegmentEntries(segments, start, end),
     infringements: infringements.filter(({ at }) => at >= startInstant && at < endInstant),
   };
 }
