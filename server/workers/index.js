@@ -28,6 +28,8 @@ export async function startWorkers(dependencies) {
     pgPool,
     concurrency: 3,
     noHandleSignals: true,
+    // `runner.stop` waits until the outcome of each task is stored only when outcomes are batched.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(logger),
     taskList: Object.fromEntries(
       TASKS.map((task) => [task.name, (payload) => task.run(dependencies, payload)]),
