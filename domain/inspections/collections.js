@@ -1,3 +1,4 @@
+import { listPhotoFileIds } from '../values/photos.js';
 import {
   defectSchema,
   draftSchema,
@@ -6,8 +7,7 @@ import {
   repairSchema,
 } from './schemas.js';
 
-const listPhotoFileIds = ({ photos = [] }) => photos.map((photo) => photo.fileId);
-const listItemFileIds = ({ items }) => items.flatMap(listPhotoFileIds);
+const listItemFileIds = ({ items }) => items.flatMap(({ photos }) => listPhotoFileIds(photos));
 const listSignatureFileIds = ({ signatureFileId }) => [signatureFileId];
 
 export const inspectionCollections = [
@@ -35,7 +35,7 @@ export const inspectionCollections = [
     label: 'Defects',
     schema: defectSchema,
     isPermanent: true,
-    getFileIds: listPhotoFileIds,
+    getFileIds: ({ photos }) => listPhotoFileIds(photos),
     findEditError: () => 'A reported defect cannot be changed.',
   },
   {

@@ -1,6 +1,5 @@
+import { listPhotoFileIds } from '../values/photos.js';
 import { costProfileSchema, detentionSessionSchema, jobSchema } from './schemas.js';
-
-const listPhotoIds = (photos = []) => photos.map((photo) => photo.fileId);
 
 export const jobCollections = [
   {
@@ -11,8 +10,8 @@ export const jobCollections = [
     // An unpaid job is not open: a driver who never marks jobs paid would load all of them.
     isOpen: (job) => job.state !== 'closed',
     getFileIds: (job) => [
-      ...listPhotoIds(job.rateConfirmationPhotos),
-      ...listPhotoIds(job.deliveryNotePhotos),
+      ...listPhotoFileIds(job.rateConfirmationPhotos),
+      ...listPhotoFileIds(job.deliveryNotePhotos),
     ],
   },
   {
@@ -21,7 +20,7 @@ export const jobCollections = [
     schema: detentionSessionSchema,
     partitionField: 'arriveAt',
     isOpen: (session) => !session.departAt,
-    getFileIds: (session) => listPhotoIds(session.photos),
+    getFileIds: (session) => listPhotoFileIds(session.photos),
   },
   { name: 'costProfiles', label: 'Running costs', schema: costProfileSchema },
 ];

@@ -4,6 +4,7 @@ export * from './decimal.js';
 export * from './fields.js';
 export * from './height.js';
 export * from './money.js';
+export * from './photos.js';
 export * from './position.js';
 export * from './text.js';
 export * from './time.js';

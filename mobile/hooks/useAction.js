@@ -1,6 +1,6 @@
-import { getErrorMessage, UserError } from '@haulworthy/domain';
+import { UserError } from '@haulworthy/domain';
 import { useRef, useState } from 'react';
-import { showToast } from './toast.js';
+import { showErrorToast } from './toast.js';
 
 /** Wraps `action` so that a call during an earlier call is ignored, and a failure shows a toast. */
 export function useAction(action) {
@@ -17,7 +17,7 @@ export function useAction(action) {
       await result;
     } catch (error) {
       if (!(error instanceof UserError)) console.error(error);
-      showToast(getErrorMessage(error), 'danger');
+      showErrorToast(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

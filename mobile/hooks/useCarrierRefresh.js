@@ -1,7 +1,7 @@
-import { getErrorMessage, listCarrierDeadlines } from '@haulworthy/domain';
+import { listCarrierDeadlines } from '@haulworthy/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useDatabase } from '../context/database.js';
-import { showToast } from './toast.js';
+import { showErrorToast } from './toast.js';
 import { useAppForeground } from './useAppForeground.js';
 import { STORED_WATCH_NAME, useCarrierWatch } from './useCarrierWatch.js';
 import { useDeadlines } from './useDeadlines.js';
@@ -37,7 +37,6 @@ export function useCarrierRefresh() {
   });
 
   useEffect(() => {
-    if (isFromServer)
-      storeWatch(watch).catch((error) => showToast(getErrorMessage(error), 'danger'));
+    if (isFromServer) storeWatch(watch).catch(showErrorToast);
   }, [watch, isFromServer]);
 }

@@ -1,4 +1,4 @@
-import { toDateTime } from '@haulworthy/domain';
+import { listPhotoFileIds, toDateTime } from '@haulworthy/domain';
 import { useAuth } from '../context/auth.js';
 import { useDatabase } from '../context/database.js';
 import { renderDetentionClaim } from '../templates/detentionClaim.js';
@@ -15,7 +15,7 @@ export function useClaimSharing(session, job) {
   const subject = job?.ref ?? session.facility;
 
   async function shareClaim() {
-    const images = await readImages(session.photos.map((photo) => photo.fileId));
+    const images = await readImages(listPhotoFileIds(session.photos));
     const document = renderDetentionClaim({ session, job, vehicle, settings, email, images });
     await sharePdf(`Detention claim ${subject}`, document);
   }

@@ -11,6 +11,7 @@ import {
   ITEM_RESULT_LABELS,
   listDefectFacts,
   listInspectionFacts,
+  listPhotoFileIds,
   REPAIR_DECLARATIONS,
   REPAIR_OUTCOME_LABELS,
   REVIEW_DECLARATION,
@@ -21,11 +22,7 @@ import { renderDocument, renderFacts, renderPhotos } from './document.js';
 import { html } from './html.js';
 
 export const listDefectImageIds = ({ photos, repair, review }) =>
-  compact([
-    ...photos.map(({ fileId }) => fileId),
-    repair?.signatureFileId,
-    review?.signatureFileId,
-  ]);
+  compact([...listPhotoFileIds(photos), repair?.signatureFileId, review?.signatureFileId]);
 
 export const listInspectionImageIds = (inspection, defects) => [
   inspection.signatureFileId,

@@ -1,16 +1,11 @@
-import {
-  auditRequestSchema,
-  defineText,
-  jobCorrectionSchema,
-  resolveJobStates,
-} from '@haulworthy/domain';
+import { auditRequestSchema, jobCorrectionSchema, resolveJobStates } from '@haulworthy/domain';
 import { Router } from 'express';
 import { number, object } from 'yup';
 import { HttpError } from '../httpError.js';
 import { requireTier } from '../middleware/authentication.js';
 import { requireFleetDriver, requireFleetOwner } from '../middleware/fleet.js';
 import { parseIdParameter, parseInput } from '../middleware/input.js';
-import { parsePageCursor } from '../middleware/paging.js';
+import { parsePageCursor, parseSearchQuery } from '../middleware/paging.js';
 import { endMembership, listFormerDrivers } from '../repositories/fleetMemberships.js';
 import {
   listDriverJobs,
@@ -32,12 +27,6 @@ import { getFleetMoney } from '../services/fleet/money.js';
 const AUDIT_LIMIT = { name: 'fleetAudit', maxCount: 60, windowSeconds: 60 * 60 };
 
 const moneySchema = object({ monthCount: number().integer().min(1).max(12).required() });
-const searchSchema = object({ search: defineText('search') });
-
-const parseListQuery = (request) => ({
-  ...parseInput(searchSchema, request.query),
-  cursor: parsePageCursor(request),
-});
 
 /** The `:id` of a driver is the id of their membership. */
 export function createFleetDashboardRouter(dependencies) {
@@ -47,11 +36,11 @@ export function createFleetDashboardRouter(dependencies) {
   const router = Router();
 
   router.get('/fleet/drivers', requireOwner, async (request, response) => {
-    response.json(await getDriverPage(dependencies, request.fleet, parseListQuery(request)));
+    response.json(await getDriverPage(dependencies, request.fleet, parseSearchQuery(request)));
   });
 
   router.get('/fleet/vehicles', requireOwner, async (request, response) => {
-    response.json(await getVehiclePage(dependencies, request.fleet, parseListQuery(request)));
+    response.json(await getVehiclePage(dependencies, request.fleet, parseSearchQuery(request)));
   });
 
   router.get('/fleet/former-drivers', requireOwner, async (request, response) => {

@@ -167,16 +167,26 @@ test('vehicles with different registrations cannot be merged', async () => {
   assert.equal((await driver.http.post('/membership/vehicle-links', link)).status, 422);
 });
 
-test('a driver’s deletion keeps the truck off the road until a repair, and tells the owner', async () => {
-  const { owner, driver, defect } = await createFleetWithDefect();
-  const token = await registerPushToken(owner);
+test('a driver’s deletion keeps the truck off the road', async () => {
+  const { owner, driver } = await createFleetWithDefect();
   await deleteAccount(driver);
   assert.equal(await countOffRoad(owner), 1);
   assert.equal((await getCondition(owner)).isOffRoad, true);
-  assert.deepEqual(await listPushTitles(token), ['A driver deleted their account']);
-  assert.equal((await getBody(owner, '/fleets')).fleet.deletedDriverCount, 1);
+});
+
+test('a repair clears the defect of a deleted driver', async () => {
+  const { owner, driver, defect } = await createFleetWithDefect();
+  await deleteAccount(driver);
   await pushRepair(owner, defect);
   assert.equal(await countOffRoad(owner), 0);
+});
+
+test('the owner is told of a driver’s deletion', async () => {
+  const { owner, driver } = await createFleet(backend);
+  const token = await registerPushToken(owner);
+  await deleteAccount(driver);
+  assert.deepEqual(await listPushTitles(token), ['A driver deleted their account']);
+  assert.equal((await getBody(owner, '/fleets')).fleet.deletedDriverCount, 1);
 });
 
 test('a driver’s deletion does not reopen a defect that they repaired', async () => {

@@ -1,11 +1,8 @@
-import { getErrorMessage, MAX_GUIDE_ANSWER_LENGTH, toOptions } from '@haulworthy/domain';
+import { MAX_GUIDE_ANSWER_LENGTH, toOptions } from '@haulworthy/domain';
 import { useState } from 'react';
 import { Field, TextBox } from '../../components/form/index.js';
 import { CheckRow, Chips } from '../../components/ui/index.js';
-import { showToast } from '../../hooks/toast.js';
-
-// `useAction` does not serve here, because it would drop input that arrives during a save.
-const reportFailure = (error) => showToast(getErrorMessage(error), 'danger');
+import { showErrorToast } from '../../hooks/toast.js';
 
 function TextQuestion({ question, values, progress }) {
   const [text, setText] = useState(values[0] ?? '');
@@ -14,7 +11,7 @@ function TextQuestion({ question, values, progress }) {
     setText(nextText);
     progress
       .setAnswer(question.code, nextText.trim() ? [nextText.trim()] : [])
-      .catch(reportFailure);
+      .catch(showErrorToast);
   }
 
   return (
@@ -30,7 +27,10 @@ function TextQuestion({ question, values, progress }) {
   );
 }
 
-/** A question of a guide. Each change is saved at once to `progress`, from `useGuideProgress`. */
+/**
+ * A question of a guide. Each change is saved at once to `progress`, from `useGuideProgress`.
+ * `useAction` does not serve here, because it would drop input that arrives during a save.
+ */
 export function Question({ question, progress, error }) {
   const { code, kind, text, hint } = question;
   const values = progress.answers[code] ?? [];
@@ -44,7 +44,7 @@ export function Question({ question, progress, error }) {
           label={text}
           options={options}
           value={values[0]}
-          onChange={(value) => progress.setAnswer(code, [value]).catch(reportFailure)}
+          onChange={(value) => progress.setAnswer(code, [value]).catch(showErrorToast)}
         />
       ) : (
         options.map(({ value, label }) => (

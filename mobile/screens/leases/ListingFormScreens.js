@@ -2,6 +2,7 @@ import {
   CURRENCY_SYMBOLS,
   LISTING_KIND_LABELS,
   listingSchema,
+  listPhotoFileIds,
   MAX_LISTING_PHOTO_COUNT,
   toOptions,
 } from '@haulworthy/domain';
@@ -31,7 +32,7 @@ function ListingForm({ listing, onDone }) {
     photos: listing.photoIds.map((fileId) => ({ fileId })),
   });
   const submitListing = ({ photos, ...fields }) =>
-    saveListing({ ...fields, photoIds: photos.map((photo) => photo.fileId) });
+    saveListing({ ...fields, photoIds: listPhotoFileIds(photos) });
 
   return (
     <FormScreen

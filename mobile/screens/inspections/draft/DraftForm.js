@@ -1,7 +1,6 @@
 import {
   CHECKLISTS,
   findDraftItem,
-  getErrorMessage,
   isTruck,
   listChecklistItems,
   listDraftErrors,
@@ -10,7 +9,7 @@ import {
 } from '@haulworthy/domain';
 import { useCallback, useRef, useState } from 'react';
 import { AppText, Button, Screen, Stack } from '../../../components/ui/index.js';
-import { showToast } from '../../../hooks/toast.js';
+import { showErrorToast } from '../../../hooks/toast.js';
 import { useDefects } from '../../../hooks/useDefects.js';
 import { useLatestOdometer } from '../../../hooks/useInspections.js';
 import { useVehicles } from '../../../hooks/useVehicles.js';
@@ -48,8 +47,7 @@ export function DraftForm({ draftId, draft, isStored, updateDraft, discardDraft,
 
   // `useAction` would ignore a tap while the previous one is being saved.
   const editDraft = useCallback(
-    (getFields) =>
-      updateDraft(getFields).catch((error) => showToast(getErrorMessage(error), 'danger')),
+    (getFields) => updateDraft(getFields).catch(showErrorToast),
     [updateDraft],
   );
 

@@ -1,0 +1,1 @@
+export const listPhotoFileIds = (photos = []) => photos.map(({ fileId }) => fileId);
