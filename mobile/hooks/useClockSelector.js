@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@haulworthy/domain';
-import { useSyncExternalStore } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '../context/adapters.js';
 
@@ -20,4 +21,26 @@ function subscribeToTicks(onTick) {
 export function useClockSelector(selectValue) {
   const { clock } = useAdapters();
   return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
+}
+
+function createResultStore(clock, computeResult) {
+  let result = computeResult(clock.getNow());
+  const subscribe = (onChange) =>
+    subscribeToTicks(() => {
+      const nextResult = computeResult(clock.getNow());
+      if (isEqual(nextResult, result)) return;
+      result = nextResult;
+      onChange();
+    });
+  return { subscribe, getResult: () => result };
+}
+
+/**
+ * Like `useClockSelector`, for a `computeResult(now)` that builds a new object: results are compared
+ * by content. With `useCallback` around `computeResult`, a render reuses the latest result.
+ */
+export function useClockResult(computeResult) {
+  const { clock } = useAdapters();
+  const store = useMemo(() => createResultStore(clock, computeResult), [clock, computeResult]);
+  return useSyncExternalStore(store.subscribe, store.getResult);
 }

@@ -4,15 +4,18 @@ import {
   listDutyCorrections,
   summarizeDays,
 } from '@haulworthy/domain';
-import { useMemo } from 'react';
-import { useHours, useDutyLog } from './useHours.js';
+import { identity } from 'es-toolkit';
+import { useCallback, useMemo } from 'react';
+import { useClockResult } from './useClockSelector.js';
+import { useDutyLog } from './useHours.js';
 import { useRecordRange, useRecords } from './useRecords.js';
 
 /**
  * Returns the `days` between the plain dates `from` and `to`, with their `totals`. Both are absent
  * until every month that bears on them is loaded, and `query` is then the one to wait for.
+ * A tick renders the caller only if it changes the fields that `selectFields` takes from them.
  */
-export function useDutyDays({ from, to }) {
+export function useDutyDays({ from, to }, selectFields = identity) {
   const lookbackStart = getHoursLookbackStart(from);
   const queries = [
     useRecordRange('dutyEntries', { from: lookbackStart }),
@@ -21,7 +24,6 @@ export function useDutyDays({ from, to }) {
     useRecordRange('dailySheets', { from }),
   ];
   const query = queries.find(({ isSuccess }) => !isSuccess) ?? queries[0];
-  const { now } = useHours();
   const dutyLog = useDutyLog();
   const storedEntries = useRecords('dutyEntries');
   const revisions = useRecords('dutyRevisions');
@@ -32,10 +34,14 @@ export function useDutyDays({ from, to }) {
     () => listDutyCorrections(storedEntries, revisions),
     [storedEntries, revisions],
   );
-  const summary = useMemo(() => {
-    if (!query.isSuccess) return undefined;
-    const { days, totals } = summarizeDays(dutyLog, { from, to, now });
-    return { days: attachDayRecords(days, { corrections, dutyLocations, dailySheets }), totals };
-  }, [query.isSuccess, dutyLog, from, to, now, corrections, dutyLocations, dailySheets]);
-  return { ...summary, query, now };
+  const summarizeRange = useCallback(
+    (now) => {
+      if (!query.isSuccess) return undefined;
+      const { days, totals } = summarizeDays(dutyLog, { from, to, now });
+      const dayRecords = { corrections, dutyLocations, dailySheets };
+      return selectFields({ days: attachDayRecords(days, dayRecords), totals });
+    },
+    [query.isSuccess, dutyLog, from, to, corrections, dutyLocations, dailySheets, selectFields],
+  );
+  return { ...useClockResult(summarizeRange), query };
 }

@@ -1,10 +1,10 @@
 import { findJobInspection, sumDutyMinutes } from '@haulworthy/domain';
 import { sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
+import { useClockResult } from './useClockSelector.js';
 import { useDetentionSessions } from './useDetentionSessions.js';
 import { useDutyEntries } from './useDutyEntries.js';
 import { useInspections } from './useInspections.js';
-import { useNow } from './useNow.js';
 import { useRecordRange } from './useRecords.js';
 
 /** Returns the records that `job` links, and loads the older months that hold them. */
@@ -20,12 +20,16 @@ export function useJobTimeline(job) {
     useRecordRange('dutyRevisions', { ...range, to: undefined }),
     useRecordRange('detentionSessions', range),
   ];
-  const now = useNow();
-  const to = job.closedAt ?? now;
-  const from = job.startedAt ?? to;
+  const sumJobMinutes = useCallback(
+    (now) => {
+      const to = job.closedAt ?? now;
+      return sumDutyMinutes(entries, { from: job.startedAt ?? to, to });
+    },
+    [entries, job.startedAt, job.closedAt],
+  );
   return {
     inspection: findJobInspection(job, inspections),
-    minutes: useMemo(() => sumDutyMinutes(entries, { from, to }), [entries, from, to]),
+    minutes: useClockResult(sumJobMinutes),
     sessions: sortBy(
       sessions.filter((session) => session.jobId === job.id),
       ['arriveAt'],

@@ -1,5 +1,5 @@
 import { getObdSuggestions } from '@haulworthy/domain';
-import { useNow } from './useNow.js';
+import { useClockResult } from './useClockSelector.js';
 import { useObdSnapshots } from './useObdSnapshots.js';
 import { useSettings } from './useSettings.js';
 
@@ -7,5 +7,5 @@ import { useSettings } from './useSettings.js';
 export function useObdSuggestions(vehicleId) {
   const { snapshots } = useObdSnapshots(vehicleId);
   const { region } = useSettings().settings;
-  return getObdSuggestions(snapshots, { now: useNow(), region });
+  return useClockResult((now) => getObdSuggestions(snapshots, { now, region }));
 }

@@ -1,10 +1,10 @@
 import { selectRoadsideRecords } from '@haulworthy/domain';
+import { useClockResult } from './useClockSelector.js';
 import { useDefects } from './useDefects.js';
 import { useDocuments } from './useDocuments.js';
 import { useHoursRules } from './useHoursRules.js';
 import { useInspections } from './useInspections.js';
 import { useLocalValue } from './useLocalValue.js';
-import { useNow } from './useNow.js';
 import { useSettings } from './useSettings.js';
 import { useVehicles } from './useVehicles.js';
 
@@ -32,5 +32,7 @@ export function useRoadsideRecords() {
   const { rules } = useHoursRules();
   const { choices } = useRoadsideChoices();
   const records = { truck, trailer, inspections, defects, documents };
-  return selectRoadsideRecords({ ...records, settings, rules, choices, now: useNow() });
+  return useClockResult((now) =>
+    selectRoadsideRecords({ ...records, settings, rules, choices, now }),
+  );
 }

@@ -2,7 +2,7 @@ import { isStopReportCurrent, MAX_STOP_REPORT_RADIUS_KM, UserError } from '@haul
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { round } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import {
   deleteStopReport,
   getStopReports,
@@ -12,7 +12,7 @@ import {
 import { useAdapters } from '../context/adapters.js';
 import { useDatabase } from '../context/database.js';
 import { useAppForeground } from './useAppForeground.js';
-import { useNow } from './useNow.js';
+import { useClockResult } from './useClockSelector.js';
 
 const REFRESH_INTERVAL_MS = 30_000;
 // The centre of a query is rounded, so GPS jitter causes no request. The radius makes up for it.
@@ -32,7 +32,6 @@ const toArea = (position, radiusKm) => ({
 export function useStopReports({ position, radiusKm }) {
   const { api } = useDatabase();
   const isFocused = useIsFocused();
-  const now = useNow();
   const area = toArea(position, radiusKm);
   const query = useQuery({
     queryKey: ['stopReports', area],
@@ -45,11 +44,11 @@ export function useStopReports({ position, radiusKm }) {
   // A driver who moves out of signal keeps the reports of the last area, bridges among them.
   const [latestReports, setLatestReports] = useState([]);
   if (query.data && query.data !== latestReports) setLatestReports(query.data);
-  const reports = useMemo(
-    () => latestReports.filter((report) => isStopReportCurrent(report, now)),
-    [latestReports, now],
+  const listCurrentReports = useCallback(
+    (now) => latestReports.filter((report) => isStopReportCurrent(report, now)),
+    [latestReports],
   );
-  return { reports, query };
+  return { reports: useClockResult(listCurrentReports), query };
 }
 
 export function useStopReportActions() {

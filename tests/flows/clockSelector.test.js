@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@haulworthy/domain';
 import { AdaptersContext } from '@haulworthy/mobile/context/adapters.js';
-import { useClockSelector } from '@haulworthy/mobile/hooks/useClockSelector.js';
+import { useClockResult, useClockSelector } from '@haulworthy/mobile/hooks/useClockSelector.js';
 import { act, renderHook } from '@testing-library/react-native';
 import { createFakeClock } from '../../dev/fakes/clock.js';
 
@@ -11,22 +11,31 @@ const AdaptersProvider = ({ children }) => (
 );
 
 /** Returns the date of each render during the ten minutes after the instant `start`. */
-function listRenderedDates(start) {
+function listRenderedDates(useDate, start) {
   jest.useFakeTimers({ now: Date.parse(start) });
   const dates = [];
-  const { unmount } = renderHook(() => dates.push(useClockSelector((now) => now.slice(0, 10))), {
-    wrapper: AdaptersProvider,
-  });
+  const { unmount } = renderHook(() => dates.push(useDate()), { wrapper: AdaptersProvider });
   act(() => jest.advanceTimersByTime(10 * MINUTE_MS));
   unmount();
   jest.useRealTimers();
   return dates;
 }
 
-test('ticks that leave the selected value unchanged render nothing', () => {
-  expect(listRenderedDates('2027-01-07T12:00:00Z')).toEqual(['2027-01-07']);
-});
+const useSelectedDate = () => useClockSelector((now) => now.slice(0, 10));
+const useResultDate = () => useClockResult((now) => ({ date: now.slice(0, 10) })).date;
 
-test('the tick that changes the selected value renders it', () => {
-  expect(listRenderedDates('2027-01-07T23:55:00Z')).toEqual(['2027-01-07', '2027-01-08']);
+describe.each([
+  ['useClockSelector', useSelectedDate],
+  ['useClockResult', useResultDate],
+])('%s', (_name, useDate) => {
+  test('ticks that leave the value unchanged render nothing', () => {
+    expect(listRenderedDates(useDate, '2027-01-07T12:00:00Z')).toEqual(['2027-01-07']);
+  });
+
+  test('the tick that changes the value renders it', () => {
+    expect(listRenderedDates(useDate, '2027-01-07T23:55:00Z')).toEqual([
+      '2027-01-07',
+      '2027-01-08',
+    ]);
+  });
 });

@@ -9,7 +9,7 @@ import {
   Screen,
   Stack,
 } from '../../components/ui/index.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useClockResult } from '../../hooks/useClockSelector.js';
 import { ContactCard } from './ContactCard.js';
 import { FactList } from './FactList.js';
 import { FirmSummary } from './FirmSummary.js';
@@ -44,7 +44,9 @@ export function BrokerReport({ broker, query }) {
   const scrollRef = useRef();
   const [offer, setOffer] = useState();
   const [isEditingOffer, setIsEditingOffer] = useState(false);
-  const { verdict, tone, title, signals, facts } = assessBroker(broker, { now: useNow(), offer });
+  const { verdict, tone, title, signals, facts } = useClockResult((now) =>
+    assessBroker(broker, { now, offer }),
+  );
   const message = verdict === 'sound' && !offer ? SOUND_MESSAGE : undefined;
 
   function showComparison(values) {

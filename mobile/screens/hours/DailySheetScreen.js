@@ -6,6 +6,7 @@ import {
   formatTime,
   LOG_CERTIFICATION,
 } from '@haulworthy/domain';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { array, object } from 'yup';
 import { FormScreen, TextField, useSchemaForm } from '../../components/form/index.js';
@@ -26,6 +27,16 @@ const listUnlocatedEntries = (day) =>
     ({ start, details }) => Date.parse(start) >= Date.parse(day.start) && !details.location,
   );
 
+/** Leaves out the running totals, so that the clock does not render the form. */
+const selectSheetDay = ({ days: [day] }) => ({
+  day: day && {
+    ...pick(day, ['date', 'timeZone', 'sheet']),
+    hasDriving: day.totals.driveMinutes > 0,
+    hasUnloggedTime: day.unloggedMinutes >= 1,
+    unlocatedEntries: listUnlocatedEntries(day),
+  },
+});
+
 function useSheetForm(day, unlocatedEntries) {
   const { settings } = useSettings();
   const { currentTruck, currentTrailer } = useVehicles();
@@ -35,7 +46,7 @@ function useSheetForm(day, unlocatedEntries) {
   return useSchemaForm(formSchema, {
     date: day.date,
     driverName: previousSheet.driverName ?? settings.name ?? '',
-    miles: sheet.miles ?? (day.totals.driveMinutes > 0 ? '' : 0),
+    miles: sheet.miles ?? (day.hasDriving ? '' : 0),
     vehicleNumbers:
       sheet.vehicleNumbers ?? [currentTruck?.reg, currentTrailer?.reg].filter(Boolean).join(', '),
     carrier: previousSheet.carrier ?? settings.company ?? '',
@@ -48,7 +59,7 @@ function useSheetForm(day, unlocatedEntries) {
 
 function SheetForm({ day, onDone }) {
   const { signSheet } = useDailySheets();
-  const [unlocatedEntries] = useState(() => listUnlocatedEntries(day));
+  const [unlocatedEntries] = useState(day.unlocatedEntries);
   const form = useSheetForm(day, unlocatedEntries);
   const [fields, setFields] = useState();
   const format = { region: 'US', timeZone: day.timeZone };
@@ -72,7 +83,7 @@ function SheetForm({ day, onDone }) {
       onSubmit={(values) => values}
       onDone={setFields}
     >
-      {day.unloggedMinutes >= 1 && (
+      {day.hasUnloggedTime && (
         <Banner
           tone="warning"
           title="This day has unlogged time"
@@ -117,7 +128,7 @@ function SheetForm({ day, onDone }) {
 
 export function DailySheetScreen({ navigation, route }) {
   const { date } = route.params;
-  const { days: [day] = [], query } = useDutyDays({ from: date, to: date });
+  const { day, query } = useDutyDays({ from: date, to: date }, selectSheetDay);
   if (day) return <SheetForm day={day} onDone={() => navigation.goBack()} />;
   return <QueryScreen query={query} />;
 }

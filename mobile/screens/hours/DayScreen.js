@@ -36,7 +36,7 @@ function CertificationBanner({ day: { sheet, isCertified }, format, onPress }) {
 export function DayScreen({ navigation, route }) {
   const { date } = route.params;
   const { region } = useSettings().settings;
-  const { days: [day] = [], query, now } = useDutyDays({ from: date, to: date });
+  const { days: [day] = [], query } = useDutyDays({ from: date, to: date });
   if (!day) return <QueryScreen query={query} />;
 
   const format = { region, timeZone: day.timeZone };
@@ -62,7 +62,7 @@ export function DayScreen({ navigation, route }) {
       )}
       <Card title="Entries">
         {day.entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} day={day} format={format} now={now} />
+          <EntryRow key={entry.id} entry={entry} day={day} format={format} />
         ))}
         {day.entries.length === 0 && (
           <AppText color="muted">Nothing logged. Add what you did that day.</AppText>

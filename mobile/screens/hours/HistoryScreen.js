@@ -11,7 +11,7 @@ import {
   Screen,
 } from '../../components/ui/index.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
-import { useHours } from '../../hooks/useHours.js';
+import { useHoursSelector } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 function DayCard({ day, onPress }) {
@@ -37,9 +37,9 @@ function DayCard({ day, onPress }) {
 
 export function HistoryScreen({ navigation }) {
   const { settings } = useSettings();
-  const { today } = useHours();
+  const today = useHoursSelector((hours) => hours.today.date);
   const [weekOffset, setWeekOffset] = useState(0);
-  const monday = toDateTime(today.date, 'UTC').startOf('week').plus({ weeks: weekOffset });
+  const monday = toDateTime(today, 'UTC').startOf('week').plus({ weeks: weekOffset });
   const week = { from: monday.toISODate(), to: monday.endOf('week').toISODate() };
   const { days = [], totals, query } = useDutyDays(week);
   const shareWeek = () => navigation.navigate('ShareHours', { ...week, to: days.at(-1)?.date });

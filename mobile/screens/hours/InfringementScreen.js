@@ -24,7 +24,7 @@ export function InfringementScreen({ route }) {
   const { id, date } = route.params;
   const { region } = useSettings().settings;
   const { entries } = useDutyEntries();
-  const { days: [day] = [], query, now } = useDutyDays({ from: date, to: date });
+  const { days: [day] = [], query } = useDutyDays({ from: date, to: date });
   const infringement = day?.infringements.find((candidate) => candidate.id === id);
   if (!infringement) {
     return (
@@ -77,7 +77,7 @@ export function InfringementScreen({ route }) {
       )}
       renderItem={(entry) => (
         <Card>
-          <EntryRow entry={entry} format={format} now={now} />
+          <EntryRow entry={entry} format={format} />
         </Card>
       )}
     />

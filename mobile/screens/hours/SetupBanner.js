@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/ui/index.js';
-import { useHours } from '../../hooks/useHours.js';
+import { useHoursSelector } from '../../hooks/useHours.js';
 
 export function SetupBanner() {
   const navigation = useNavigation();
-  if (!useHours().needsSetup) return null;
+  const needsSetup = useHoursSelector((hours) => hours.needsSetup);
+  if (!needsSetup) return null;
   return (
     <Banner
       tone="warning"

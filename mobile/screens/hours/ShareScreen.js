@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { DateBox } from '../../components/form/index.js';
 import { DutyTotals } from '../../components/hours/DutyTotals.js';
 import { Banner, Button, Card, Chips, QueryState, Screen } from '../../components/ui/index.js';
+import { useAdapters } from '../../context/adapters.js';
 import { useDutyDays } from '../../hooks/useDutyDays.js';
-import { useHours } from '../../hooks/useHours.js';
+import { useHoursSelector } from '../../hooks/useHours.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSharing } from '../../hooks/useSharing.js';
 import { listHoursImageIds, renderHoursLog } from '../../templates/hoursLog.js';
@@ -20,9 +21,10 @@ function findRangeError({ from, to }, today) {
 }
 
 export function ShareScreen({ route }) {
+  const { clock } = useAdapters();
   const { settings } = useSettings();
   const { readImages, sharePdf, shareCsv } = useSharing();
-  const today = useHours().today.date;
+  const today = useHoursSelector((hours) => hours.today.date);
   const presets = PAST_DAY_COUNTS.map((days) => ({
     value: addDays(today, -days),
     label: `${days} days`,
@@ -30,9 +32,7 @@ export function ShareScreen({ route }) {
   const [from, setFrom] = useState(route.params?.from ?? presets[0].value);
   const [to, setTo] = useState(route.params?.to ?? today);
   const error = findRangeError({ from, to }, today);
-  const { days, totals, query, now } = useDutyDays(
-    error ? { from: today, to: today } : { from, to },
-  );
+  const { days, totals, query } = useDutyDays(error ? { from: today, to: today } : { from, to });
   const isReady = Boolean(days) && !error;
   const unsignedCount = isReady ? days.filter((day) => day.isUs && !day.isCertified).length : 0;
   const name = `Hours ${from} to ${to}`;
@@ -60,7 +60,7 @@ export function ShareScreen({ route }) {
         icon="grid-outline"
         variant="secondary"
         disabled={!isReady}
-        onPress={() => shareCsv(name, formatHoursCsv(days, now))}
+        onPress={() => shareCsv(name, formatHoursCsv(days, clock.getNow()))}
       />
     </>
   );

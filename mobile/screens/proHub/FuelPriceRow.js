@@ -1,17 +1,26 @@
 import {
+  formatDate,
   formatFuelPrice,
+  formatReportAge,
   FUEL_MARKETS,
   FUEL_SOURCE_LABELS,
   isFuelPriceStale,
 } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Badge, Button, Row, Stack } from '../../components/ui/index.js';
+import { useClockSelector } from '../../hooks/useClockSelector.js';
+import { useSettings } from '../../hooks/useSettings.js';
 
-/** `fuelPrice` is a station's price or an average, and `dateText` says when it was observed. */
-export function FuelPriceRow({ fuelPrice, dateText, now }) {
+/** `fuelPrice` is a station's price or an average. */
+export function FuelPriceRow({ fuelPrice }) {
   const navigation = useNavigation();
+  const { settings } = useSettings();
   const { price, currency, source, observedAt, observedOn } = fuelPrice;
   const { fuelUnit, unitName } = FUEL_MARKETS[currency];
+  const dateText = useClockSelector((now) =>
+    observedAt ? formatReportAge(observedAt, now) : formatDate(observedOn, settings),
+  );
+  const isStale = useClockSelector((now) => isFuelPriceStale(observedAt ?? observedOn, now));
   return (
     <Stack gap="xs">
       <Row wrap spread>
@@ -32,9 +41,7 @@ export function FuelPriceRow({ fuelPrice, dateText, now }) {
       <AppText variant="caption" color="muted">
         {FUEL_SOURCE_LABELS[source]} · {dateText}
       </AppText>
-      {isFuelPriceStale(observedAt ?? observedOn, now) && (
-        <Badge tone="warning" label="May be out of date" />
-      )}
+      {isStale && <Badge tone="warning" label="May be out of date" />}
     </Stack>
   );
 }

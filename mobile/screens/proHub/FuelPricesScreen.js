@@ -1,9 +1,4 @@
-import {
-  findLocalFuelAverage,
-  formatDate,
-  formatReportAge,
-  FUEL_MARKETS,
-} from '@haulworthy/domain';
+import { findLocalFuelAverage, FUEL_MARKETS } from '@haulworthy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -14,7 +9,6 @@ import { PlaceDetails } from '../../components/places/PlaceDetails.js';
 import { Card, Chips, EmptyState, QueryState } from '../../components/ui/index.js';
 import { useFuelPrices } from '../../hooks/useFuelPrices.js';
 import { useNearby } from '../../hooks/useNearby.js';
-import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { SPACING } from '../../styles/theme.js';
 import { FuelPriceRow } from './FuelPriceRow.js';
@@ -26,15 +20,10 @@ const VIEW_OPTIONS = [
 
 function StationList({ nearby }) {
   const navigation = useNavigation();
-  const now = useNow();
   const query = useFuelPrices(nearby.position);
   const renderStation = (station) => (
     <>
-      <FuelPriceRow
-        fuelPrice={station}
-        dateText={formatReportAge(station.observedAt, now)}
-        now={now}
-      />
+      <FuelPriceRow fuelPrice={station} />
       <PlaceDetails place={station} position={nearby.position} />
     </>
   );
@@ -59,9 +48,7 @@ function StationList({ nearby }) {
 }
 
 function AverageList({ nearby }) {
-  const { settings } = useSettings();
-  const { region } = settings;
-  const now = useNow();
+  const { region } = useSettings().settings;
   const query = useFuelPrices(nearby.position);
   const averages = (query.data?.averages ?? []).filter(
     ({ currency }) => FUEL_MARKETS[currency].region === region,
@@ -83,11 +70,7 @@ function AverageList({ nearby }) {
           key={average.areaCode}
           title={average === localAverage ? `${average.areaName} (here)` : average.areaName}
         >
-          <FuelPriceRow
-            fuelPrice={average}
-            dateText={formatDate(average.observedOn, settings)}
-            now={now}
-          />
+          <FuelPriceRow fuelPrice={average} />
         </Card>
       ))}
     </ScrollView>
