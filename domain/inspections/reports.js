@@ -1,8 +1,13 @@
 import { maxBy } from 'es-toolkit';
 import { REGION_TERMS } from '../accounts/regions.js';
-import { toDateTime, toPlainDate } from '../values/time.js';
+import { HOUR_MS, toDateTime, toPlainDate } from '../values/time.js';
 import { CHECKLISTS } from './checklists.js';
 import { INSPECTION_KIND_LABELS } from './schemas.js';
+
+// A longer shift usually means that the driver forgot to log a rest.
+const MAX_SHIFT_MS = 15 * HOUR_MS;
+// Drivers often sign the pre-trip before they log the first status of the shift.
+const PRE_TRIP_LEAD_MS = HOUR_MS;
 
 export const coversVehicle = (inspection, vehicleId) =>
   inspection.vehicles.some(({ id }) => id === vehicleId);
@@ -22,15 +27,28 @@ export function filterInspections(inspections, { vehicleId, from, to, timeZone }
   });
 }
 
-/** Returns the latest pre-trip of the vehicle signed on the day of `now` in `timeZone`. */
-export function findTodaysInspection(inspections, { vehicleId, now, timeZone }) {
+/** Returns `shiftStart` if that shift has run over midnight into the day of `now`. */
+export function getOvernightShiftStart(shiftStart, { now, timeZone }) {
+  const isPlausible = Date.parse(now) - Date.parse(shiftStart) <= MAX_SHIFT_MS;
+  const isOvernight = isPlausible && toPlainDate(shiftStart, timeZone) < toPlainDate(now, timeZone);
+  return isOvernight ? shiftStart : undefined;
+}
+
+/**
+ * Returns the latest pre-trip of the vehicle signed on the day of `now` in `timeZone`, or for the
+ * shift that began at the optional `overnightShiftStart`.
+ */
+export function findTodaysInspection(
+  inspections,
+  { vehicleId, now, timeZone, overnightShiftStart },
+) {
   const today = toPlainDate(now, timeZone);
-  const preTrips = filterInspections(inspections, {
-    vehicleId,
-    from: today,
-    to: today,
-    timeZone,
-  }).filter(({ kind }) => kind === 'pre');
+  const minTimestamp = overnightShiftStart
+    ? Date.parse(overnightShiftStart) - PRE_TRIP_LEAD_MS
+    : toDateTime(today, timeZone).toMillis();
+  const preTrips = filterInspections(inspections, { vehicleId, to: today, timeZone }).filter(
+    ({ kind, at }) => kind === 'pre' && Date.parse(at) >= minTimestamp,
+  );
   return maxBy(preTrips, ({ at }) => Date.parse(at));
 }
 

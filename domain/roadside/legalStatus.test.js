@@ -9,6 +9,7 @@ import {
   buildReport,
   listProblems,
 } from '../../tests/support/legalStatus.js';
+import { addMinutes } from '../values/index.js';
 import { checkLegalStatus } from './legalStatus.js';
 
 for (const region of ['UK_EU', 'US']) {
@@ -59,6 +60,17 @@ describe('vehicles', () => {
       assert.deepEqual([status, fix.vehicleIds], ['unconfirmed', [TRACTOR.id, TRAILER.id]]);
     });
   }
+
+  test('the pre-trip of a night shift still counts after midnight', () => {
+    const inspections = [buildReport({ at: addMinutes(NOW, -10 * 60) })];
+    assert.deepEqual(listProblems({ inspections, hours: buildHours('available 10') }), []);
+  });
+
+  test('a shift that was never ended does not carry its pre-trip into the next day', () => {
+    const inspections = [buildReport({ at: addMinutes(NOW, -20 * 60) })];
+    const problems = listProblems({ inspections, hours: buildHours('available 20') });
+    assert.ok(problems.some(({ fix }) => fix.kind === 'inspect'));
+  });
 
   test('a trailer coupled after the pre-trip is inspected alone', () => {
     const [{ fix }] = listProblems({ inspections: [buildReport({ vehicles: [TRACTOR] })] });

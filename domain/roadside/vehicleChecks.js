@@ -1,13 +1,17 @@
 import { compact } from 'es-toolkit';
 import { REGION_TERMS } from '../accounts/regions.js';
 import { getVehicleCondition } from '../inspections/defects.js';
-import { findTodaysInspection } from '../inspections/reports.js';
+import { findTodaysInspection, getOvernightShiftStart } from '../inspections/reports.js';
 import { formatTime } from '../values/time.js';
 
-function checkInspection(vehicle, { truck, trailer, inspections, settings, now }) {
+function checkInspection(vehicle, { truck, trailer, inspections, settings, hours, now }) {
   const { region, timeZone } = settings;
+  const overnightShiftStart = getOvernightShiftStart(hours.remainingTimes.shiftStart, {
+    now,
+    timeZone,
+  });
   const findInspection = ({ id: vehicleId }) =>
-    findTodaysInspection(inspections, { vehicleId, now, timeZone });
+    findTodaysInspection(inspections, { vehicleId, now, timeZone, overnightShiftStart });
   const id = `inspection/${vehicle.id}`;
   const inspection = findInspection(vehicle);
   if (inspection) {

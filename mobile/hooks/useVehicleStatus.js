@@ -1,5 +1,12 @@
-import { findTodaysInspection, getVehicleCondition } from '@haulworthy/domain';
+import {
+  findTodaysInspection,
+  getOvernightShiftStart,
+  getVehicleCondition,
+} from '@haulworthy/domain';
+import { getHoursSummary } from '../database/dutyLog.js';
+import { useClockSelector } from './useClockSelector.js';
 import { useDefects } from './useDefects.js';
+import { useDutyLog } from './useHours.js';
 import { useInspections } from './useInspections.js';
 import { useSettings } from './useSettings.js';
 import { useToday } from './useToday.js';
@@ -10,8 +17,18 @@ export function useVehicleStatus() {
   const { inspections } = useInspections();
   const { defects } = useDefects();
   const today = useToday();
+  const dutyLog = useDutyLog();
+  const overnightShiftStart = useClockSelector((now) => {
+    const { shiftStart } = getHoursSummary(dutyLog, now).remainingTimes;
+    return getOvernightShiftStart(shiftStart, { now, timeZone });
+  });
   return ({ id: vehicleId }) => ({
     ...getVehicleCondition(defects, vehicleId),
-    todaysInspection: findTodaysInspection(inspections, { vehicleId, now: today, timeZone }),
+    todaysInspection: findTodaysInspection(inspections, {
+      vehicleId,
+      now: today,
+      timeZone,
+      overnightShiftStart,
+    }),
   });
 }
