@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { RIGID, TRACTOR, TRAILER } from '../../tests/support/inspectionFixtures.js';
+import { NOW, RIGID, TRACTOR, TRAILER } from '../../tests/support/inspectionFixtures.js';
 import {
   buildDefect,
   buildHours,
