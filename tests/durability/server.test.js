@@ -15,7 +15,7 @@ import { listenOnLoopback } from '../../dev/backend/listen.js';
 import { startProductionProcess } from '../../dev/backend/productionProcess.js';
 import { createHeadlessPhone } from '../support/headlessPhone.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { createVehicle } from './fixtures.js';
+import { createDocument, createVehicle } from './fixtures.js';
 
 const runCommand = async (command, ...commandArguments) =>
   (await promisify(execFile)(command, commandArguments)).stdout;
@@ -132,6 +132,8 @@ test('after a restore from backup, phones send again what the backup lacks', asy
   await addVehicles(phones[0], 'A');
   const dumpPath = join(original.directory, 'haulworthy.dump');
   await runCommand('pg_dump', '--format=custom', `--file=${dumpPath}`, original.databaseUrl);
+  const document = await createDocument(phones[1], 'a photo after the backup');
+  await phones[1].records.save('documents', document);
   await addVehicles(phones[1], 'B');
 
   await runCommand('pg_restore', '--no-owner', `--dbname=${replacement.databaseUrl}`, dumpPath);
@@ -148,6 +150,10 @@ test('after a restore from backup, phones send again what the backup lacks', asy
     'D',
   ]);
   assert.equal(phones[1].records.list('vehicles').length, 4);
+  const { data } = await createHttpClient(url, user.token).get(
+    `/files/${document.pages[0].fileId}`,
+  );
+  assert.equal(data, 'a photo after the backup');
 });
 
 test('the log of a failed request holds no token, password or position', async (context) => {
