@@ -3,7 +3,7 @@ import {
   defineBoolean,
   defineDate,
   defineInstant,
-  defineNumber,
+  defineInteger,
   defineText,
 } from '../values/fields.js';
 import { defineFmcsaNumber, defineMcNumber } from './numbers.js';
@@ -34,7 +34,7 @@ export const brokerRatingSchema = object({
   mc: defineMcNumber().required(),
   jobCreatedAt: defineInstant('Job creation time').required(),
   paid: defineBoolean('Paid').required('Choose whether they paid.'),
-  daysToPay: defineNumber('Days to pay', { maxDecimals: 0, max: 730 }).when('paid', {
+  daysToPay: defineInteger('Days to pay', 730).when('paid', {
     is: true,
     then: (schema) => schema.required('Enter how many days they took.'),
     otherwise: (schema) =>

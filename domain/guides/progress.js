@@ -1,6 +1,6 @@
 import { array, object } from 'yup';
 import { REGIONS } from '../accounts/regions.js';
-import { defineChoice, defineNumber, defineText } from '../values/fields.js';
+import { defineChoice, defineInteger, defineText } from '../values/fields.js';
 
 export const MAX_GUIDE_ANSWER_LENGTH = 300;
 
@@ -26,7 +26,7 @@ const answerSchema = object({
 export const guideProgressSchema = object({
   guide: defineChoice('Guide', Object.keys(PROGRESS_IDS)).required(),
   region: defineChoice('Region', REGIONS).required(),
-  stepIndex: defineNumber('Step', { maxDecimals: 0, max: 100 }).required(),
+  stepIndex: defineInteger('Step', 100).required(),
   answers: array(answerSchema.noUnknown().required()).label('Answers').max(100).required(),
   tickedCodes: array(defineCode()).label('Ticks').max(100).required(),
 });

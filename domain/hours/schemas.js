@@ -5,7 +5,7 @@ import {
   defineDate,
   defineId,
   defineInstant,
-  defineNumber,
+  defineInteger,
   defineText,
   defineTimeZone,
 } from '../values/fields.js';
@@ -13,7 +13,6 @@ import { isInstant } from '../values/time.js';
 import { DUTY_STATUSES, QUALIFIERS, RULE_SETS, SHORT_HAUL_LABELS } from './vocabulary.js';
 
 const defineOptionalObject = (schema) => schema.noUnknown().default(undefined);
-const defineInteger = (label, max) => defineNumber(label, { maxDecimals: 0, max });
 
 const isInOrder = (start, end) => !(Date.parse(end) < Date.parse(start));
 

@@ -1,7 +1,7 @@
 // An offer is a load from the calculator, with its places, its times and the driver's assumptions.
 import { AVERAGE_SPEEDS_KMH } from '../geo/reachableParking.js';
 import { jobSchema, loadSchema } from '../jobs/schemas.js';
-import { defineChoice, defineInstant, defineNumber } from '../values/fields.js';
+import { defineChoice, defineInstant, defineInteger, defineNumber } from '../values/fields.js';
 import { DAY_MS } from '../values/time.js';
 import { convertDistance } from '../values/units.js';
 
@@ -29,7 +29,7 @@ const limitDaysAhead = (schema, now, dayCount) =>
     isWithinDays(instant, now, dayCount),
   );
 
-const defineMinutes = (label) => defineNumber(label, { maxDecimals: 0, max: 24 * 60 });
+const defineMinutes = (label) => defineInteger(label, 24 * 60);
 
 export const createLoadOfferSchema = (now) =>
   loadSchema.concat(jobSchema.pick(OFFER_JOB_FIELDS)).shape({

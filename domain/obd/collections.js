@@ -3,6 +3,7 @@ import {
   defineChoice,
   defineId,
   defineInstant,
+  defineInteger,
   defineNumber,
   defineText,
 } from '../values/fields.js';
@@ -18,8 +19,6 @@ export const SNAPSHOT_TRIGGER_LABELS = {
   new_code: 'Saved when a new fault appeared',
   code_gone: 'Saved when a fault went away',
 };
-
-const defineInteger = (label, max) => defineNumber(label, { maxDecimals: 0, max });
 
 // A value that the vehicle did not give is absent. That includes `codes`: [] means "no faults".
 const snapshotSchema = object({

@@ -91,6 +91,8 @@ export function defineNumber(label, { maxDecimals = 2, max = 1e9 } = {}) {
   return maxDecimals === 0 ? schema.integer() : schema;
 }
 
+export const defineInteger = (label, max) => defineNumber(label, { maxDecimals: 0, max });
+
 /** A non-negative amount, stored as a decimal string. Unit prices pass `maxDecimals: 4`. */
 export function defineMoney(label, { maxDecimals = 2, max = 10_000_000 } = {}) {
   const parse = (input) => parseDecimal(input, { maxDecimals });
